@@ -1,0 +1,28 @@
+export const cuisines = [
+  'italian',
+  'japanese',
+  'mexican',
+  'chinese',
+  'indian',
+  'thai',
+  'pizza',
+  'burgers',
+  'american',
+  'korean',
+  'vietnamese',
+  'mediterranean',
+  'greek',
+  'middle eastern',
+  'french',
+  'spanish',
+  'seafood',
+  'steak',
+  'barbecue',
+  'latin american',
+  'african',
+  'vegetarian',
+  'breakfast',
+  'sandwiches',
+] as const;
+
+export type Cuisine = (typeof cuisines)[number];
