@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { avatarColors, radii, useTheme } from '../../theme';
+import { Photo } from '../art/Photo';
+import { pickBySeed } from '../art/pickBySeed';
+import { Text } from '../basics/Text';
+import { initialOf } from './initialOf';
+
+export type Face = {
+  id: string;
+  name: string;
+  photoUrl?: string | null;
+  /** Greyed, as someone who has yet to answer. */
+  dimmed?: boolean;
+};
+
+/** A person's photo, or their initial on a colour that stays theirs; silent, so name them beside it. */
+export function Avatar({
+  id,
+  name,
+  photoUrl,
+  dimmed,
+  size = 40,
+}: Face & { size?: number }) {
+  const { colors } = useTheme();
+  const backgroundColor = dimmed ? colors.track : pickBySeed(avatarColors, id);
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor }]}
+    >
+      <Text
+        bold
+        tone={dimmed ? 'muted' : 'white'}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
+        {initialOf(name)}
+      </Text>
+      {photoUrl ? (
+        <Photo uri={photoUrl} style={dimmed && styles.dimmed} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.round,
+  },
+  dimmed: { opacity: 0.3 },
+});

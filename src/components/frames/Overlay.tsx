@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { durations, makeStyles, spacing } from '../../theme';
+
+type Props = {
+  visible: boolean;
+  label: string;
+  placement: 'bottom' | 'center';
+  onClose: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+};
+
+/** What sheets and dialogs share: the backdrop, the keyboard, and every way of backing out. */
+export function Overlay({
+  visible,
+  label,
+  placement,
+  onClose,
+  onHidden,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const slides = !useReducedMotion() && placement === 'bottom';
+  const close = () => onClose();
+  return (
+    <Modal
+      isVisible={visible}
+      role="group"
+      aria-label={label}
+      animationIn={slides ? 'slideInUp' : 'fadeIn'}
+      animationOut={slides ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durations.change}
+      animationOutTiming={durations.change}
+      backdropOpacity={0.5}
+      customBackdrop={
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={close}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      }
+      onBackButtonPress={close}
+      onModalHide={() => onHidden?.()}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={close}
+        style={[
+          styles.stage,
+          styles[placement],
+          { paddingTop: top + spacing.lg },
+        ]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  backdrop: { backgroundColor: colors.black },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+}));

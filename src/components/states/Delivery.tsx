@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../basics/Icon';
+import { Row } from '../basics/Row';
+import { Stack } from '../basics/Stack';
+import { Text } from '../basics/Text';
+import { Button } from '../controls/Button';
+import type { PressHandler } from '../controls/useSinglePress';
+import { FieldError } from '../forms/FieldError';
+
+type Props = {
+  status: 'sent' | 'pending' | 'failed';
+  pendingText?: string;
+  error?: string;
+  onRetry?: PressHandler;
+  onDiscard?: PressHandler;
+  /** The side that the line beneath sits on. */
+  align?: 'start' | 'center' | 'end';
+  children?: ReactNode;
+};
+
+/** Wraps something on its way to the server: dimmed while it waits, with Retry and Discard if it failed. */
+export function Delivery({
+  status,
+  pendingText = 'Sends when you’re back online',
+  error = 'This didn’t send.',
+  onRetry,
+  onDiscard,
+  align = 'end',
+  children,
+}: Props) {
+  return (
+    <Stack gap="xs">
+      <Stack style={status !== 'sent' && styles.dimmed}>{children}</Stack>
+      {status === 'pending' && (
+        <Row gap="xs" justify={align}>
+          <Icon name="time-outline" size={14} tone="muted" />
+          <Text variant="caption" tone="muted">
+            {pendingText}
+          </Text>
+        </Row>
+      )}
+      {status === 'failed' && (
+        <Stack gap="none" align={align}>
+          <FieldError message={error} />
+          <Row gap="lg">
+            {onRetry && (
+              <Button variant="link" label="Retry" onPress={onRetry} />
+            )}
+            {onDiscard && (
+              <Button
+                variant="link"
+                tone="muted"
+                label="Discard"
+                onPress={onDiscard}
+              />
+            )}
+          </Row>
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Lowering the opacity would take the words below 4.5:1.
+  dimmed: { filter: 'saturate(0.5) brightness(0.96)' },
+});
