@@ -15,7 +15,6 @@ const exceptions: Partial<Record<DishName, Grounds>> = {
   steak: behindRed,
   bento: behindRed,
   fries: behindRed,
-  wine: behindRed,
   salad: behindGreen,
   avocado: behindGreen,
   olive: behindGreen,
