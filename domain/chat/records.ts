@@ -1,0 +1,35 @@
+import { collectionAt } from '../core';
+
+/** Something that happened in a group. It holds ids, never names. */
+export type News =
+  | { type: 'joined' }
+  | { type: 'voteStarted'; voteId: string }
+  | {
+      type: 'winner';
+      voteId: string;
+      placeId: string;
+      how: 'count' | 'draw' | 'runnerUp';
+    }
+  | {
+      type: 'onMyWay';
+      dinnerId: string;
+      voteId: string | null;
+      placeId: string;
+    };
+
+export interface Message {
+  id: string;
+  groupId: string;
+  /** Who wrote it, or whose doing the news is. Null when it is nobody's. */
+  senderId: string | null;
+  kind: 'text' | 'poll' | 'onMyWay' | 'system';
+  /** Empty unless the kind is `text`. */
+  body: string;
+  news?: News;
+  createdAt: number;
+}
+
+export const chatCollections = {
+  messages: (groupId: string) =>
+    collectionAt<Message>('groups', groupId, 'messages'),
+};

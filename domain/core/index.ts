@@ -1,0 +1,4 @@
+export * from './collection';
+export * from './schemas';
+export * from './time';
+export * from './plainJson';

@@ -1,0 +1,17 @@
+import type { Group } from './records';
+
+export interface Person {
+  id: string;
+  name: string;
+  photoUrl: string | null;
+}
+
+/** Records hold ids, never names: this is the one place where an id becomes somebody. */
+export function personIn(group: Pick<Group, 'members'>, id: string): Person {
+  const member = group.members[id];
+  return {
+    id,
+    name: member?.displayName ?? 'Former member',
+    photoUrl: member?.photoUrl ?? null,
+  };
+}

@@ -1,0 +1,35 @@
+import type { Face } from '../accounts/records';
+import type { Filter } from '../ballot/filters';
+import { collectionAt } from '../core';
+import type { VoteMode } from '../votes/records';
+
+export const groupTypes = ['custom', 'date', 'family'] as const;
+
+export type GroupType = (typeof groupTypes)[number];
+
+export interface Member extends Face {
+  joinedAt: number;
+}
+
+export interface Group {
+  id: string;
+  name: string;
+  type: GroupType;
+  ownerId: string;
+  memberIds: string[];
+  members: Record<string, Member>;
+  inviteCode: string;
+  inviteExpires: number;
+  groupPremiumUntil: number | null;
+  groupPremiumPayerId: string | null;
+  /** What New vote opens with: the last vote's choices, or the defaults of the group's type. */
+  lastFilters: Filter;
+  lastMode: VoteMode;
+  /** The last three, newest first. */
+  recentWinners: { voteId: string; placeId: string }[];
+  createdAt: number;
+}
+
+export const groupCollections = {
+  groups: () => collectionAt<Group>('groups'),
+};

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { collectionAt } from '../core';
+
+export const pointSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+export type Point = z.infer<typeof pointSchema>;
+
+export interface WeekTime {
+  /** 0 is Sunday. */
+  day: number;
+  hour: number;
+  minute: number;
+}
+
+/** In the place's own time zone. A period with no close is always open. */
+export interface OpeningPeriod {
+  open: WeekTime;
+  close?: WeekTime;
+}
+
+export interface Credit {
+  name: string;
+  url?: string;
+}
+
+export interface Place extends Point {
+  placeId: string;
+  name: string;
+  address: string;
+  types: string[];
+  priceLevel?: number;
+  rating?: number;
+  ratingCount?: number;
+  timeZone?: string;
+  periods?: OpeningPeriod[];
+  phone?: string;
+  website?: string;
+  photoRefs: string[];
+  /** In the order of `photoRefs`. */
+  photoCredits?: Credit[];
+  /** The photos already looked up, by their position in `photoRefs`. */
+  photoUrls?: Record<number, string>;
+  attributions?: Credit[];
+  fetchedAt: number;
+}
+
+export const placeCollections = {
+  places: () => collectionAt<Place & { purgeAt: number }>('places'),
+};

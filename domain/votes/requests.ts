@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { BallotFailure } from '../ballot/card';
+import { type FilterName, filterSchema } from '../ballot/filters';
+import type { NeedCounts } from '../ballot/needs';
+import { type Done, idSchema, timeSchema } from '../core';
+import { pointSchema } from '../places/records';
+import { voteKeySchema, voteModes } from './records';
+
+export const VOTE_MINUTES = { min: 10, max: 48 * 60 };
+export const MAX_OWN_PLACES = 3;
+
+export const voteRequests = {
+  readGroupNeeds: z.object({ groupId: idSchema }),
+  /** The phone makes the vote's id, so a repeated request starts no second vote. */
+  startVote: voteKeySchema.extend({
+    mode: z.enum(voteModes),
+    filters: filterSchema,
+    center: pointSchema,
+    /** A length rather than a time, since the server's clock decides. */
+    minutes: z
+      .number()
+      .int()
+      .min(VOTE_MINUTES.min, 'A vote runs for at least 10 minutes')
+      .max(VOTE_MINUTES.max, 'A vote runs for at most 48 hours'),
+    /** Left out when the meal is now. */
+    mealAt: timeSchema.optional(),
+    ownPlaceIds: z
+      .array(idSchema)
+      .max(MAX_OWN_PLACES, 'Add up to 3 places of your own')
+      .default([]),
+  }),
+  /** The starter's Close now; once the deadline has passed, any member's. */
+  closeVote: voteKeySchema,
+  settleVote: voteKeySchema,
+  /** Names the winner being given up, so a repeated request switches once. */
+  switchToRunnerUp: voteKeySchema.extend({ fromPlaceId: idSchema }),
+  announceOnMyWay: z.object({ groupId: idSchema, dinnerId: idSchema }),
+};
+
+export type VoteStart =
+  | { outcome: 'started' | 'alreadyOpen'; voteId: string }
+  | { outcome: 'failed'; failure: BallotFailure }
+  | { outcome: 'ownPlaceFiltered'; placeId: string; loosen: FilterName };
+
+export interface VoteReplies {
+  readGroupNeeds: { needs: NeedCounts };
+  startVote: VoteStart;
+  closeVote: Done;
+  settleVote: Done;
+  switchToRunnerUp: Done;
+  announceOnMyWay: Done;
+}
+
+export const voteRefusals = {
+  voteClosed: 'Vote closed',
+  noPlacesMatch: 'No places match—loosen filters',
+};

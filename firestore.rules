@@ -1,0 +1,147 @@
+rules_version = '2';
+
+// A phone writes only documents that its user owns, and every field is checked here.
+// Whatever has no rule is the server's alone. docs/security.md has the table.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function stored(path) {
+      return get(/databases/$(database)/documents/$(path)).data;
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function hasExactly(fields) {
+      return incoming().keys().hasOnly(fields) && incoming().keys().hasAll(fields);
+    }
+
+    function changesOnly(fields) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, max) {
+      return value is string && value.size() <= max && value.trim().size() > 0;
+    }
+
+    function isSetOf(value, allowed) {
+      return value is list && value.hasOnly(allowed) && value.size() == value.toSet().size();
+    }
+
+    // The account must exist, and the sign-in must not be older than its cut-off.
+    function isSignedIn() {
+      return request.auth != null
+        && request.auth.token.auth_time >= stored(/users/$(request.auth.uid)).validAfter;
+    }
+
+    function isSelf(userId) {
+      return request.auth.uid == userId && isSignedIn();
+    }
+
+    function isMember(groupId) {
+      return isSignedIn() && request.auth.uid in stored(/groups/$(groupId)).memberIds;
+    }
+
+    match /users/{userId} {
+      // Someone new may see that their account is still to be opened.
+      allow get: if request.auth.uid == userId
+        && (resource == null || request.auth.token.auth_time >= resource.data.validAfter);
+      allow update: if isSelf(userId) && changesOnly(['displayName']) && isText(incoming().displayName, 40);
+
+      match /drafts/{voteId} {
+        function isDraftOf(vote) {
+          return request.auth.uid in vote.memberIds
+            && incoming().swipes is map
+            && incoming().swipes.keys().hasOnly(vote.placeIds)
+            && incoming().swipes.values().hasOnly([true, false])
+            && isSetOf(incoming().ranking, vote.placeIds);
+        }
+
+        allow read, delete: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['groupId', 'swipes', 'ranking', 'updatedAt', 'purgeAt'])
+          && incoming().updatedAt is number
+          && incoming().purgeAt is timestamp
+          && (resource == null || incoming().updatedAt >= resource.data.updatedAt)
+          && isDraftOf(stored(/groups/$(incoming().groupId)/votes/$(voteId)));
+      }
+    }
+
+    match /preferences/{userId} {
+      allow get: if isSelf(userId);
+      allow create, update: if isSelf(userId)
+        && hasExactly(['userId', 'cuisines', 'diets', 'allergens', 'defaultPrice'])
+        && incoming().userId == userId
+        && isSetOf(incoming().cuisines, [
+          'italian', 'japanese', 'mexican', 'chinese', 'indian', 'thai', 'pizza', 'burgers',
+          'american', 'korean', 'vietnamese', 'mediterranean', 'greek', 'middle eastern', 'french', 'spanish',
+          'seafood', 'steak', 'barbecue', 'latin american', 'african', 'vegetarian', 'breakfast', 'sandwiches'])
+        && isSetOf(incoming().diets, ['vegetarian', 'vegan', 'halal', 'kosher', 'gluten-free'])
+        && isSetOf(incoming().allergens, [
+          'peanut', 'tree nut', 'dairy', 'egg', 'shellfish', 'fish', 'soy', 'wheat', 'sesame'])
+        && incoming().defaultPrice in [1, 2, 3, 4];
+    }
+
+    // Home finds a person's open votes in all their groups with one query.
+    match /{parent=**}/votes/{voteId} {
+      allow list: if isSignedIn()
+        && resource.data.status == 'open'
+        && request.auth.uid in resource.data.memberIds;
+    }
+
+    match /groups/{groupId} {
+      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+      allow update: if isSelf(resource.data.ownerId) && changesOnly(['name']) && isText(incoming().name, 40);
+
+      match /votes/{voteId} {
+        allow read: if isMember(groupId);
+
+        match /ballots/{userId} {
+          function isBallotWith(choice) {
+            return hasExactly(['voteId', 'userId', 'castAt', 'submittedAt', choice]);
+          }
+
+          // The server changes an open vote's members in the same transaction as the group's,
+          // so the vote proves membership and the group need not be read.
+          function fits(vote) {
+            let ballot = incoming();
+            return vote.status == 'open'
+              && request.time.toMillis() < vote.deadline
+              && userId in vote.memberIds
+              && (
+                (isBallotWith('swipes') && vote.mode == 'swipe'
+                  && ballot.swipes is map
+                  && ballot.swipes.keys().toSet() == vote.placeIds.toSet()
+                  && ballot.swipes.values().hasOnly([true, false]))
+                || (isBallotWith('ranking') && vote.mode == 'rank'
+                  && isSetOf(ballot.ranking, vote.placeIds)
+                  && ballot.ranking.size() == vote.placeIds.size())
+                || (isBallotWith('satOut') && ballot.satOut == true)
+              );
+          }
+
+          allow read: if isMember(groupId);
+          allow create, update: if isSelf(userId)
+            && incoming().userId == userId
+            && incoming().voteId == voteId
+            && incoming().submittedAt == request.time
+            && incoming().castAt is number
+            && (resource == null || incoming().castAt > resource.data.castAt)
+            && fits(stored(/groups/$(groupId)/votes/$(voteId)));
+        }
+      }
+
+      match /decks/{voteId} {
+        allow get: if isMember(groupId);
+      }
+
+      match /dinners/{dinnerId} {
+        allow read: if isMember(groupId);
+      }
+
+      match /messages/{messageId} {
+        allow read: if isMember(groupId);
+      }
+    }
+  }
+}

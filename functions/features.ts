@@ -1,0 +1,24 @@
+import { accounts } from './accounts';
+import { defineAction, type Feature } from './core/feature';
+import { groups } from './groups';
+import { places } from './places';
+import { votes } from './votes';
+
+// Every answer carries the server's time, so this action has nothing to add.
+const readClock = defineAction('readClock', {
+  audience: 'anyone',
+  async run() {},
+});
+
+const features: Feature[] = [
+  { actions: [readClock] },
+  accounts,
+  groups,
+  places,
+  votes,
+];
+
+export const actions = features.flatMap(feature => feature.actions ?? []);
+export const triggers = features.flatMap(feature => feature.triggers ?? []);
+export const chores = features.flatMap(feature => feature.chores ?? []);
+export const pages = features.flatMap(feature => feature.pages ?? []);

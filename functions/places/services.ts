@@ -1,0 +1,5 @@
+import type { GoogleClient } from '../google/client';
+
+export interface PlaceServices {
+  google: GoogleClient;
+}

@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { groupScreens } from '../groups/routes';
+import { placeScreens } from '../places/routes';
+import { settingsScreens } from '../settings/routes';
+import type { Routes } from '../types/navigation';
+import { voteScreens } from '../votes/routes';
+import { newVoteScreens } from '../votes/start/routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const screens = {
+  ...groupScreens,
+  ...newVoteScreens,
+  ...placeScreens,
+  ...settingsScreens,
+  ...voteScreens,
+};
+
+export function SignedInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {Object.entries(screens).map(([name, { component, options }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof Routes}
+          component={component as ComponentType}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

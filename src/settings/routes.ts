@@ -1,0 +1,7 @@
+import type { Screens } from '../types/navigation';
+
+export type SettingsRoutes = {
+  Preferences: undefined;
+};
+
+export const settingsScreens: Screens<SettingsRoutes> = {};

@@ -1,0 +1,35 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { Provider } from 'react-redux';
+import { useServices } from '../context/ServicesContext';
+import { followSignIn } from './followSignIn';
+import type { Session } from './openSession';
+
+export function SessionProvider({ children }: PropsWithChildren) {
+  const services = useServices();
+  const [session, setSession] = useState<Session>();
+
+  useEffect(() => followSignIn(services, setSession), [services]);
+
+  useEffect(() => {
+    let wasAway = false;
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'background') {
+        wasAway = true;
+        session?.save();
+      } else if (state === 'active' && wasAway) {
+        wasAway = false;
+        session?.catchUp();
+      }
+    });
+    return () => subscription.remove();
+  }, [session]);
+
+  return (
+    session && (
+      <Provider key={session.userId} store={session.store}>
+        {children}
+      </Provider>
+    )
+  );
+}

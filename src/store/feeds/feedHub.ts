@@ -1,0 +1,92 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
+import { SECOND } from '../../../domain';
+import { feedFrom, type FeedListener, listenTo } from '../../api/feeds';
+import type { Backend } from '../../services';
+import { feedClosed, feedDelivered, feedFailed } from './liveFeeds';
+
+/** Long enough for the next screen to take over a listener without reading it all again. */
+const LINGER = 5 * SECOND;
+
+interface Channel {
+  watchers: number;
+  hasFailed: boolean;
+  listener?: FeedListener;
+  closing?: ReturnType<typeof setTimeout>;
+}
+
+/** Holds one Firestore listener for each feed that something is watching, and reports to the store. */
+export function createFeedHub(backend: Backend, dispatch: Dispatch) {
+  const channels = new Map<string, Channel>();
+
+  function open(key: string, channel: Channel) {
+    let last: unknown;
+    channel.hasFailed = false;
+    channel.listener = listenTo(backend, feedFrom(key), {
+      deliver(data, hasMore) {
+        channel.hasFailed = false;
+        if (!isEqual(last, { data, hasMore })) {
+          last = { data, hasMore };
+          dispatch(feedDelivered({ key, data, hasMore, at: Date.now() }));
+        }
+      },
+      fail(problem) {
+        last = undefined;
+        channel.hasFailed = true;
+        dispatch(feedFailed({ key, problem }));
+      },
+    });
+  }
+
+  function stop(key: string, channel: Channel) {
+    channel.listener?.stop();
+    dispatch(feedClosed(key));
+  }
+
+  return {
+    watch(key: string) {
+      const channel = channels.get(key) ?? { watchers: 0, hasFailed: false };
+      channels.set(key, channel);
+      channel.watchers += 1;
+      clearTimeout(channel.closing);
+      if (!channel.listener || channel.hasFailed) {
+        stop(key, channel);
+        open(key, channel);
+      }
+      return () => {
+        channel.watchers -= 1;
+        if (channel.watchers === 0 && channels.has(key)) {
+          channel.closing = setTimeout(
+            () => {
+              channels.delete(key);
+              stop(key, channel);
+            },
+            channel.hasFailed ? 0 : LINGER,
+          );
+        }
+      };
+    },
+
+    loadMore: (key: string) => channels.get(key)?.listener?.loadMore?.(),
+
+    /** Firestore never revives a listener that it has refused. */
+    retryFailed() {
+      for (const [key, channel] of channels) {
+        if (channel.hasFailed) {
+          stop(key, channel);
+          open(key, channel);
+        }
+      }
+    },
+
+    close() {
+      for (const channel of channels.values()) {
+        clearTimeout(channel.closing);
+        channel.listener?.stop();
+      }
+      channels.clear();
+    },
+  };
+}
+
+export type FeedHub = ReturnType<typeof createFeedHub>;

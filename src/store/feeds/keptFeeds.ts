@@ -1,0 +1,54 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { omitBy, orderBy } from 'es-toolkit';
+import { z } from 'zod';
+import { feedFrom, isOfGroup } from '../../api/feeds';
+import { groupForgotten } from '../events';
+import { feedDelivered, feedFailed } from './liveFeeds';
+
+const MOST_KEPT = 150;
+
+const copySchema = z.object({ data: z.unknown(), at: z.number() });
+
+type Copies = Record<string, z.infer<typeof copySchema>>;
+
+const hasExpired = ({ data }: Copies[string]) =>
+  ((data as { purgeAt?: number } | null)?.purgeAt ?? Infinity) < Date.now();
+
+const worthKeeping = (copies: Copies): Copies =>
+  Object.fromEntries(
+    orderBy(Object.entries(copies), [([, copy]) => copy.at], ['desc'])
+      .filter(([, copy]) => !hasExpired(copy))
+      .slice(0, MOST_KEPT),
+  );
+
+export const keptFeedsSchema = z.object({
+  copies: z.record(z.string(), copySchema).transform(worthKeeping),
+});
+
+/** The phone's copy of the feeds marked `keep`. It is trimmed to the most recent ones at each start. */
+export const keptFeedsSlice = createSlice({
+  name: 'keptFeeds',
+  initialState: { copies: {} as Copies },
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(feedDelivered, (state, { payload: { key, data, at } }) => {
+        const { keep, pageSize } = feedFrom(key);
+        if (keep) {
+          state.copies[key] = {
+            data: Array.isArray(data) ? data.slice(0, pageSize) : data,
+            at,
+          };
+        }
+      })
+      .addCase(feedFailed, (state, { payload: { key, problem } }) => {
+        if (problem.reason === 'notAllowed') {
+          delete state.copies[key];
+        }
+      })
+      .addCase(groupForgotten, (state, { payload: { groupId } }) => {
+        state.copies = omitBy(state.copies, (_copy, key) =>
+          isOfGroup(feedFrom(key), groupId),
+        ) as Copies;
+      }),
+});

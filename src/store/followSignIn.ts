@@ -1,0 +1,54 @@
+import { onSignInChange } from '../api/network';
+import type { Services } from '../services';
+import { linkArrived } from './device';
+import { openSession, type Session } from './openSession';
+
+const LAST_USER_KEY = 'device/lastUserId';
+
+/** Keeps a session open for whoever is signed in, and hands it the links that open the app. Returns how to stop. */
+export function followSignIn(
+  services: Services,
+  onSession: (session: Session | undefined) => void,
+) {
+  const { backend, links, storage } = services;
+
+  async function open(userId: string | null) {
+    const session = await openSession(services, userId);
+    onSession(session);
+    return session;
+  }
+
+  // Firebase asks its server before it names the user. The phone's own note lets Home draw first.
+  let current = storage.getItem(LAST_USER_KEY).then(open);
+
+  async function switchTo(userId: string | null, session: Session) {
+    if (userId === session.userId) {
+      return session;
+    }
+    onSession(undefined);
+    await session.close();
+    await session.wipe();
+    await (userId
+      ? storage.setItem(LAST_USER_KEY, userId)
+      : storage.removeItem(LAST_USER_KEY));
+    return open(userId);
+  }
+
+  async function receive(url: string | null) {
+    if (url) {
+      (await current).store.dispatch(linkArrived(url));
+    }
+  }
+
+  links.initial().then(receive);
+  const stops = [
+    links.subscribe(receive),
+    onSignInChange(backend, userId => {
+      current = current.then(session => switchTo(userId, session));
+    }),
+  ];
+  return () => {
+    stops.forEach(stop => stop());
+    current.then(session => session.close());
+  };
+}
