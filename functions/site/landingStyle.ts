@@ -1,0 +1,27 @@
+import { type Colors, darkColors, lightColors } from '../../src/theme/colors';
+import { gradients } from '../../src/theme/gradients';
+
+const variablesOf = (colors: Colors) =>
+  Object.entries(colors)
+    .map(([name, value]) => `--${name}: ${value};`)
+    .join(' ');
+
+/** In the app's own colours, so that the page and the app that it opens look like one thing. */
+export const landingStyle = `
+:root { color-scheme: light dark; ${variablesOf(lightColors)} }
+@media (prefers-color-scheme: dark) { :root { ${variablesOf(darkColors)} } }
+* { box-sizing: border-box; margin: 0; }
+body { background: var(--page); color: var(--ink); font: 16px/1.4 system-ui, sans-serif; text-align: center; }
+header { padding: 56px 16px 88px; color: var(--white); font-size: 28px; font-weight: 800; letter-spacing: -0.6px;
+  background: linear-gradient(to right, ${gradients.action.join(', ')}); }
+svg { display: block; margin: 0 auto 8px; fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }
+main { display: grid; gap: 16px; width: min(420px, 100% - 32px); margin: -56px auto 32px; padding: 24px;
+  border-radius: 24px; background: var(--card); overflow-wrap: anywhere; }
+h1 { font-size: 24px; line-height: 1.25; letter-spacing: -0.5px; }
+p, small { color: var(--muted); }
+small { font-size: 14px; }
+strong { padding: 12px 0 12px 0.25em; border: 1px solid var(--tintEdge); border-radius: 12px; background: var(--tint);
+  color: var(--action); font-size: 32px; letter-spacing: 0.25em; -webkit-user-select: all; user-select: all; }
+a { padding: 15px; border-radius: 12px; background: var(--action); color: var(--onAction); font-weight: 600; text-decoration: none; }
+a:active { opacity: 0.8; }
+`;
