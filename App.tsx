@@ -1,5 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components';
+import { ChosenTheme } from './src/context/ChosenTheme';
 import { ServicesContext } from './src/context/ServicesContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services';
@@ -11,7 +13,10 @@ export default function App({ services }: { services: Services }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <SessionProvider>
-            <RootNavigator />
+            <ChosenTheme>
+              <RootNavigator />
+              <ToastHost />
+            </ChosenTheme>
           </SessionProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,13 +1,44 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
 import { AccountGate } from '../auth/AccountGate';
+import { OfflineBanner } from '../components';
+import { useIsOnline } from '../store';
+import { useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+  return useMemo(
+    () => ({
+      dark: scheme === 'dark',
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.action,
+        background: colors.page,
+        card: colors.card,
+        text: colors.ink,
+        border: colors.divider,
+        notification: colors.accent,
+      },
+    }),
+    [colors, scheme],
+  );
+}
+
 export function RootNavigator() {
+  const isOnline = useIsOnline();
+  const theme = useNavigationTheme();
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
-      <AccountGate>
-        <SignedInNavigator />
-      </AccountGate>
-    </NavigationContainer>
+    <OfflineBanner visible={!isOnline}>
+      <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+        <AccountGate>
+          <SignedInNavigator />
+        </AccountGate>
+      </NavigationContainer>
+    </OfflineBanner>
   );
 }
