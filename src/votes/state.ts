@@ -1,1 +1,9 @@
-export const voteState = {};
+import { statePart } from '../store/statePart';
+import { castBallotsSchema, castBallotsSlice } from './ballot/castBallots';
+
+export const voteState = {
+  castBallots: statePart(castBallotsSlice, {
+    per: 'account',
+    schema: castBallotsSchema,
+  }),
+};

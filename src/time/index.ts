@@ -1,0 +1,3 @@
+export * from './Countdown';
+export * from './useHasPassed';
+export * from './words';
