@@ -22,8 +22,16 @@ export const filterSchema = z
 
 export type Filter = z.infer<typeof filterSchema>;
 
-export type FilterName =
-  'cuisines' | 'price' | 'rating' | 'distance' | 'openNow' | 'fastFood';
+export const filterNames = [
+  'cuisines',
+  'price',
+  'rating',
+  'fastFood',
+  'distance',
+  'openNow',
+] as const;
+
+export type FilterName = (typeof filterNames)[number];
 
 export const defaultFilters: Filter = {
   cuisines: [],

@@ -1,3 +1,7 @@
 export * from './cuisines';
+export * from './geography';
+export * from './kindOf';
+export * from './openingHours';
+export * from './placeTypes';
 export * from './records';
 export * from './requests';

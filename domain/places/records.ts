@@ -30,7 +30,10 @@ export interface Place extends Point {
   placeId: string;
   name: string;
   address: string;
+  /** Google's types, the main one first. */
   types: string[];
+  /** Google's word. Anything but `OPERATIONAL` is closed for good or for now. */
+  businessStatus?: string;
   priceLevel?: number;
   rating?: number;
   ratingCount?: number;

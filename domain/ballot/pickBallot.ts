@@ -1,0 +1,80 @@
+import { maxBy, sumBy } from 'es-toolkit';
+import { servesAnyCuisine } from '../places/cuisines';
+import { kindOf } from '../places/kindOf';
+import type { Place } from '../places/records';
+import { appealOf } from './appeal';
+import {
+  BALLOT_SIZE,
+  type BallotWish,
+  type Candidate,
+  candidatesFor,
+  measuredFrom,
+} from './candidates';
+import type { BallotCard } from './card';
+import { cautionsFor } from './cautions';
+import { countNeeds } from './needs';
+import { reasonFor } from './reasonFor';
+
+/** Each favourite that a member already has on the ballot leaves this share of their weight. */
+const WEIGHT_KEPT = 0.4;
+/** Outweighs all else: nobody gets a second favourite while another could have a first. */
+const FIRST_FAVOURITE = 1000;
+const SAME_KIND_AGAIN = -0.02;
+
+interface Contender {
+  card: BallotCard;
+  kind: string;
+  appeal: number;
+  /** Positions of the members who love its cuisine. However many cuisines they list, each counts once. */
+  fans: number[];
+}
+
+function worthAfter(dealt: Contender[], { kind, appeal, fans }: Contender) {
+  const weightOf = (fan: number) => {
+    const had = dealt.filter(other => other.fans.includes(fan)).length;
+    return had === 0 ? FIRST_FAVOURITE : WEIGHT_KEPT ** had;
+  };
+  return (
+    sumBy(fans, weightOf) +
+    appeal +
+    SAME_KIND_AGAIN * dealt.filter(other => other.kind === kind).length
+  );
+}
+
+/** Deals the cards one at a time, each to the place that does most for whoever has least so far. */
+export function pickBallot({
+  places,
+  ...wish
+}: BallotWish & { places: Place[] }): BallotCard[] {
+  const { members, ownPlaces = [], size = BALLOT_SIZE } = wish;
+  const needs = countNeeds(members);
+  const contend = (place: Candidate, reason: string): Contender => {
+    const card = { ...place, reason, cautions: cautionsFor(place, needs) };
+    return {
+      card,
+      kind: kindOf(place),
+      appeal: appealOf(card, wish, needs),
+      fans: members.flatMap(({ cuisines }, position) =>
+        servesAnyCuisine(place, cuisines) ? [position] : [],
+      ),
+    };
+  };
+
+  const dealt = measuredFrom(wish, ownPlaces).map(place =>
+    contend(place, 'The starter’s pick'),
+  );
+  const waiting = new Set(
+    candidatesFor(places, wish).map(place =>
+      contend(place, reasonFor(place, members, needs)),
+    ),
+  );
+  while (dealt.length < size) {
+    const next = maxBy([...waiting], contender => worthAfter(dealt, contender));
+    if (!next) {
+      break;
+    }
+    waiting.delete(next);
+    dealt.push(next);
+  }
+  return dealt.map(({ card }) => card);
+}
