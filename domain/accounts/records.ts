@@ -4,10 +4,14 @@ import { allergens, diets } from '../ballot/needs';
 import { collectionAt, textSchema } from '../core';
 import { cuisines } from '../places/cuisines';
 
-export type AuthMethod = 'apple' | 'google' | 'email';
+export const authMethods = ['apple', 'google', 'email'] as const;
+
+export type AuthMethod = (typeof authMethods)[number];
+
+export const DISPLAY_NAME_LENGTH = 40;
 
 export const displayNameSchema = textSchema(
-  40,
+  DISPLAY_NAME_LENGTH,
   'Tell your friends what to call you',
 );
 
@@ -39,7 +43,15 @@ export interface Preferences extends Tastes {
   userId: string;
 }
 
+/** Stored under the hash of its token, so the database holds nothing that signs anyone in. */
+export interface SignInLink {
+  email: string;
+  /** Also when it stops working. */
+  purgeAt: number;
+}
+
 export const accountCollections = {
+  signInLinks: () => collectionAt<SignInLink>('signInLinks'),
   users: () => collectionAt<User>('users'),
   preferences: () => collectionAt<Preferences>('preferences'),
 };
