@@ -33,7 +33,7 @@ export const lightColors = {
   errorTint: '#FFF5F5',
   warning: '#92400E',
   warningTint: '#FEF3C7',
-  star: '#C98500',
+  star: '#D47E00',
   outline: '#8A8A8A',
   divider: '#EEEEEE',
   track: '#E6E6E6',

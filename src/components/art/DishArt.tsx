@@ -15,19 +15,27 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-const TILTS = ['-12deg', '-6deg', '0deg', '6deg', '12deg'] as const;
+const TILTS = [
+  '0deg',
+  '-14deg',
+  '-9deg',
+  '-5deg',
+  '5deg',
+  '9deg',
+  '14deg',
+] as const;
 
 /** Fills its parent with a dish on a contrasting gradient, from a thumbnail to a whole screen. */
 export function DishArt({
   dish,
-  seed = dish,
+  seed = '',
   backdrop = pickBySeed(backdropsFor(dish), seed),
   style,
 }: Props) {
   const { colors } = useTheme();
   const transform = [
-    { rotate: pickBySeed(TILTS, `${seed} tilt`) },
-    { scaleX: pickBySeed([1, -1], `${seed} side`) },
+    { rotate: pickBySeed(TILTS, seed) },
+    { scaleX: pickBySeed([1, -1], seed.slice(1)) },
   ];
   return (
     <Gradient

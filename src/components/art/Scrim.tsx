@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { makeStyles, spacing, useTheme } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../theme';
 import { Gradient } from '../basics/Gradient';
 
 /** Darkens the foot of a photo under its children, so that white words read on any picture. */
 export function Scrim({ children }: { children: ReactNode }) {
   const { black } = useTheme().colors;
-  const styles = useStyles();
+
   return (
     <View style={styles.foot}>
       <View style={styles.fade}>
@@ -28,7 +28,7 @@ export function Scrim({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   foot: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   fade: { height: 88 },
   words: {
@@ -36,4 +36,4 @@ const useStyles = makeStyles(() => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-}));
+});

@@ -8,6 +8,7 @@ const behindRed: Grounds = ['amber', 'teal', 'sky', 'leaf'];
 const behindGreen: Grounds = ['amber', 'rose', 'violet', 'sky'];
 
 const exceptions: Partial<Record<DishName, Grounds>> = {
+  taco: ['rose', 'teal', 'violet', 'sky'],
   ramen: behindRed,
   sushi: behindRed,
   chilli: behindRed,
@@ -20,7 +21,7 @@ const exceptions: Partial<Record<DishName, Grounds>> = {
   olive: behindGreen,
 };
 
-/** The grounds that a dish stands out on. Most food is golden. */
+/** The grounds that a dish stands out on, best first. Most food is golden. */
 export function backdropsFor(dish: DishName): Grounds {
   return exceptions[dish] ?? behindGolden;
 }

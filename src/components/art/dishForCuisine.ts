@@ -1,3 +1,4 @@
+import { deburr, lowerCase } from 'es-toolkit';
 import type { Cuisine } from '../../../domain/places/cuisines';
 import { isDishName, type DishName } from './dishes';
 
@@ -42,6 +43,6 @@ const dishByKind = new Map<string, DishName>([
 
 /** The picture for a cuisine or a narrower kind such as "Ramen", and a plate for anything else. */
 export function dishForCuisine(cuisine: string | null | undefined): DishName {
-  const kind = cuisine?.trim().toLowerCase() ?? '';
+  const kind = lowerCase(deburr(cuisine ?? ''));
   return dishByKind.get(kind) ?? (isDishName(kind) ? kind : 'plate');
 }

@@ -20,7 +20,7 @@ export function Faces({ people, max = 5, size = 28, label }: Props) {
   }
   const shown = people.length > max ? people.slice(0, max - 1) : people;
   const others = people.length - shown.length;
-  const overlap = { marginLeft: -size * 0.3 };
+  const overlap = { marginLeft: -size * 0.26 };
   return (
     <View
       accessible

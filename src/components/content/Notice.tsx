@@ -52,5 +52,9 @@ export function Notice({ message, title, tone = 'info', icon, action }: Props) {
 
 const styles = StyleSheet.create({
   notice: { alignSelf: 'stretch', borderRadius: radii.control },
-  action: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: {
+    alignItems: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });

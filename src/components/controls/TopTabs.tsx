@@ -52,8 +52,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
-  name: { maxWidth: '100%' },
-  badge: { position: 'absolute', top: -12, right: -12 },
+  name: { minWidth: 40, maxWidth: '100%', alignItems: 'center' },
+  badge: { position: 'absolute', top: -14, right: -13 },
   underline: {
     position: 'absolute',
     left: spacing.xs,

@@ -59,6 +59,7 @@ export function Dialog({
       onHidden={onHidden}
     >
       <ScrollView
+        tabIndex={-1}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={styles.dialog}
@@ -109,6 +110,8 @@ const useStyles = makeStyles(({ colors }) => ({
     flexGrow: 0,
     width: '100%',
     maxWidth: 360,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     marginBottom: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,

@@ -2,7 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, spacing } from '../../theme';
+import { makeStyles, spacing, useTheme } from '../../theme';
+import { Gradient } from '../basics/Gradient';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { LightStatusBar } from './LightStatusBar';
@@ -35,6 +36,7 @@ export function Header({
   variant = 'plain',
   children,
 }: HeaderProps) {
+  const { black } = useTheme().colors;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -42,7 +44,16 @@ export function Header({
   const floating = variant === 'overPhoto';
   return (
     <View style={[styles[variant], { paddingTop: top }]}>
-      {floating && <LightStatusBar />}
+      {floating && (
+        <>
+          <Gradient
+            colors={[black, black]}
+            opacities={[0.45, 0]}
+            direction="down"
+          />
+          <LightStatusBar />
+        </>
+      )}
       <View style={[styles.bar, floating && styles.roomy]}>
         {leave !== 'none' && (
           <IconButton

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -27,6 +27,12 @@ export function Overlay({
   const { top } = useSafeAreaInsets();
   const slides = !useReducedMotion() && placement === 'bottom';
   const close = () => onClose();
+  // Its subject is often cleared as it closes, so it leaves showing what it last showed.
+  const [shown, setShown] = useState(children);
+  if (visible && shown !== children) {
+    setShown(children);
+  }
+
   return (
     <Modal
       isVisible={visible}
@@ -56,10 +62,11 @@ export function Overlay({
         style={[
           styles.stage,
           styles[placement],
+          !visible && styles.leaving,
           { paddingTop: top + spacing.lg },
         ]}
       >
-        {children}
+        {shown}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -69,6 +76,7 @@ const useStyles = makeStyles(({ colors }) => ({
   modal: { margin: 0 },
   backdrop: { backgroundColor: colors.black },
   stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  leaving: { pointerEvents: 'none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', paddingHorizontal: spacing.xl },
 }));

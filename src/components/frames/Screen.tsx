@@ -1,5 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  useContext,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -13,6 +19,7 @@ import { makeStyles, spacing, useTheme } from '../../theme';
 import { Gradient } from '../basics/Gradient';
 import { useSinglePress, type PressHandler } from '../controls/useSinglePress';
 import { LightStatusBar } from './LightStatusBar';
+import { StatusBarShade } from './StatusBarShade';
 
 type Props = {
   /** Stays at the top and clears the status bar itself: a Header. */
@@ -56,6 +63,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const nested = useContext(InsideScreen);
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [scrolled, setScrolled] = useState(false);
   const refresh = useSinglePress(() => onRefresh?.());
   const top = header || hero || nested ? 0 : insets.top;
   const bottom = aboveTabBar ? 0 : insets.bottom;
@@ -104,6 +112,14 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
+            scrollEventThrottle={32}
+            onScroll={
+              hero
+                ? event =>
+                    setScrolled(event.nativeEvent.contentOffset.y > spacing.lg)
+                : undefined
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.atLeastFull}
             refreshControl={
@@ -122,6 +138,7 @@ export function Screen({
         ) : (
           content
         )}
+        {hero ? <StatusBarShade visible={scrolled} /> : null}
         {footer ? (
           <View
             style={[

@@ -25,6 +25,7 @@ export function Sheet({ title, footer, children, ...overlay }: Props) {
   return (
     <Overlay label={title} placement="bottom" {...overlay}>
       <View
+        tabIndex={-1}
         style={[styles.sheet, { paddingBottom: Math.max(bottom, spacing.sm) }]}
       >
         <Row style={styles.top}>
@@ -39,6 +40,7 @@ export function Sheet({ title, footer, children, ...overlay }: Props) {
           />
         </Row>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
@@ -56,6 +58,8 @@ const useStyles = makeStyles(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 560,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,

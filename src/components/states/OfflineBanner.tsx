@@ -35,8 +35,8 @@ export function OfflineBanner({ visible, children }: Props) {
             { paddingBottom: Math.max(insets.bottom, spacing.sm) },
           ]}
         >
-          <Icon name="cloud-offline-outline" size={16} tone="onInverse" />
-          <Text variant="tag" tone="onInverse">
+          <Icon name="cloud-offline-outline" size={16} tone="white" />
+          <Text variant="tag" tone="white">
             {MESSAGE}
           </Text>
         </View>
@@ -53,6 +53,6 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.onWhite,
   },
 }));
