@@ -30,7 +30,10 @@ export const voteRequests = {
       .default([]),
   }),
   /** The starter's Close now; once the deadline has passed, any member's. */
-  closeVote: voteKeySchema,
+  closeVote: voteKeySchema.extend({
+    /** Set by a countdown that reached zero. If the phone is early, nothing happens, even on the starter's. */
+    onlyIfDue: z.boolean().default(false),
+  }),
   settleVote: voteKeySchema,
   /** Names the winner being given up, so a repeated request switches once. */
   switchToRunnerUp: voteKeySchema.extend({ fromPlaceId: idSchema }),
@@ -54,4 +57,15 @@ export interface VoteReplies {
 export const voteRefusals = {
   voteClosed: 'Vote closed',
   noPlacesMatch: 'No places match—loosen filters',
+  mealBeforeDeadline:
+    'Voting would end after the meal. Pick a later meal or a shorter vote.',
+  mealTooFarOff: 'Pick a meal time within the next year.',
+  notStarter: 'Only the person who started this vote can do that.',
+  tooLateToSettle:
+    'This result stands. A tie can be settled for 10 minutes after the close.',
+  someoneOnTheWay: 'Someone’s already on their way, so this result stands.',
+  noRunnerUp: 'There’s no other place left on this ballot. Start a new vote.',
+  winnerChanged: 'The winner has just changed. Take a look before you switch.',
+  noPlaceYet: 'This dinner doesn’t have a place yet.',
+  dinnerOver: 'This dinner is over.',
 };

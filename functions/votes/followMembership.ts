@@ -1,25 +1,24 @@
+import { difference } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Server } from '../core/server';
+import { openVotesOf } from './voteState';
 
 /**
- * Keeps a group's running votes in step with its members: joiners may vote, and a leaver's ballot goes.
+ * Keeps a group's open votes in step with its members: joiners may vote, and a leaver's ballot goes.
  * It reads and then writes, so it comes after the transaction's other reads and before its other writes.
  */
 export async function followMembership(
-  { db }: Server,
+  server: Server,
   tx: Transaction,
   groupId: string,
   memberIds: string[],
 ) {
-  const running = await tx.get(
-    db.votes(groupId).where('status', 'in', ['building', 'open']),
-  );
-  for (const vote of running.docs) {
+  const open = await tx.get(openVotesOf(server, groupId));
+  for (const vote of open.docs) {
+    const ballots = server.db.ballots({ groupId, voteId: vote.id });
     tx.update(vote.ref, { memberIds });
-    for (const leaverId of vote
-      .data()
-      .memberIds.filter(id => !memberIds.includes(id))) {
-      tx.delete(db.ballots({ groupId, voteId: vote.id }).doc(leaverId));
+    for (const leaverId of difference(vote.data().memberIds, memberIds)) {
+      tx.delete(ballots.doc(leaverId));
     }
   }
 }

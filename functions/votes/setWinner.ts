@@ -1,0 +1,40 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { type News, rememberWinner, type Vote } from '../../domain';
+import { postNews } from '../chat/postNews';
+import type { Server } from '../core/server';
+import { seatDinner } from '../dinners/seatDinner';
+import type { StoredVoteState } from './voteState';
+
+export interface Verdict {
+  placeId: string;
+  how: Extract<News, { type: 'winner' }>['how'];
+  /** Null when the deadline or the last ballot decided. */
+  by: string | null;
+  /** What else the vote records with it. */
+  changes: Partial<Pick<Vote, 'status' | 'result' | 'draw' | 'passedOver'>>;
+}
+
+/** The only code that sets or changes a winner. Whatever follows the winner follows it from here. */
+export function setWinner(
+  server: Server,
+  tx: Transaction,
+  state: StoredVoteState,
+  { placeId, how, by, changes }: Verdict,
+) {
+  const { db } = server;
+  const { group, vote } = state;
+  tx.update(db.votes(group.id).doc(vote.id), {
+    ...changes,
+    winnerPlaceId: placeId,
+  });
+  seatDinner(server, tx, state, placeId);
+  tx.update(db.groups().doc(group.id), {
+    recentWinners: rememberWinner(group, vote, placeId),
+  });
+  postNews(server, tx, group.id, by, {
+    type: 'winner',
+    voteId: vote.id,
+    placeId,
+    how,
+  });
+}
