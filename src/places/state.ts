@@ -1,1 +1,17 @@
-export const placeState = {};
+import { locationState } from '../location/state';
+import { statePart } from '../store/statePart';
+import {
+  placeCacheSchema,
+  placeCacheSlice,
+  placeLoadsSlice,
+} from './placeCache';
+
+export const placeState = {
+  places: statePart(placeCacheSlice, {
+    per: 'account',
+    schema: placeCacheSchema,
+    throttle: 250,
+  }),
+  placeLoads: statePart(placeLoadsSlice),
+  ...locationState,
+};

@@ -1,0 +1,25 @@
+import { round } from 'es-toolkit';
+import { convertDistance } from 'geolib';
+
+export type DistanceUnit = 'km' | 'mi';
+
+/** The countries whose road signs are in miles. */
+const MILE_REGIONS = /-(US|GB|LR|MM)\b/;
+
+export const distanceUnitFor = (locale: string): DistanceUnit =>
+  MILE_REGIONS.test(locale) ? 'mi' : 'km';
+
+export const distanceUnit = distanceUnitFor(
+  new Intl.NumberFormat().resolvedOptions().locale,
+);
+
+const brief = (length: number) => round(length, length < 10 ? 1 : 0);
+
+/** "650 m", "1.2 km" or "0.4 mi", by the phone's region. */
+export function formatDistance(km: number, unit = distanceUnit) {
+  if (unit === 'mi') {
+    return `${Math.max(brief(convertDistance(km * 1000, 'mi')), 0.1)} mi`;
+  }
+  const metres = Math.max(Math.round(km * 20) * 50, 50);
+  return metres < 1000 ? `${metres} m` : `${brief(km)} km`;
+}

@@ -1,0 +1,24 @@
+import { compact } from 'es-toolkit';
+import type { Place } from '../../../domain';
+import { Text, type TextProps } from '../../components';
+
+type Props = TextProps & {
+  /** Left out under a list, whose thumbnails leave their authors to the larger view. */
+  place?: Place | null;
+  photoIndex?: number;
+};
+
+/** Google's terms ask for this wherever its content shows. */
+export function GoogleCredit({ place, photoIndex = 0, ...text }: Props) {
+  const author = place?.photoCredits?.[photoIndex]?.name;
+  const providers = place?.attributions?.map(({ name }) => name) ?? [];
+  return (
+    <Text variant="caption" tone="muted" {...text}>
+      {compact([
+        'Google Maps',
+        ...providers,
+        author && `Photo by ${author}`,
+      ]).join(' · ')}
+    </Text>
+  );
+}

@@ -1,0 +1,12 @@
+export { formatDistance } from '../location/distance';
+export * from './components/Cautions';
+export * from './components/FactLine';
+export * from './components/GoogleCredit';
+export * from './components/OpenStatus';
+export * from './components/PlaceFacts';
+export * from './components/PlacePhoto';
+export * from './components/PlaceRow';
+export * from './components/RatingPill';
+export { placesLearned } from './placeCache';
+export * from './placeWords';
+export * from './usePlaces';

@@ -1,0 +1,73 @@
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { keyBy, orderBy } from 'es-toolkit';
+import { z } from 'zod';
+import { HOUR, type Place } from '../../domain';
+import type { Problem } from '../api/problems';
+
+const PLACE_LIFETIME = 72 * HOUR;
+const MOST_KEPT = 200;
+
+export const hasExpired = ({ fetchedAt }: Place, now: number) =>
+  now >= fetchedAt + PLACE_LIFETIME;
+
+function worthKeeping(byId: Record<string, Place>) {
+  const fresh = Object.values(byId).filter(
+    place => !hasExpired(place, Date.now()),
+  );
+  return keyBy(
+    orderBy(fresh, ['fetchedAt'], ['desc']).slice(0, MOST_KEPT),
+    place => place.placeId,
+  );
+}
+
+export const placeCacheSchema = z.object({
+  byId: z.record(z.string(), z.custom<Place>()).transform(worthKeeping),
+});
+
+export const placesWanted = createAction<string[]>('places/wanted');
+export const placesLearned = createAction<Place[]>('places/learned');
+
+/** The places this person has been shown. It is trimmed to the freshest at each start. */
+export const placeCacheSlice = createSlice({
+  name: 'places',
+  initialState: { byId: {} as Record<string, Place> },
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(placesWanted, ({ byId }, { payload: placeIds }) => {
+        placeIds.forEach(placeId => delete byId[placeId]);
+      })
+      .addCase(placesLearned, ({ byId }, { payload: places }) => {
+        places.forEach(place => (byId[place.placeId] = place));
+      }),
+});
+
+export type PlaceLoad = 'wanted' | 'asked' | 'retired' | Problem;
+
+/** Why each place that a screen wants is not in the cache. */
+export const placeLoadsSlice = createSlice({
+  name: 'placeLoads',
+  initialState: {} as Record<string, PlaceLoad>,
+  reducers: {
+    placeLoadsMoved(
+      loads,
+      { payload }: PayloadAction<{ placeIds: string[]; to: PlaceLoad }>,
+    ) {
+      payload.placeIds.forEach(placeId => (loads[placeId] = payload.to));
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(placesWanted, (loads, { payload: placeIds }) => {
+        placeIds.forEach(placeId => (loads[placeId] = 'wanted'));
+      })
+      .addCase(placesLearned, (loads, { payload: places }) => {
+        places.forEach(({ placeId }) => delete loads[placeId]);
+      }),
+});
+
+export const { placeLoadsMoved } = placeLoadsSlice.actions;

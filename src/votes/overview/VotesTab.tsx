@@ -1,0 +1,104 @@
+import { FlatList, StyleSheet } from 'react-native';
+import type { Group } from '../../../domain';
+import { pastVotesFeed } from '../../api/votes';
+import {
+  Button,
+  EmptyState,
+  Loaded,
+  Row,
+  Screen,
+  SectionHeader,
+  SkeletonRows,
+  Stack,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { GoogleCredit } from '../../places';
+import { useFeed, useIsOnline } from '../../store';
+import { spacing } from '../../theme';
+import { OpenVoteCard } from './OpenVoteCard';
+import { PastVoteRow } from './PastVoteRow';
+import { useMyOpenVotes } from './useMyOpenVotes';
+
+/** A group's open votes, over its past winners. */
+export function VotesTab({ group }: { group: Group }) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const groupId = group.id;
+  const openVotes = useMyOpenVotes(groupId).data ?? [];
+  const past = useFeed(pastVotesFeed(groupId));
+  const hasPast = Boolean(past.data?.length);
+  // A group has one open vote at a time, apart from those of its planned dinners.
+  const running = openVotes.find(vote => vote.eventId === null);
+
+  return (
+    <Screen
+      scroll={false}
+      padded={false}
+      footer={
+        running ? (
+          <Button
+            label="Go to the vote"
+            onPress={() =>
+              navigation.navigate('Vote', { groupId, voteId: running.id })
+            }
+          />
+        ) : (
+          <Button
+            label="Start a vote"
+            icon="restaurant"
+            onPress={() => navigation.navigate('NewVote', { groupId })}
+          />
+        )
+      }
+    >
+      <FlatList
+        data={past.data}
+        renderItem={({ item }) => <PastVoteRow vote={item} />}
+        // Each row that is drawn may cost a Google look-up, so few are drawn beyond the screen.
+        windowSize={3}
+        onEndReachedThreshold={0.25}
+        onEndReached={() => past.hasMore && past.loadMore()}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Stack>
+            {openVotes.map(vote => (
+              <OpenVoteCard key={vote.id} group={group} vote={vote} />
+            ))}
+            {hasPast && (
+              <Row justify="between" align="baseline">
+                <SectionHeader title="Past winners" />
+                <GoogleCredit />
+              </Row>
+            )}
+          </Stack>
+        }
+        ListEmptyComponent={
+          <Loaded source={past} compact={openVotes.length > 0}>
+            {() =>
+              openVotes.length > 0 ? (
+                <EmptyState
+                  dish="trophy"
+                  title="Your first winner is on its way"
+                  hint="Every place you pick together is kept here."
+                />
+              ) : (
+                <EmptyState
+                  dish="ballot"
+                  title="Where shall we eat?"
+                  hint="Start a vote and we’ll find places nearby with something for everyone."
+                />
+              )
+            }
+          </Loaded>
+        }
+        ListFooterComponent={
+          past.hasMore && isOnline ? <SkeletonRows count={1} /> : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});

@@ -1,0 +1,3 @@
+export * from './OpenVoteCard';
+export * from './useMyOpenVotes';
+export * from './VotesTab';

@@ -1,0 +1,16 @@
+import { sortBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import type { Vote } from '../../../domain';
+import { myOpenVotesFeed } from '../../api/votes';
+import { type Source, useFeed, useUserId } from '../../store';
+
+/** My open votes, in one group or in all, soonest to close first. */
+export function useMyOpenVotes(groupId?: string): Source<Vote[]> {
+  const votes = useFeed(myOpenVotesFeed(useUserId()));
+  return useMemo(() => {
+    const wanted = votes.data?.filter(
+      vote => !groupId || vote.groupId === groupId,
+    );
+    return { ...votes, data: wanted && sortBy(wanted, ['deadline']) };
+  }, [groupId, votes]);
+}

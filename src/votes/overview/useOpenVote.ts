@@ -1,0 +1,29 @@
+import type { Vote } from '../../../domain';
+import { ballotsFeed, deckFeed, voteFeed } from '../../api/votes';
+import { useFeed } from '../../store';
+import { useCloseAtDeadline } from '../useCloseAtDeadline';
+import { useMyBallot } from '../useMyBallot';
+import { turnWords } from './turnWords';
+
+/** Watches all that the ballot screen needs, so the phone holds a copy should it go offline. */
+export function useOpenVote(vote: Vote) {
+  const key = { groupId: vote.groupId, voteId: vote.id };
+  useFeed(voteFeed(key));
+  const deck = useFeed(deckFeed(key)).data;
+  const ballots = useFeed(ballotsFeed(key)).data;
+  const mine = useMyBallot(key).status;
+  const isTimeUp = useCloseAtDeadline(vote);
+
+  return {
+    key,
+    cards: deck?.cards,
+    isTimeUp,
+    isMyTurn: mine === 'none' && !isTimeUp,
+    words: turnWords({
+      votedCount: ballots?.length,
+      memberCount: vote.memberIds.length,
+      mine,
+      isTimeUp,
+    }),
+  };
+}
