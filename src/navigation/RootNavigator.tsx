@@ -6,7 +6,7 @@ import {
 import { useMemo } from 'react';
 import { AccountGate } from '../auth/AccountGate';
 import { OfflineBanner } from '../components';
-import { useIsOnline } from '../store';
+import { useAppSelector } from '../store';
 import { useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 
@@ -30,10 +30,10 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator() {
-  const isOnline = useIsOnline();
+  const { userId, isOnline } = useAppSelector(state => state.session);
   const theme = useNavigationTheme();
   return (
-    <OfflineBanner visible={!isOnline}>
+    <OfflineBanner visible={!isOnline && userId !== null}>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
         <AccountGate>
           <SignedInNavigator />
