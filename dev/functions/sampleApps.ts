@@ -1,0 +1,7 @@
+import type { ServerServices } from '../../functions/core/server';
+
+export const sampleApps: ServerServices['apps'] = {
+  appleAppId: 'SAMPLETEAM.com.tallyfork.app',
+  androidPackage: 'com.tallyfork.app',
+  androidCertificateSha256: Array(32).fill('00').join(':'),
+};

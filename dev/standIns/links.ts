@@ -1,0 +1,15 @@
+import type { Links } from '../../src/services';
+import type { Controls } from './controls';
+
+export const createLinks = (
+  controls: Controls,
+  origin: string,
+  launchedBy: string | null = null,
+): Links => ({
+  origin,
+  initial: async () => launchedBy,
+  subscribe: listener => controls.on('link', listener),
+  open: async url => controls.record('opened', url),
+  share: async message => controls.record('shared', message),
+  openSettings: async () => controls.record('opened', 'Settings'),
+});
