@@ -8,6 +8,7 @@ export const accountRequests = {
     /** Apple tells the name to the phone alone. Only a new account takes it. */
     displayName: z.string().max(1000).optional(),
   }),
+  checkSignIn: z.object({}),
   sendSignInLink: z.object({ email: emailSchema }),
   redeemSignInLink: z.object({
     token: idSchema,
@@ -18,6 +19,7 @@ export const accountRequests = {
 
 export interface AccountReplies {
   openAccount: Face & { isOnboarded: boolean };
+  checkSignIn: Done;
   sendSignInLink: Done;
   redeemSignInLink: { email: string; customToken?: string };
 }

@@ -2,7 +2,7 @@ import { HOUR, Refusal } from '../../domain';
 import { defineAction } from '../core/feature';
 import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';
-import { findLogin } from './findLogin';
+import { findLogin } from './logins';
 import { syncAccount } from './syncAccount';
 
 /** Returns whom the link is for, and spends it only if that is whom the phone expects. */

@@ -1,1 +1,69 @@
-export const authState = {};
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { statePart } from '../store/statePart';
+
+const keptSignInSchema = z.object({
+  /** The link that this phone last asked for. Only that address signs in unasked. */
+  awaitedLink: z.object({ email: z.string(), sentAt: z.number() }).nullable(),
+  /** What the provider called the person, on its way to their new account. */
+  providerName: z.string().nullable(),
+  /** Stays set when a sign-in ends without being asked to, so that Sign-in can explain. */
+  meansToStay: z.boolean(),
+});
+
+interface SignInState extends z.infer<typeof keptSignInSchema> {
+  isAwaitingToken: boolean;
+}
+
+const initialState: SignInState = {
+  awaitedLink: null,
+  providerName: null,
+  meansToStay: false,
+  isAwaitingToken: false,
+};
+
+/** What must cross from the signed-out store to a signed-in one, and back. */
+const signInSlice = createSlice({
+  name: 'signIn',
+  initialState,
+  reducers: {
+    linkSent(state, { payload }: PayloadAction<SignInState['awaitedLink']>) {
+      state.awaitedLink = payload;
+    },
+    providerAnswered(state, { payload }: PayloadAction<string | undefined>) {
+      state.providerName = payload ?? null;
+    },
+    tokenAwaited(state, { payload }: PayloadAction<boolean>) {
+      state.isAwaitingToken = payload;
+    },
+    accountEntered(state) {
+      state.awaitedLink = null;
+      state.providerName = null;
+      state.meansToStay = true;
+    },
+    signOutChosen: () => initialState,
+  },
+});
+
+const accountSlice = createSlice({
+  name: 'account',
+  initialState: { isReady: false },
+  reducers: { accountReadied: () => ({ isReady: true }) },
+});
+
+export const {
+  linkSent,
+  providerAnswered,
+  tokenAwaited,
+  accountEntered,
+  signOutChosen,
+} = signInSlice.actions;
+export const { accountReadied } = accountSlice.actions;
+
+export const authState = {
+  signIn: statePart(signInSlice, { per: 'device', schema: keptSignInSchema }),
+  account: statePart(accountSlice, {
+    per: 'account',
+    schema: z.object({ isReady: z.boolean() }),
+  }),
+};

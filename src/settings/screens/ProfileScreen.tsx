@@ -1,3 +1,40 @@
+import { ListRow, Loaded, Screen } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AppearanceRow } from '../components/AppearanceRow';
+import { Figures } from '../components/Figures';
+import { NameRow } from '../components/NameRow';
+import { ProfileHero } from '../components/ProfileHero';
+import { SettingsGroup } from '../components/SettingsGroup';
+import { SignOutRow } from '../components/SignOutRow';
+import { useProfile } from '../useProfile';
+
 export default function ProfileScreen() {
-  return null;
+  const navigation = useAppNavigation();
+  const { profile, figures, tastesSummary } = useProfile();
+
+  return (
+    <Screen hero={<ProfileHero user={profile.data} />}>
+      <Loaded source={profile} compact>
+        {({ displayName }) => (
+          <>
+            <Figures figures={figures} />
+            <SettingsGroup title="You">
+              <NameRow displayName={displayName} />
+              <ListRow
+                icon="restaurant-outline"
+                title="Food preferences"
+                subtitle={tastesSummary}
+                chevron
+                onPress={() => navigation.navigate('Preferences')}
+              />
+            </SettingsGroup>
+          </>
+        )}
+      </Loaded>
+      <SettingsGroup title="This phone">
+        <AppearanceRow />
+        <SignOutRow />
+      </SettingsGroup>
+    </Screen>
+  );
 }

@@ -1,0 +1,9 @@
+import { defineAction } from '../core/feature';
+import { requireLogin } from './logins';
+
+/** Changes nothing: a phone asks it to learn whether it is still let in. */
+export const checkSignIn = defineAction('checkSignIn', {
+  async run(server, _input, { uid }) {
+    await requireLogin(server, uid);
+  },
+});

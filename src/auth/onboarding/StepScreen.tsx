@@ -1,0 +1,39 @@
+import { type PropsWithChildren, useState } from 'react';
+import { Button, Header, Notice, ProgressBar, Screen } from '../../components';
+import { SignOutDialog } from '../components/SignOutDialog';
+import { type StepName, steps } from './introduction';
+import { useStep } from './useStep';
+
+export default function StepScreen({
+  step,
+  children,
+}: PropsWithChildren<{ step: StepName }>) {
+  const { number, isLast, problem, goOn } = useStep(step);
+  const [isLeaving, setLeaving] = useState(false);
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={`Step ${number} of ${steps.length}`}
+          onLeave={number === 1 ? () => setLeaving(true) : undefined}
+        >
+          <ProgressBar value={number / steps.length} leading height={4} />
+        </Header>
+      }
+      footer={
+        <>
+          {problem && <Notice tone="error" message={problem.message} />}
+          <Button
+            label={isLast ? 'Let’s eat' : 'Continue'}
+            variant={isLast ? 'gradient' : 'primary'}
+            onPress={goOn}
+          />
+        </>
+      }
+    >
+      {children}
+      <SignOutDialog visible={isLeaving} onClose={() => setLeaving(false)} />
+    </Screen>
+  );
+}

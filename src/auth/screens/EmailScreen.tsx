@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { requests } from '../../../domain';
+import {
+  Button,
+  FormField,
+  Header,
+  IconCircle,
+  Notice,
+  Screen,
+} from '../../components';
+import { useAppSelector } from '../../store';
+import { Question } from '../components/Question';
+import type { SignedOutScreenProps } from '../routes';
+import { useLinkSender } from '../useLinkSender';
+
+export default function EmailScreen({
+  navigation,
+}: SignedOutScreenProps<'Email'>) {
+  const { send, isBusy, problem } = useLinkSender();
+  const lastEmail = useAppSelector(state => state.signIn.awaitedLink?.email);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(requests.sendSignInLink),
+    defaultValues: { email: lastEmail ?? '' },
+  });
+  const submit = handleSubmit(async ({ email }) => {
+    if (await send(email)) {
+      navigation.navigate('Inbox', { email });
+    }
+  });
+
+  return (
+    <Screen
+      header={<Header title="Sign in by email" />}
+      footer={
+        <>
+          {problem && <Notice tone="error" message={problem.message} />}
+          <Button
+            label="Send the link"
+            busy={isBusy}
+            onPress={() => submit()}
+          />
+        </>
+      }
+    >
+      <Question
+        picture={<IconCircle icon="mail-outline" size={72} />}
+        title="What’s your email?"
+      >
+        New or returning, one tap on the link we send gets you in.
+      </Question>
+      <FormField
+        control={control}
+        name="email"
+        label="Email address"
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={() => submit()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Screen, Text } from '../../components';
+import { useAppSelector } from '../../store';
+import { spacing } from '../../theme';
+import { Welcome } from '../components/Welcome';
+import type { SignedOutScreenProps } from '../routes';
+import { useProviderSignIn } from '../useProviderSignIn';
+
+export default function SignInScreen({
+  navigation,
+}: SignedOutScreenProps<'SignIn'>) {
+  const { run: signInWith, isBusy, problem } = useProviderSignIn();
+  const wasShutOut = useAppSelector(state => state.signIn.meansToStay);
+
+  return (
+    <Screen hero={<Welcome />} contentStyle={styles.ways}>
+      {problem && <Notice tone="error" message={problem.message} />}
+      {wasShutOut && !problem && (
+        <Notice
+          title="You’ve been signed out."
+          message="Another device signed this one out, or the account was deleted."
+        />
+      )}
+      <Button
+        label="Continue with Apple"
+        icon="logo-apple"
+        variant="apple"
+        disabled={isBusy}
+        onPress={() => signInWith('apple')}
+      />
+      <Button
+        label="Continue with Google"
+        icon="logo-google"
+        variant="outline"
+        disabled={isBusy}
+        onPress={() => signInWith('google')}
+      />
+      <Button
+        label="Email me a link"
+        icon="mail-outline"
+        variant="tinted"
+        disabled={isBusy}
+        onPress={() => navigation.navigate('Email')}
+      />
+      <Text tone="muted" align="center">
+        No password to remember.
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  ways: { justifyContent: 'center', paddingHorizontal: spacing.xxl },
+});

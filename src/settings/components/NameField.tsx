@@ -1,0 +1,23 @@
+import { useFormContext } from 'react-hook-form';
+import type { Face } from '../../../domain';
+import { FormField } from '../../components';
+
+type Props = { onSubmit: () => void; autoFocus?: boolean };
+
+/** The `displayName` of the surrounding form. */
+export function NameField({ onSubmit, autoFocus }: Props) {
+  const { control } = useFormContext<Pick<Face, 'displayName'>>();
+  return (
+    <FormField
+      control={control}
+      name="displayName"
+      label="Your name"
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+      enterKeyHint="done"
+      onSubmitEditing={() => onSubmit()}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { displayNameSchema } from '../../../domain';
+import { saveName } from '../../api/accounts';
+import { Button, Notice, Sheet } from '../../components';
+import { useRequest, useUserId } from '../../store';
+import { NameField } from './NameField';
+
+type Props = { displayName: string; visible: boolean; onClose: () => void };
+
+const schema = z.object({ displayName: displayNameSchema });
+
+export function NameSheet({ displayName, visible, onClose }: Props) {
+  const userId = useUserId();
+  const saving = useRequest(saveName);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { displayName },
+  });
+  const save = form.handleSubmit(async typed => {
+    const { problem } = await saving.run(userId, typed.displayName);
+    if (!problem) {
+      form.reset(typed);
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet
+      title="Change your name"
+      visible={visible}
+      onClose={onClose}
+      onHidden={saving.clearProblem}
+      footer={
+        <Button label="Save" busy={saving.isBusy} onPress={() => save()} />
+      }
+    >
+      <FormProvider {...form}>
+        <NameField onSubmit={save} autoFocus />
+      </FormProvider>
+      {saving.problem && (
+        <Notice tone="error" message={saving.problem.message} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { Avatar, type Face, Gradient } from '../../components';
+import { gradients, makeStyles, radii } from '../../theme';
+
+export const RING_SIZE = 104;
+const BAND = 4;
+
+export function RingedAvatar(face: Face) {
+  const styles = useStyles();
+  return (
+    <Gradient colors={gradients.brand} direction="diagonal" style={styles.band}>
+      <View style={[styles.band, styles.gap]}>
+        <Avatar {...face} size={RING_SIZE - 4 * BAND} />
+      </View>
+    </Gradient>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  band: { padding: BAND, borderRadius: radii.round },
+  gap: { backgroundColor: colors.white },
+}));

@@ -1,0 +1,44 @@
+import { upperFirst } from 'es-toolkit';
+import type { PropsWithChildren } from 'react';
+import { allergens, diets } from '../../../domain';
+import { Card, Chip, ChipGroup, Notice, SectionHeader } from '../../components';
+import { useChoices } from './useChoices';
+
+type Props = PropsWithChildren<{
+  title: string;
+  choices: ReturnType<typeof useChoices>;
+}>;
+
+function NeedsCard({ title, choices, children }: Props) {
+  return (
+    <Card gap="sm" role="group" aria-label={title}>
+      <SectionHeader title={title} small />
+      <ChipGroup>
+        {choices.map(({ option, ...choice }) => (
+          <Chip
+            key={option}
+            label={upperFirst(option)}
+            icon={choice.selected ? 'checkmark' : 'add'}
+            {...choice}
+          />
+        ))}
+      </ChipGroup>
+      {children}
+    </Card>
+  );
+}
+
+export function NeedsFields() {
+  return (
+    <>
+      <NeedsCard title="Diets" choices={useChoices('diets', diets)} />
+      <NeedsCard title="Allergies" choices={useChoices('allergens', allergens)}>
+        <Notice
+          tone="warning"
+          title="We can’t tell you a place is safe."
+          message="We steer round the obvious clashes, but we can’t see into a kitchen. Always ask the staff."
+        />
+      </NeedsCard>
+    </>
+  );
+}

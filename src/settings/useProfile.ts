@@ -1,0 +1,39 @@
+import { upperFirst } from 'es-toolkit';
+import { cuisineLabel, type Tastes } from '../../domain';
+import { preferencesFeed, profileFeed } from '../api/accounts';
+import { myGroupsFeed } from '../api/groups';
+import { priceSigns } from '../places/placeWords';
+import { useFeed, useUserId } from '../store';
+
+const TASTES_NAMED = 3;
+
+function summaryOf({ diets, allergens, cuisines }: Tastes) {
+  const tastes = [
+    ...diets.map(upperFirst),
+    ...allergens.map(allergen => `No ${allergen}`),
+    ...cuisines.map(cuisineLabel),
+  ];
+  const named = tastes.slice(0, TASTES_NAMED).join(' · ');
+  const more = tastes.length - TASTES_NAMED;
+  return more > 0 ? `${named} and ${more} more` : named;
+}
+
+export function useProfile() {
+  const userId = useUserId();
+  const tastes = useFeed(preferencesFeed(userId)).data;
+  const groups = useFeed(myGroupsFeed(userId)).data;
+
+  return {
+    profile: useFeed(profileFeed(userId)),
+    tastesSummary:
+      (tastes && summaryOf(tastes)) || 'Cuisines, diets and allergies',
+    figures: [
+      { label: 'Groups', value: groups?.length },
+      { label: 'Cuisines', value: tastes?.cuisines.length },
+      {
+        label: 'Usual spend',
+        value: tastes ? priceSigns(tastes.defaultPrice) : undefined,
+      },
+    ],
+  };
+}
