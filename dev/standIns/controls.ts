@@ -9,8 +9,8 @@ export const switchLabels = {
 
 export type Switch = keyof typeof switchLabels;
 
-/** What reaches a phone from outside: a tapped link, a code held to its camera. */
-export type Signal = 'link' | 'scan';
+/** What reaches a phone from outside: a tapped link, a code held to its camera, an account picked in a provider's sheet. */
+export type Signal = 'link' | 'scan' | 'identity';
 
 /** Something a stand-in did where a phone would have left the app. */
 export interface Deed {
