@@ -22,7 +22,8 @@ export function useCloseAtDeadline({
     if (shouldAsk) {
       const timers = ASK_AFTER.map(delay =>
         setTimeout(
-          () => dispatch(act('closeVote', { groupId, voteId })),
+          () =>
+            dispatch(act('closeVote', { groupId, voteId, onlyIfDue: true })),
           delay,
         ),
       );

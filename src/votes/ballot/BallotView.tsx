@@ -1,0 +1,125 @@
+import { sortBy } from 'es-toolkit';
+import {
+  type BallotCard,
+  type Group,
+  nextCard,
+  rankingIn,
+  type Vote,
+} from '../../../domain';
+import {
+  Button,
+  Header,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+} from '../../components';
+import { formatDistance } from '../../places';
+import { Countdown } from '../../time';
+import { PlaceSheet, usePlaceSheet } from '../components/PlaceSheet';
+import { Stage } from '../components/Stage';
+import { RankList } from '../rank/RankList';
+import { SwipeDeck } from '../swipe/SwipeDeck';
+import { SwipeReview } from '../swipe/SwipeReview';
+import type { MyBallot } from '../useMyBallot';
+import { AloneDialog } from './AloneDialog';
+import { BallotSmallPrint } from './BallotSmallPrint';
+import { useBallot } from './useBallot';
+
+interface Props {
+  vote: Vote;
+  group: Group;
+  cards: BallotCard[];
+  mine: MyBallot;
+  onShowResults(): void;
+}
+
+export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
+  const { draft, ...ballot } = useBallot(vote, mine);
+  const { sheet, openPlace } = usePlaceSheet();
+  const isRanking = vote.mode === 'rank';
+  const ranking = rankingIn(vote, draft);
+  const topId = isRanking ? undefined : nextCard(vote, draft);
+  const top = cards.find(card => card.placeId === topId);
+
+  const widening = vote.widenedToKm !== null && (
+    <Notice
+      icon="expand"
+      message={`Few places matched, so we looked as far as ${formatDistance(vote.widenedToKm)}.`}
+    />
+  );
+  const smallPrint = (
+    <BallotSmallPrint
+      wayOut={
+        mine.latest
+          ? { label: 'Leave it as it was', onPress: ballot.keepEarlier }
+          : { label: 'Sit this one out', onPress: ballot.sitOut }
+      }
+    />
+  );
+  const header = (
+    <Header
+      title={isRanking ? 'Rank your picks' : group.name}
+      right={
+        <Row gap="none">
+          <IconButton
+            icon="podium-outline"
+            label="Live results"
+            tone="muted"
+            onPress={onShowResults}
+          />
+          <Countdown deadline={vote.deadline} />
+        </Row>
+      }
+    />
+  );
+  const footer = ballot.submit && (
+    <>
+      <Button
+        label={isRanking ? 'Submit ranking' : 'Submit ballot'}
+        onPress={ballot.submit}
+      />
+      {smallPrint}
+    </>
+  );
+  const swiping = {
+    cards,
+    swipes: draft.swipes,
+    onAnswer: ballot.answer,
+    onUndo: ballot.undo,
+    onOpen: openPlace,
+  };
+
+  return (
+    <Stage name={top ? 'deck' : 'list'}>
+      <Screen
+        header={header}
+        footer={footer}
+        scroll={!isRanking && !top}
+        padded={!isRanking}
+      >
+        {isRanking && (
+          <RankList
+            cards={sortBy(cards, [card => ranking.indexOf(card.placeId)])}
+            onReorder={ballot.reorder}
+            onOpen={openPlace}
+          >
+            {widening}
+          </RankList>
+        )}
+        {top && (
+          <>
+            {widening}
+            <SwipeDeck {...swiping} top={top} mealAt={vote.mealAt} />
+            {smallPrint}
+          </>
+        )}
+        {!isRanking && !top && (
+          <SwipeReview {...swiping} onStartOver={ballot.startOver} />
+        )}
+      </Screen>
+      <PlaceSheet vote={vote} {...sheet} />
+      <AloneDialog groupId={group.id} {...ballot.aloneWarning} />
+    </Stage>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  type Count,
+  settleCandidates,
+  type Tally,
+  type Vote,
+} from '../../../domain';
+import { Button, Row } from '../../components';
+import { ConfirmAction } from '../components/ConfirmAction';
+import { SettleButton } from '../components/SettleButton';
+import { voteKeyOf } from '../voteKeyOf';
+import { closingWords, settlingWords } from './endingWords';
+
+interface Props {
+  vote: Vote;
+  tally: Tally;
+  count: Count;
+  leader: string;
+  awaitedCount: number;
+}
+
+export function StarterButtons({
+  vote,
+  tally,
+  count,
+  leader,
+  awaitedCount,
+}: Props) {
+  const cutOff =
+    awaitedCount > 0 && count.ballotCount > 0
+      ? ` ${awaitedCount === 1 ? '1 person hasn’t' : `${awaitedCount} people haven’t`} voted yet.`
+      : '';
+  return (
+    <Row gap="md">
+      <ConfirmAction
+        action="closeVote"
+        input={voteKeyOf(vote)}
+        dish="ballot"
+        title="Close the vote now?"
+        message={closingWords(count, leader) + cutOff}
+        confirmLabel="Close the vote"
+        cancelLabel="Keep it open"
+      >
+        {ask => (
+          <Button variant="outline" label="Close now" grow onPress={ask} />
+        )}
+      </ConfirmAction>
+      <SettleButton
+        vote={vote}
+        message={
+          settlingWords(count, settleCandidates(tally).length, leader) + cutOff
+        }
+        grow
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { BallotCard } from '../../../domain';
+import { Scrim, Stack, Text } from '../../components';
+import { GoogleCredit, PlaceFacts, PlacePhoto, RatingPill } from '../../places';
+import { makeStyles, radii, spacing, touchSize } from '../../theme';
+import { CardNotes } from '../components/CardNotes';
+
+interface Props {
+  card: BallotCard;
+  mealAt: number;
+}
+
+export const CardFace = memo(({ card, mealAt }: Props) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.face}>
+      <View style={styles.photo}>
+        <PlacePhoto place={card} />
+        <View style={styles.rating}>
+          <RatingPill place={card} overPhoto />
+        </View>
+        <Scrim>
+          <Text
+            variant="display"
+            tone="white"
+            heading
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {card.name}
+          </Text>
+          <PlaceFacts place={card} tone="white" withoutRating />
+        </Scrim>
+      </View>
+      <Stack gap="sm" padding="lg">
+        <CardNotes place={card} mealAt={mealAt} />
+        <View style={styles.credit}>
+          <GoogleCredit place={card} />
+        </View>
+      </Stack>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  face: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  photo: { flex: 1, minHeight: 140, overflow: 'hidden' },
+  rating: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    zIndex: 1,
+  },
+  credit: { flexDirection: 'row', marginRight: touchSize },
+}));

@@ -1,0 +1,17 @@
+import type { BallotCard, Place, Vote } from '../../domain';
+import { deckFeed } from '../api/votes';
+import { usePlace } from '../places';
+import { type Source, useFeed } from '../store';
+
+/** A place as its card shows it, or, once the vote's cards have expired, as Google has it now. */
+export function useVotePlace(
+  { groupId, id: voteId }: Vote,
+  placeId: string | undefined,
+): Source<Place | BallotCard | null> {
+  const deck = useFeed(deckFeed({ groupId, voteId }));
+  const card = deck.data?.cards.find(each => each.placeId === placeId);
+  const place = usePlace(
+    card || deck.status === 'loading' ? undefined : placeId,
+  );
+  return card ? { ...deck, data: card } : place;
+}

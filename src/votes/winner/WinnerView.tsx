@@ -1,0 +1,145 @@
+import { useWindowDimensions, View } from 'react-native';
+import type { Group, Vote, VoteResult } from '../../../domain';
+import {
+  Button,
+  Card,
+  Header,
+  IconButton,
+  ListRow,
+  Notice,
+  Screen,
+  SectionHeader,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Cautions, GoogleCredit, placeName, PlacePhoto } from '../../places';
+import { PlaceSheet, usePlaceSheet } from '../components/PlaceSheet';
+import { TooLateNotice } from '../components/TooLateNotice';
+import { lackOfSupport } from '../results/resultWords';
+import { Standings } from '../results/Standings';
+import { Celebration } from './Celebration';
+import { OnMyWay } from './OnMyWay';
+import { RunnerUp } from './RunnerUp';
+import { SettleOffer } from './SettleOffer';
+import { useWinner } from './useWinner';
+import { WinnerCard } from './WinnerCard';
+
+interface Props {
+  vote: Vote;
+  result: VoteResult;
+  winnerId: string;
+  group: Group;
+  tooLate: string | undefined;
+}
+
+export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
+  const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const winner = useWinner(vote, group, winnerId);
+  const { sheet, openPlace } = usePlaceSheet();
+  const place = winner.place.data;
+  const name = placeName(winner.place);
+
+  return (
+    <>
+      <Screen
+        header={
+          <Header
+            variant="overPhoto"
+            leave="close"
+            right={
+              place && (
+                <IconButton
+                  variant="floating"
+                  icon="share-outline"
+                  label="Share"
+                  onPress={() => winner.share(place)}
+                />
+              )
+            }
+          />
+        }
+        hero={
+          <View style={{ height: height * 0.38 }}>
+            <PlacePhoto place={place} placeId={winnerId} />
+          </View>
+        }
+        footer={
+          place && (
+            <Button
+              icon="navigate"
+              label="Directions"
+              onPress={() => winner.getDirections(place)}
+            />
+          )
+        }
+      >
+        <WinnerCard
+          vote={vote}
+          result={result}
+          place={winner.place}
+          supporters={winner.supporters}
+        />
+        {tooLate ? <TooLateNotice message={tooLate} /> : null}
+        {lackOfSupport(vote, result) && !winner.isOver ? (
+          <Notice
+            message="Nobody asked for this one, so feel free to try again."
+            action={{
+              label: 'Start a new vote',
+              onPress: () =>
+                navigation.replace('NewVote', { groupId: group.id }),
+            }}
+          />
+        ) : null}
+        <OnMyWay
+          vote={vote}
+          group={group}
+          dinner={winner.dinner}
+          isOver={winner.isOver}
+        />
+        {winner.settleBy !== undefined && (
+          <SettleOffer
+            vote={vote}
+            result={result}
+            winner={name}
+            endsAt={winner.settleBy}
+          />
+        )}
+        {place && (
+          <Card padding="md" gap="sm">
+            <ListRow
+              icon="location"
+              title={place.address || name}
+              subtitle="Hours and how to reach them"
+              chevron
+              onPress={() => openPlace(winnerId)}
+            />
+            {'cautions' in place && <Cautions cautions={place.cautions} />}
+          </Card>
+        )}
+        {winner.runnerUpId ? (
+          <RunnerUp
+            vote={vote}
+            winnerId={winnerId}
+            winner={name}
+            placeId={winner.runnerUpId}
+          />
+        ) : null}
+        {result.ballotCount > 0 && (
+          <>
+            <SectionHeader title="Final standings" />
+            <Standings
+              vote={vote}
+              group={group}
+              count={result}
+              ballots={winner.ballots}
+              preview={3}
+            />
+          </>
+        )}
+        <GoogleCredit place={place} />
+      </Screen>
+      <PlaceSheet vote={vote} {...sheet} />
+      <Celebration voteId={vote.id} closedAt={result.closedAt} />
+    </>
+  );
+}

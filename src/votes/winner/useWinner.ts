@@ -1,0 +1,53 @@
+import {
+  canSettle,
+  canSwitch,
+  directionsUrl,
+  type Group,
+  isDinnerOver,
+  personIn,
+  type Place,
+  runnerUpOf,
+  settleOfferEndsAt,
+  type Vote,
+} from '../../../domain';
+import { dinnerFeed } from '../../api/dinners';
+import { ballotsFeed } from '../../api/votes';
+import { toast } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { useFeed, useNow, useUserId } from '../../store';
+import { useOpenLink } from '../components/useOpenLink';
+import { supportersOf } from '../results/supportersOf';
+import { useVotePlace } from '../useVotePlace';
+import { voteKeyOf } from '../voteKeyOf';
+
+export function useWinner(vote: Vote, group: Group, winnerId: string) {
+  const { links } = useServices();
+  const openLink = useOpenLink();
+  const userId = useUserId();
+  const dinner = useFeed(dinnerFeed(vote)).data;
+  const ballots = useFeed(ballotsFeed(voteKeyOf(vote))).data ?? [];
+  const state = { vote, group, dinner, now: useNow() };
+  const isOver = isDinnerOver(dinner ?? vote, state.now);
+
+  return {
+    place: useVotePlace(vote, winnerId),
+    dinner,
+    ballots,
+    isOver,
+    supporters: supportersOf(winnerId, ballots).map(id => personIn(group, id)),
+    settleBy: canSettle(state, userId) ? settleOfferEndsAt(vote) : undefined,
+    runnerUpId:
+      !isOver && canSwitch(state, userId) ? runnerUpOf(vote) : undefined,
+    getDirections: (place: Place) => openLink(directionsUrl(place)),
+    share: (place: Place) =>
+      links
+        .share(
+          [
+            `${group.name} picked ${place.name}`,
+            place.address,
+            directionsUrl(place),
+          ].join('\n'),
+        )
+        .catch(() => toast('That couldn’t be shared.', { tone: 'error' })),
+  };
+}
