@@ -10,3 +10,4 @@ export * from './components/RatingPill';
 export { placesLearned } from './placeCache';
 export * from './placeWords';
 export * from './usePlaces';
+export * from './useOwnPlaces';

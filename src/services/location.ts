@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import type { Point } from '../../domain';
 
+export type Fix = Point | 'denied' | 'unavailable';
+
 export interface Locator {
   /** Asks for permission when it has not been given. */
-  locate(): Promise<Point | 'denied' | 'unavailable'>;
+  locate(): Promise<Fix>;
 }
 
 /** Fills its parent with the search centre and radius. Google's terms keep restaurants off it. */

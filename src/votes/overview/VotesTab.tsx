@@ -17,7 +17,7 @@ import { useFeed, useIsOnline } from '../../store';
 import { spacing } from '../../theme';
 import { OpenVoteCard } from './OpenVoteCard';
 import { PastVoteRow } from './PastVoteRow';
-import { useMyOpenVotes } from './useMyOpenVotes';
+import { useMyOpenVotes, useRunningVote } from './useMyOpenVotes';
 
 /** A group's open votes, over its past winners. */
 export function VotesTab({ group }: { group: Group }) {
@@ -27,8 +27,7 @@ export function VotesTab({ group }: { group: Group }) {
   const openVotes = useMyOpenVotes(groupId).data ?? [];
   const past = useFeed(pastVotesFeed(groupId));
   const hasPast = Boolean(past.data?.length);
-  // A group has one open vote at a time, apart from those of its planned dinners.
-  const running = openVotes.find(vote => vote.eventId === null);
+  const running = useRunningVote(groupId);
 
   return (
     <Screen

@@ -14,3 +14,7 @@ export function useMyOpenVotes(groupId?: string): Source<Vote[]> {
     return { ...votes, data: wanted && sortBy(wanted, ['deadline']) };
   }, [groupId, votes]);
 }
+
+/** The vote that keeps a group from starting another: its planned dinners have their own. */
+export const useRunningVote = (groupId: string) =>
+  useMyOpenVotes(groupId).data?.find(vote => vote.eventId === null);

@@ -1,8 +1,21 @@
 import type { Cuisine, GroupKey } from '../../../domain';
 import type { Screens } from '../../types/navigation';
+import NewVoteScreen from './screens/NewVoteScreen';
 
-export type NewVoteRoutes = {
-  NewVote: GroupKey & { ownPlaceIds?: string[]; cuisines?: Cuisine[] };
+/** What another screen can fill in beforehand. */
+export type HeadStart = {
+  ownPlaceIds?: string[];
+  cuisines?: Cuisine[];
+  mealAt?: number;
 };
 
-export const newVoteScreens: Screens<NewVoteRoutes> = {};
+export type NewVoteRoutes = {
+  NewVote: GroupKey & HeadStart;
+};
+
+export const newVoteScreens: Screens<NewVoteRoutes> = {
+  NewVote: {
+    component: NewVoteScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+};

@@ -1,0 +1,5 @@
+export * from './distance';
+export * from './SearchCenterButton';
+export * from './SearchCenterSheet';
+export * from './useSearchCenter';
+export * from './obstacleWords';

@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { AddressMatch } from '../../domain';
+import { useServices } from '../context/ServicesContext';
+import type { Fix } from '../services/location';
+import { useAppDispatch, useAppSelector } from '../store';
+import { addressChosen, nearMeChosen } from './state';
+
+const pointOf = (fix: Fix | 'locating' | undefined) =>
+  typeof fix === 'object' ? fix : undefined;
+
+/**
+ * Where to look for places: the address last chosen, or else the phone's location, which it asks for on mounting.
+ * Hand the result to a SearchCenterButton and a SearchCenterSheet.
+ */
+export function useSearchCenter() {
+  const { locator } = useServices();
+  const dispatch = useAppDispatch();
+  const address = useAppSelector(state => state.searchCenter.address);
+  const [fix, setFix] = useState<Fix | 'locating'>();
+  const [isChoosing, setChoosing] = useState(false);
+  const lastLocating = useRef<Promise<Fix>>(undefined);
+
+  async function locate() {
+    setFix('locating');
+    lastLocating.current = locator.locate();
+    const found = await lastLocating.current;
+    setFix(found);
+    return pointOf(found);
+  }
+
+  const followsPhone = !address;
+  const locateUnlessKnown = useEffectEvent(() => pointOf(fix) ?? locate());
+  useEffect(() => {
+    if (followsPhone) {
+      locateUnlessKnown();
+    }
+  }, [followsPhone]);
+
+  return {
+    center: address?.center ?? pointOf(fix),
+    addressLabel: address?.label,
+    isLocating: fix === 'locating',
+    /** Why the phone's location is not to be had. */
+    obstacle: fix === 'denied' || fix === 'unavailable' ? fix : undefined,
+    isChoosing,
+    startChoosing: () => setChoosing(true),
+    stopChoosing: () => setChoosing(false),
+
+    /** Waits for a fix that is on its way. With no centre to give, it opens the sheet. */
+    async requireCenter() {
+      const center = address?.center ?? pointOf(await lastLocating.current);
+      setChoosing(!center);
+      return center;
+    },
+
+    async chooseNearMe() {
+      if (await locate()) {
+        dispatch(nearMeChosen());
+        setChoosing(false);
+      }
+    },
+
+    chooseAddress(chosen: AddressMatch) {
+      dispatch(addressChosen({ ...chosen, chosenAt: Date.now() }));
+      setChoosing(false);
+    },
+  };
+}
+
+export type SearchCenter = ReturnType<typeof useSearchCenter>;

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MINUTE, needsMealTime, VOTE_MINUTES } from '../../../../domain';
+import {
+  Card,
+  Chip,
+  ChipGroup,
+  Divider,
+  FieldError,
+  ListRow,
+  Row,
+  Segmented,
+  Sheet,
+  Text,
+} from '../../../components';
+import { useNow } from '../../../store';
+import { dayAndTimeWords, lengthWords } from '../../../time';
+import { DateTimeSheet } from '../../../time/DateTimeSheet';
+import type { VoteForm } from '../useVoteChoices';
+
+const LENGTHS = [
+  VOTE_MINUTES.min,
+  15,
+  30,
+  45,
+  60,
+  120,
+  180,
+  360,
+  720,
+  1440,
+  VOTE_MINUTES.max,
+];
+
+const modeOptions = [
+  { value: 'swipe', label: 'Swipe' },
+  { value: 'rank', label: 'Rank' },
+] as const;
+
+const briefly = (minutes: number) =>
+  minutes < 60 ? `${minutes} min` : lengthWords(minutes * MINUTE);
+
+/** How people vote, for how long, and when they eat if that is not now. */
+export function TimingCard({ form }: { form: VoteForm }) {
+  const { mode, minutes, mealAt } = form.choices;
+  const now = useNow();
+  // A phone shows one sheet at a time, so the meal's waits for the deadline's to leave.
+  const [sheet, setSheet] = useState<'deadline' | 'mealNext' | 'meal'>();
+  const closeSheet = () => setSheet(undefined);
+  const mealProblem = form.problemWithMealAt(mealAt);
+
+  function chooseLength(length: number) {
+    form.changeMinutes(length);
+    setSheet(needsMealTime(length) ? 'mealNext' : undefined);
+  }
+
+  return (
+    <Card padding="md">
+      <Row wrap>
+        <Segmented
+          label="How to vote"
+          options={modeOptions}
+          value={mode}
+          onChange={next => form.change({ mode: next })}
+          style={styles.mode}
+        />
+        <Chip
+          role="button"
+          selected
+          icon="time-outline"
+          label={`Ends in ${briefly(minutes)}`}
+          onPress={() => setSheet('deadline')}
+        />
+      </Row>
+      {mealAt !== undefined && (
+        <>
+          <Divider />
+          <ListRow
+            icon="calendar"
+            overline="We eat"
+            title={dayAndTimeWords(mealAt, now)}
+            chevron
+            onPress={() => setSheet('meal')}
+          />
+          {mealProblem && <FieldError message={mealProblem} />}
+          <DateTimeSheet
+            title="When do you eat?"
+            visible={sheet === 'meal'}
+            value={mealAt}
+            problemWith={form.problemWithMealAt}
+            onChange={time => form.change({ mealAt: time })}
+            onClose={closeSheet}
+          />
+        </>
+      )}
+      <Sheet
+        title="How long to vote?"
+        visible={sheet === 'deadline'}
+        onClose={closeSheet}
+        onHidden={() => setSheet(next => (next === 'mealNext' ? 'meal' : next))}
+      >
+        <Text tone="muted">It ends sooner once everyone has voted.</Text>
+        <ChipGroup>
+          {LENGTHS.map(length => (
+            <Chip
+              key={length}
+              role="radio"
+              label={briefly(length)}
+              selected={length === minutes}
+              onPress={() => chooseLength(length)}
+            />
+          ))}
+        </ChipGroup>
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ mode: { flexGrow: 1, flexBasis: 110 } });

@@ -1,0 +1,87 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import {
+  type Filter,
+  type Group,
+  MAX_OWN_PLACES,
+  roundCenter,
+  type VoteStart,
+} from '../../../domain';
+import { toast } from '../../components';
+import { useSearchCenter } from '../../location';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useOwnPlaces } from '../../places';
+import { useAction } from '../../store';
+import type { HeadStart } from './routes';
+import { useVoteChoices } from './useVoteChoices';
+
+/** An answer of the server's that leaves the group without a vote. */
+export type Setback = Exclude<VoteStart, { voteId: string }>;
+
+/** What to do differently at the next try. */
+export type Remedy = { filters?: Filter; ownPlaceIds?: string[] };
+
+export function useNewVote(group: Group, headStart: HeadStart) {
+  const navigation = useAppNavigation();
+  const form = useVoteChoices(group, headStart);
+  const where = useSearchCenter();
+  const ownPlaces = useOwnPlaces(MAX_OWN_PLACES);
+  const starting = useAction('startVote');
+  // One id for every try, so that a try whose reply was lost starts no second vote.
+  const [voteId] = useState(() => nanoid());
+  const [setback, setSetback] = useState<Setback>();
+  const groupId = group.id;
+
+  const backToForm = () => setSetback(undefined);
+  usePreventRemove(setback !== undefined, backToForm);
+
+  async function start({
+    filters = form.choices.filters,
+    ownPlaceIds = ownPlaces.ids,
+  }: Remedy = {}) {
+    backToForm();
+    form.change({ filters });
+    ownPlaces.set(ownPlaceIds);
+    const center = where.center ?? (await where.requireCenter());
+    if (!center || !navigation.isFocused()) {
+      return;
+    }
+    const { reply } = await starting.run({
+      ...form.choices,
+      groupId,
+      voteId,
+      filters,
+      ownPlaceIds,
+      center: roundCenter(center),
+    });
+    if (!reply || !navigation.isFocused()) {
+      return;
+    }
+    if (!('voteId' in reply)) {
+      return setSetback(reply);
+    }
+    if (reply.outcome === 'alreadyOpen') {
+      toast('Someone beat you to it. Here’s their vote.', { tone: 'info' });
+    }
+    navigation.replace('Vote', { groupId, voteId: reply.voteId });
+  }
+
+  return {
+    form,
+    where,
+    ownPlaces,
+    setback,
+    isBuilding: starting.isBusy,
+    problem: starting.problem,
+    start,
+    backToForm,
+    reset() {
+      form.reset();
+      ownPlaces.set([]);
+      starting.clearProblem();
+    },
+  };
+}
+
+export type NewVote = ReturnType<typeof useNewVote>;

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import {
+  defaultFilters,
+  type Filter,
+  type Group,
+  needsMealTime,
+  scheduleVote,
+  type VoteMode,
+} from '../../../domain';
+import { useNow } from '../../store';
+import { mealTimeWarning, suggestMealTime } from './mealTime';
+import type { HeadStart } from './routes';
+
+const USUAL_MINUTES = 30;
+
+export interface Choices {
+  mode: VoteMode;
+  filters: Filter;
+  minutes: number;
+  /** Left out when the meal is now. */
+  mealAt?: number;
+}
+
+/** What the starter has chosen so far. It opens with the group's last choices. */
+export function useVoteChoices(group: Group, headStart: HeadStart) {
+  const now = useNow();
+  const timing = { minutes: USUAL_MINUTES, mealAt: headStart.mealAt };
+  const [choices, setChoices] = useState<Choices>({
+    ...timing,
+    mode: group.lastMode,
+    filters: {
+      ...group.lastFilters,
+      cuisines: headStart.cuisines ?? group.lastFilters.cuisines,
+    },
+  });
+
+  const change = (changes: Partial<Choices>) =>
+    setChoices(before => ({ ...before, ...changes }));
+
+  function mealTimeFor(minutes: number) {
+    if (headStart.mealAt !== undefined) {
+      return choices.mealAt;
+    }
+    if (!needsMealTime(minutes)) {
+      return undefined;
+    }
+    const { deadline } = scheduleVote({ minutes }, now);
+    return choices.mealAt && choices.mealAt >= deadline
+      ? choices.mealAt
+      : suggestMealTime(deadline);
+  }
+
+  return {
+    choices,
+    change,
+    changeFilters: (changes: Partial<Filter>) =>
+      setChoices(before => ({
+        ...before,
+        filters: { ...before.filters, ...changes },
+      })),
+    changeMinutes: (minutes: number) =>
+      change({ minutes, mealAt: mealTimeFor(minutes) }),
+    problemWithMealAt: (mealAt: number | undefined) =>
+      mealTimeWarning({ minutes: choices.minutes, mealAt }, now),
+    reset: () =>
+      setChoices({ ...timing, mode: 'swipe', filters: defaultFilters }),
+  };
+}
+
+export type VoteForm = ReturnType<typeof useVoteChoices>;
+
+export type FilterProps = {
+  filters: Filter;
+  onChange(changes: Partial<Filter>): void;
+};
