@@ -15,3 +15,11 @@ export function personIn(group: Pick<Group, 'members'>, id: string): Person {
     photoUrl: member?.photoUrl ?? null,
   };
 }
+
+/** The owner first, then everyone else in the order they joined. */
+export const peopleIn = (
+  group: Pick<Group, 'members' | 'memberIds' | 'ownerId'>,
+) =>
+  [...new Set([group.ownerId, ...group.memberIds])].map(id =>
+    personIn(group, id),
+  );

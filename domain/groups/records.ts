@@ -16,6 +16,7 @@ export interface Group {
   name: string;
   type: GroupType;
   ownerId: string;
+  /** In the order they joined. */
   memberIds: string[];
   members: Record<string, Member>;
   inviteCode: string;
@@ -32,4 +33,6 @@ export interface Group {
 
 export const groupCollections = {
   groups: () => collectionAt<Group>('groups'),
+  /** Groups whose contents may still be there. Each has its group's id. */
+  deletedGroups: () => collectionAt<{ deletedAt: number }>('deletedGroups'),
 };

@@ -3,7 +3,7 @@ import { Refusal } from '../../domain';
 import type { Server } from '../core/server';
 
 /** The group, for one of its members. To anyone else a group that exists looks like one that does not. */
-export async function readGroupAs(
+export async function findGroupAs(
   { db }: Server,
   groupId: string,
   uid: string,
@@ -11,7 +11,13 @@ export async function readGroupAs(
 ) {
   const ref = db.groups().doc(groupId);
   const group = (await (tx ? tx.get(ref) : ref.get())).data();
-  if (!group?.memberIds.includes(uid)) {
+  return group?.memberIds.includes(uid) ? group : undefined;
+}
+
+/** The same, refusing anyone else. */
+export async function readGroupAs(...asked: Parameters<typeof findGroupAs>) {
+  const group = await findGroupAs(...asked);
+  if (!group) {
     throw new Refusal('notMember');
   }
   return group;

@@ -1,0 +1,14 @@
+import type { User } from '../accounts/records';
+import type { Group } from './records';
+
+export const FREE_GROUP_LIMIT = 3;
+export const MEMBER_LIMIT = 50;
+export const GROUP_NAME_LIMIT = 40;
+
+export const hasPremium = (
+  { premiumUntil }: Pick<User, 'premiumUntil'>,
+  now: number,
+) => premiumUntil !== null && premiumUntil > now;
+
+export const isGroupFull = ({ memberIds }: Pick<Group, 'memberIds'>) =>
+  memberIds.length >= MEMBER_LIMIT;

@@ -1,0 +1,34 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { MINUTE } from '../../domain';
+import type { Server } from '../core/server';
+import { attemptEach } from '../core/sweep';
+import { followMembership } from '../votes/followMembership';
+
+/** Longer than any request that was under way when its group was deleted. */
+const LAST_WRITES = 2 * MINUTE;
+
+/** Shuts everyone out at once, and leaves a marker by which the sweep finishes the job after a crash. */
+export async function dissolve(
+  server: Server,
+  tx: Transaction,
+  groupId: string,
+) {
+  const { db, now } = server;
+  await followMembership(server, tx, groupId, []);
+  tx.delete(db.groups().doc(groupId));
+  tx.set(db.deletedGroups().doc(groupId), { deletedAt: now() });
+}
+
+export const clearContents = ({ db }: Server, groupId: string) =>
+  db.firestore.recursiveDelete(db.groups().doc(groupId));
+
+export async function clearDeletedGroups(server: Server) {
+  const markers = await server.db
+    .deletedGroups()
+    .where('deletedAt', '<=', server.now() - LAST_WRITES)
+    .get();
+  await attemptEach(markers.docs, async marker => {
+    await clearContents(server, marker.id);
+    await marker.ref.delete();
+  });
+}

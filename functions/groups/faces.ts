@@ -1,0 +1,43 @@
+import { isEqual, pick } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { type Face, type Member, Refusal, type User } from '../../domain';
+import type { Server } from '../core/server';
+import { whenWritten } from '../core/triggers';
+
+const faceOf = (face: Face): Face => pick(face, ['displayName', 'photoUrl']);
+
+/** Reads the profile in the transaction, so a name that changes at this moment is not missed. */
+export async function newMember(
+  { db, now }: Server,
+  tx: Transaction,
+  uid: string,
+): Promise<Member> {
+  const user = (await tx.get(db.users().doc(uid))).data();
+  if (!user) {
+    throw new Refusal('signedOut');
+  }
+  return { ...faceOf(user), joinedAt: now() };
+}
+
+/** Profiles are private, so each group holds its own copy of its members' names and photos. */
+export const copyFaceToGroups = whenWritten<User>()(
+  'copyFaceToGroups',
+  'users/{uid}',
+  async ({ db }, { params: { uid }, before, after }) => {
+    if (!before || !after || isEqual(faceOf(before), faceOf(after))) {
+      return;
+    }
+    await db.transaction(async tx => {
+      const user = (await tx.get(db.users().doc(uid))).data();
+      if (!user) {
+        return;
+      }
+      const groups = await tx.get(
+        db.groups().where('memberIds', 'array-contains', uid),
+      );
+      for (const { ref } of groups.docs) {
+        tx.set(ref, { members: { [uid]: faceOf(user) } }, { merge: true });
+      }
+    });
+  },
+);

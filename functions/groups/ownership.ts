@@ -1,0 +1,30 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  FREE_GROUP_LIMIT,
+  type Group,
+  hasPremium,
+  Refusal,
+} from '../../domain';
+import type { Server } from '../core/server';
+
+export function requireOwner(group: Group, uid: string) {
+  if (group.ownerId !== uid) {
+    throw new Refusal('ownerOnly');
+  }
+}
+
+/** Counted in the transaction that adds the group, so simultaneous requests cannot share the last place. */
+export async function mayOwnAnother(
+  { db, now }: Server,
+  tx: Transaction,
+  uid: string,
+) {
+  const user = (await tx.get(db.users().doc(uid))).data();
+  if (user && hasPremium(user, now())) {
+    return true;
+  }
+  const owned = await tx.get(
+    db.groups().where('ownerId', '==', uid).limit(FREE_GROUP_LIMIT),
+  );
+  return owned.size < FREE_GROUP_LIMIT;
+}

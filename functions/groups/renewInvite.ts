@@ -1,0 +1,12 @@
+import { defineAction } from '../core/feature';
+import { freshInvite } from './freshInvite';
+import { requireOwner } from './ownership';
+import { readGroupAs } from './readGroupAs';
+
+export const renewInvite = defineAction('renewInvite', {
+  run: (server, { groupId }, { uid }) =>
+    server.db.transaction(async tx => {
+      requireOwner(await readGroupAs(server, groupId, uid, tx), uid);
+      tx.update(server.db.groups().doc(groupId), await freshInvite(server, tx));
+    }),
+});
