@@ -1,10 +1,26 @@
 import { round } from 'es-toolkit';
-import { getDistance } from 'geolib';
+import { getBoundsOfDistance, getDistance } from 'geolib';
 import type { Place, Point } from './records';
 
 /** In a straight line, to the metre. */
 export const distanceKm = (from: Point, to: Point) =>
   getDistance(from, to) / 1000;
+
+export interface Circle {
+  center: Point;
+  radiusKm: number;
+}
+
+/** The box around a circle. Across the date line, `west` is greater than `east`. */
+export function boxAround({ center, radiusKm }: Circle) {
+  const [low, high] = getBoundsOfDistance(center, radiusKm * 1000);
+  return {
+    south: low.latitude,
+    west: low.longitude,
+    north: high.latitude,
+    east: high.longitude,
+  };
+}
 
 /** To about 100 m, because a vote's centre may be someone's home. */
 export const roundCenter = ({ lat, lng }: Point): Point => ({

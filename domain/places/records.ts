@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { collectionAt } from '../core';
+import { collectionAt, HOUR } from '../core';
+
+/** How long Google's content is kept. It outlasts the longest vote. */
+export const PLACE_LIFETIME = 72 * HOUR;
 
 export const pointSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -50,6 +53,12 @@ export interface Place extends Point {
   fetchedAt: number;
 }
 
+export interface CachedPlace extends Place {
+  /** When each photo last had its second look-up, by its position in `photoRefs`. */
+  photosRetriedAt?: Record<number, number>;
+  purgeAt: number;
+}
+
 export const placeCollections = {
-  places: () => collectionAt<Place & { purgeAt: number }>('places'),
+  places: () => collectionAt<CachedPlace>('places'),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../core';
-import { type Place, type Point, pointSchema } from './records';
+import { type Credit, type Place, type Point, pointSchema } from './records';
 
 export const PLACES_PER_LOAD = 20;
 
@@ -31,12 +31,15 @@ export interface AddressMatch {
 export interface PlaceReplies {
   findAddress: { matches: AddressMatch[] };
   searchPlaces: { places: Place[] };
+  /** An id in neither list could not be loaded just now. */
   loadPlaces: { places: Place[]; retiredIds: string[] };
-  lookUpPhoto: { url: string | null };
+  /** The credit comes along because a renewed photo may be another author's. */
+  lookUpPhoto: { url: string | null; credit?: Credit };
 }
 
 export const placeRefusals = {
   googleUnavailable:
     'Google Maps isn’t answering right now. Try again in a moment.',
   addressNotFound: 'We couldn’t find that address. Try adding the town.',
+  placeGone: 'One of your own places has closed down. Remove it to carry on.',
 };

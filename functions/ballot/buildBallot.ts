@@ -1,0 +1,113 @@
+import { differenceBy, intersectionBy, omit } from 'es-toolkit';
+import { logger } from 'firebase-functions';
+import {
+  type BallotCard,
+  type BallotFailure,
+  type BallotWish,
+  failedFilters,
+  type FilterName,
+  filterToLoosen,
+  isTrading,
+  pickBallot,
+  type Place,
+  Refusal,
+  widen,
+  WIDEN_BELOW,
+} from '../../domain';
+import type { Server } from '../core/server';
+import { cachePlaces, readCachedArea } from '../places/placeCache';
+import { readPlaces } from '../places/readPlaces';
+import { withFirstPhoto } from '../places/withFirstPhoto';
+import { countCards, findPlaces } from './findPlaces';
+
+export interface BallotOrder extends Omit<BallotWish, 'ownPlaces'> {
+  ownPlaceIds?: string[];
+}
+
+export type BuiltBallot = (
+  | { outcome: 'built'; cards: BallotCard[]; widenedToKm: number | null }
+  | { outcome: 'failed'; failure: BallotFailure }
+  | { outcome: 'ownPlaceFiltered'; placeId: string; loosen: FilterName }
+) & {
+  /** The cache being written. It never rejects: use the cards first, then await it before answering. */
+  cached: Promise<unknown>;
+};
+
+async function readOwnPlaces(server: Server, placeIds: string[]) {
+  const { places, retiredIds, hasGoogleFailed } = await readPlaces(server, placeIds);
+  if (retiredIds.length > 0 || !places.every(isTrading)) {
+    throw new Refusal('placeGone');
+  }
+  return hasGoogleFailed ? undefined : places;
+}
+
+async function placesFromCache(server: Server, wish: BallotWish) {
+  const within = ({ center, filters: { radiusKm } }: BallotWish) =>
+    readCachedArea(server, { center, radiusKm });
+  const near = await within(wish);
+  return countCards(near, wish).near >= WIDEN_BELOW
+    ? near
+    : [...near, ...(await within(widen(wish)))];
+}
+
+const idOf = (place: Place) => place.placeId;
+
+/** Searches, picks the cards and looks up their photos. It serves one diner as well as a group. */
+export async function buildBallot(
+  server: Server,
+  { ownPlaceIds = [], ...order }: BallotOrder,
+): Promise<BuiltBallot> {
+  const cache = (places: Place[]) =>
+    cachePlaces(server, places).catch(error => logger.error(error));
+  const failed = (failure: BallotFailure, seen: Place[] = []): BuiltBallot => ({
+    outcome: 'failed',
+    failure,
+    cached: cache(seen),
+  });
+
+  const ownPlaces = await readOwnPlaces(server, ownPlaceIds);
+  if (!ownPlaces) {
+    return failed({ cause: 'googleUnavailable' });
+  }
+  for (const place of ownPlaces) {
+    const [loosen] = failedFilters(place, order);
+    if (loosen) {
+      const { placeId } = place;
+      return { outcome: 'ownPlaceFiltered', placeId, loosen, cached: cache([]) };
+    }
+  }
+
+  const wish = { ...order, ownPlaces };
+  const { places: found, hasGoogleFailed } = await findPlaces(server, wish);
+  const kept = hasGoogleFailed ? await placesFromCache(server, wish) : [];
+  const picked = pickBallot({
+    ...wish,
+    places: [...found, ...differenceBy(kept, found, idOf)],
+  });
+  if (picked.length === 0) {
+    return failed(
+      hasGoogleFailed
+        ? { cause: 'googleUnavailable' }
+        : { cause: 'noMatch', loosen: filterToLoosen(found, wish) },
+      found,
+    );
+  }
+
+  // A Google that answered no search is not waited on again for photos.
+  const isGoogleDown = hasGoogleFailed && found.length === 0;
+  const lookUps = picked.map(card =>
+    isGoogleDown ? card : withFirstPhoto(server.google, card),
+  );
+  const restCached = cache(differenceBy(found, picked, idOf));
+  const cards = await Promise.all(lookUps);
+  const freshCards = intersectionBy(cards, found, idOf).map(card =>
+    omit(card, ['distanceKm', 'reason', 'cautions']),
+  );
+  const isWidened = cards.some(card => card.distanceKm > wish.filters.radiusKm);
+  return {
+    outcome: 'built',
+    cards,
+    widenedToKm: isWidened ? widen(wish).filters.radiusKm : null,
+    cached: Promise.all([restCached, cache(freshCards)]),
+  };
+}

@@ -1,0 +1,110 @@
+import { compact, isEqual, uniqBy } from 'es-toolkit';
+import {
+  BALLOT_SIZE,
+  type BallotWish,
+  candidatesFor,
+  conflictsWithNeeds,
+  countNeeds,
+  type Place,
+  widen,
+  WIDEN_BELOW,
+} from '../../domain';
+import type { Server } from '../core/server';
+import { ignoreFailure } from '../google/askGoogle';
+import { type BallotSearch, searchesFor } from './searchesFor';
+
+const EXTRA_SEARCHES = 3;
+
+interface Finding {
+  search: BallotSearch;
+  places: Place[];
+  hasMore: boolean;
+  nextPageToken?: string;
+}
+
+const placesIn = (findings: Finding[]) =>
+  uniqBy(
+    findings.flatMap(finding => finding.places),
+    place => place.placeId,
+  );
+
+/** How many cards these places would give without a conflict, and how many of them inside the radius. */
+export function countCards(places: Place[], wish: BallotWish) {
+  const needs = countNeeds(wish.members);
+  const own = wish.ownPlaces?.length ?? 0;
+  const suitable = candidatesFor(places, wish).filter(
+    place => !conflictsWithNeeds(place, needs),
+  );
+  const near = suitable.filter(place => place.distanceKm <= wish.filters.radiusKm);
+  return { all: own + suitable.length, near: own + near.length };
+}
+
+/** A Nearby Search that came back short has shown every place of its types. */
+function couldFindMore(search: BallotSearch, findings: Finding[]) {
+  const isExhausted = (type: string) =>
+    findings.some(
+      ({ search: done, hasMore }) =>
+        done.method === 'nearby' &&
+        !hasMore &&
+        done.radiusKm >= search.radiusKm &&
+        done.types.includes(type),
+    );
+  const types = search.method === 'nearby' ? search.types : [search.type];
+  return (
+    !types.every(isExhausted) &&
+    !findings.some(finding => isEqual(finding.search, search))
+  );
+}
+
+function bestFallback(wish: BallotWish, findings: Finding[], now: number) {
+  const nextPages = findings.flatMap(({ search, nextPageToken: pageToken }) =>
+    pageToken && search.radiusKm === wish.filters.radiusKm
+      ? [{ ...search, pageToken }]
+      : [],
+  );
+  return [...nextPages, ...searchesFor(wish, now).fallbacks].find(search =>
+    couldFindMore(search, findings),
+  );
+}
+
+/** The search most likely to lengthen a short ballot, with `left` searches still allowed. */
+function nextSearch(wish: BallotWish, findings: Finding[], left: number, now: number) {
+  const { all, near } = countCards(placesIn(findings), wish);
+  if (all >= (wish.size ?? BALLOT_SIZE)) {
+    return undefined;
+  }
+  const inside = bestFallback(wish, findings, now);
+  if (near >= WIDEN_BELOW || (inside && left === EXTRA_SEARCHES)) {
+    return inside;
+  }
+  const wider = bestFallback(widen(wish), findings, now);
+  const isLastResort = all === 0 && (!wider || left === 1);
+  return isLastResort
+    ? bestFallback(widen({ ...wish, members: [] }), findings, now)
+    : wider;
+}
+
+/** Asks Google for places to build a ballot from: up to three searches at once, then up to three more while it is short. */
+export async function findPlaces(
+  { google, now }: Pick<Server, 'google' | 'now'>,
+  wish: BallotWish,
+) {
+  const startedAt = now();
+  const run = (search: BallotSearch) =>
+    google
+      .search(search, startedAt)
+      .then((found): Finding => ({ search, ...found }), ignoreFailure());
+
+  const answers = await Promise.all(searchesFor(wish, startedAt).opening.map(run));
+  for (let left = EXTRA_SEARCHES; left > 0 && answers.every(Boolean); left--) {
+    const search = nextSearch(wish, compact(answers), left, startedAt);
+    if (!search) {
+      break;
+    }
+    answers.push(await run(search));
+  }
+  return {
+    places: placesIn(compact(answers)),
+    hasGoogleFailed: !answers.every(Boolean),
+  };
+}

@@ -1,0 +1,19 @@
+import type { Place } from '../../domain';
+import { ignoreFailure } from '../google/askGoogle';
+import type { GoogleClient } from '../google/client';
+
+/** Looks up the photo that a card leads with, once for everyone. A failure leaves it to `lookUpPhoto`. */
+export async function withFirstPhoto<Shown extends Place>(
+  google: GoogleClient,
+  place: Shown,
+): Promise<Shown> {
+  const [photoRef] = place.photoRefs;
+  if (!photoRef || place.photoUrls?.[0]) {
+    return place;
+  }
+  const url = await google.photoUrl(photoRef).catch(ignoreFailure());
+  if (url === null) {
+    return { ...place, photoRefs: [], photoCredits: [] };
+  }
+  return url ? { ...place, photoUrls: { ...place.photoUrls, 0: url } } : place;
+}
