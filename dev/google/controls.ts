@@ -2,10 +2,17 @@ import { z } from 'zod';
 import type { Charge } from './billing';
 
 /**
- * `refusing` is a key that is switched off, and `quota` one that is spent. `slow` never answers.
+ * `unavailable` is an outage, `refusing` a key that is switched off, and `quota` one that is spent. `slow` never answers.
  * `empty` matches nothing, and `sparse` leaves out all but each place's id, name, position and types.
  */
-export const googleFaults = ['refusing', 'quota', 'slow', 'empty', 'sparse'] as const;
+export const googleFaults = [
+  'unavailable',
+  'refusing',
+  'quota',
+  'slow',
+  'empty',
+  'sparse',
+] as const;
 
 export type GoogleFault = (typeof googleFaults)[number];
 

@@ -5,6 +5,7 @@ const statuses = {
   403: 'PERMISSION_DENIED',
   404: 'NOT_FOUND',
   429: 'RESOURCE_EXHAUSTED',
+  503: 'UNAVAILABLE',
 };
 
 export class ApiError extends Error {
@@ -19,7 +20,12 @@ export class ApiError extends Error {
 }
 
 /** Answers in Google's envelope. Whatever a schema or the body parser threw is a bad request. */
-export const answerError: ErrorRequestHandler = (error, _request, response, _next) => {
+export const answerError: ErrorRequestHandler = (
+  error,
+  _request,
+  response,
+  _next,
+) => {
   const { code, message, reason } =
     error instanceof ApiError ? error : new ApiError(400, String(error));
   const details = reason && [

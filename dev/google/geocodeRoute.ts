@@ -51,6 +51,9 @@ export const geocodeRoute = ({ town, conditions }: World) =>
     if (key !== STAND_IN_KEY || fault === 'refusing') {
       return fail('REQUEST_DENIED');
     }
+    if (fault === 'unavailable') {
+      return fail('UNKNOWN_ERROR');
+    }
     if (fault === 'quota') {
       return fail('OVER_QUERY_LIMIT');
     }
@@ -59,5 +62,8 @@ export const geocodeRoute = ({ town, conditions }: World) =>
     }
     conditions.charges.push(geocodeCharge);
     const results = fault === 'empty' ? [] : geocode(town, address);
-    response.json({ status: results.length > 0 ? 'OK' : 'ZERO_RESULTS', results });
+    response.json({
+      status: results.length > 0 ? 'OK' : 'ZERO_RESULTS',
+      results,
+    });
   });

@@ -69,6 +69,9 @@ const checkKey =
     if (key !== STAND_IN_KEY) {
       throw new ApiError(400, 'API key not valid.', 'API_KEY_INVALID');
     }
+    if (conditions.fault === 'unavailable') {
+      throw new ApiError(503, 'The service is unavailable.');
+    }
     if (conditions.fault === 'refusing') {
       throw new ApiError(403, 'The API is switched off.', 'SERVICE_DISABLED');
     }
@@ -102,12 +105,11 @@ export async function startGoogleStandIn({
   await once(server, 'listening');
 
   const origin = `http://${HOST}:${(server.address() as AddressInfo).port}`;
-  const change = (wanted: GoogleChange) => applyChange(world.conditions, wanted);
+  const change = (wanted: GoogleChange) =>
+    applyChange(world.conditions, wanted);
   return {
     origin,
     apiKey: STAND_IN_KEY,
-    /** For `createGoogleClient`. */
-    settings: { apiKey: STAND_IN_KEY, placesOrigin: origin, geocodingOrigin: origin },
     town: world.town,
     usage: () => usageOf(world.conditions.charges),
     resetUsage: () => change({ resetUsage: true }),

@@ -7,6 +7,7 @@ import { pages } from '../../functions/features';
 import { createGoogleClient } from '../../functions/google/client';
 import { origins } from '../addresses';
 import { googleAt } from '../functions/googleAt';
+import { startGoogleStandIn } from '../google';
 import { inProject } from '../stack/folders';
 import { serve } from '../stack/serve';
 import { callableRoute } from './callable';
@@ -14,6 +15,7 @@ import { openServer } from './openServer';
 import { freshId } from './people';
 
 interface TestServerOptions {
+  google?: Parameters<typeof startGoogleStandIn>[0];
   services?: Partial<ServerServices>;
 }
 
@@ -36,6 +38,7 @@ async function loadRules(projectId: string) {
 export async function startTestServer(options: TestServerOptions = {}) {
   const projectId = `demo-${freshId()}`;
   await loadRules(projectId);
+  const googleStandIn = await startGoogleStandIn(options.google);
   const routes = express();
   const { origin, close: stopServing } = await serve(routes);
   const mail: Mail[] = [];
@@ -43,7 +46,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const server = openServer(
     { projectId, functionsUrl: origin, linkOrigin: origin },
     {
-      google: createGoogleClient(googleAt({ origin, apiKey: 'none' })),
+      google: createGoogleClient(googleAt(googleStandIn)),
       sendMail: async sent => mail.push(sent),
       ...options.services,
     },
@@ -55,11 +58,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
   return {
     ...server,
     origin,
+    googleStandIn,
     mail,
     mailTo: async (email: string) => mail.filter(({ to }) => to === email),
     async close() {
       stopServing();
       await server.close();
+      await googleStandIn.close();
     },
   };
 }

@@ -11,9 +11,14 @@ export interface Circle {
   radiusKm: number;
 }
 
+type Corner = { latitude: number; longitude: number };
+
 /** The box around a circle. Across the date line, `west` is greater than `east`. */
 export function boxAround({ center, radiusKm }: Circle) {
-  const [low, high] = getBoundsOfDistance(center, radiusKm * 1000);
+  const [low, high] = getBoundsOfDistance(center, radiusKm * 1000) as [
+    Corner,
+    Corner,
+  ];
   return {
     south: low.latitude,
     west: low.longitude,
