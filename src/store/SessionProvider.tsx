@@ -2,6 +2,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
+import { copyDraftsToServer } from '../votes/ballot/copyDrafts';
 import { followSignIn } from './followSignIn';
 import type { Session } from './openSession';
 
@@ -17,6 +18,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
       if (state === 'background') {
         wasAway = true;
         session?.save();
+        session?.store.dispatch(copyDraftsToServer());
       } else if (state === 'active' && wasAway) {
         wasAway = false;
         session?.catchUp();
