@@ -90,6 +90,6 @@ module.exports = {
         ],
       },
     },
-    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    { files: ['*.mjs'], parser: '@typescript-eslint/parser' },
   ],
 };

@@ -41,7 +41,7 @@ export async function runTool(
   const { failed } = await execa(tool, args, {
     env,
     preferLocal: true,
-    stdio: 'inherit',
+    stdio: ['ignore', 'inherit', 'inherit'],
     reject: false,
   });
   return !failed;

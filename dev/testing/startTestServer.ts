@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import express from 'express';
 import type { Mail } from '../../functions/accounts/services';
 import type { ServerServices } from '../../functions/core/server';
@@ -16,11 +16,15 @@ import { freshId } from './people';
 
 interface TestServerOptions {
   google?: Parameters<typeof startGoogleStandIn>[0];
+  /** In place of firestore.rules. */
+  rules?: string;
   services?: Partial<ServerServices>;
 }
 
-async function loadRules(projectId: string) {
-  const content = await readFile(inProject('firestore.rules'), 'utf8');
+async function loadRules(
+  projectId: string,
+  content = readFileSync(inProject('firestore.rules'), 'utf8'),
+) {
   const response = await fetch(
     `${origins.firestore}/emulator/v1/projects/${projectId}:securityRules`,
     {
@@ -37,8 +41,11 @@ async function loadRules(projectId: string) {
 /** A server with a database, a clock, a Google and a mailbox of its own. Its triggers run only when fired. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const projectId = `demo-${freshId()}`;
-  await loadRules(projectId);
-  const googleStandIn = await startGoogleStandIn(options.google);
+  await loadRules(projectId, options.rules);
+  const googleStandIn = await startGoogleStandIn({
+    now: (): number => server.now(),
+    ...options.google,
+  });
   const routes = express();
   const { origin, close: stopServing } = await serve(routes);
   const mail: Mail[] = [];
@@ -58,6 +65,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   return {
     ...server,
     origin,
+    center: googleStandIn.town.center,
     googleStandIn,
     mail,
     mailTo: async (email: string) => mail.filter(({ to }) => to === email),

@@ -1,0 +1,18 @@
+import { smtpMailer } from '../../functions/accounts/smtpMailer';
+import {
+  createGoogleClient,
+  type GoogleSettings,
+} from '../../functions/google/client';
+import { HOST, origins, ports } from '../addresses';
+import { sampleApps } from './sampleApps';
+
+/** The production Google client and mailer, pointed at the stack. */
+export const stackServices = (google: GoogleSettings) => ({
+  apps: sampleApps,
+  linkOrigin: origins.links,
+  google: createGoogleClient(google),
+  sendMail: smtpMailer({
+    url: `smtp://${HOST}:${ports.smtp}`,
+    from: 'Tallyfork <hello@tallyfork.test>',
+  }),
+});

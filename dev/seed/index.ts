@@ -1,0 +1,25 @@
+import type { Point } from '../../domain';
+import type { GoogleSettings } from '../../functions/google/client';
+import { origins, stackAddress } from '../addresses';
+import { stackServices } from '../functions/stackServices';
+import { openServer } from '../testing/openServer';
+import { type Cast, seedCast } from './cast';
+import { seedVotes } from './votes';
+
+const parts: ((cast: Cast) => Promise<void>)[] = [seedVotes];
+
+const switchTriggers = (to: 'enable' | 'disable') =>
+  fetch(`${origins.hub}/functions/${to}BackgroundTriggers`, { method: 'PUT' });
+
+/** A lived-in start, made through the real actions. */
+export async function seed(google: GoogleSettings, center: Point) {
+  // The past is made with the clock set back, and a trigger would answer it with today's.
+  await switchTriggers('disable');
+  const server = openServer(stackAddress, stackServices(google));
+  const cast = await seedCast(server, center);
+  for (const part of parts) {
+    await part(cast);
+  }
+  await server.close();
+  await switchTriggers('enable');
+}

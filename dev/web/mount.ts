@@ -1,0 +1,6 @@
+import '@fontsource-variable/inter/index.css';
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+export const mount = (page: ReactNode) =>
+  createRoot(document.getElementById('root') as HTMLElement).render(page);

@@ -1,0 +1,66 @@
+import { noop } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { SECOND } from '../../../domain';
+import { stackAddress } from '../../addresses';
+import { changeDesk, type DeskState, readDesk } from '../../desk';
+import { logins } from '../../seed/logins';
+import { type PhoneHandle, phonePath } from '../phone/launch';
+import { Activity } from './Activity';
+import { Inbox } from './Inbox';
+import { Logins } from './Logins';
+import { Masthead } from './Masthead';
+import { Server } from './Server';
+import { Switches } from './Switches';
+import { type Side, sides } from './table';
+
+const sections = [Logins, Inbox, Activity, Switches, Server];
+
+const holders = { left: logins.maya, right: logins.jonas };
+
+export function DevPage({ firstDesk }: { firstDesk: DeskState }) {
+  const [desk, setDesk] = useState(firstDesk);
+  const [{ left, right }, setPhones] = useState<
+    Partial<Record<Side, PhoneHandle>>
+  >({});
+
+  useEffect(() => {
+    const timer = setInterval(() => readDesk().then(setDesk, noop), SECOND);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <main>
+      {sides.map(side => (
+        <iframe
+          key={side}
+          className={side}
+          title={`The ${side} phone`}
+          allow="clipboard-read; clipboard-write"
+          src={phonePath({
+            // A new stack has a new database, so it gets new phones.
+            name: `${side}-${desk.startedAt}`,
+            server: stackAddress,
+            position: desk.center,
+            uid: holders[side].uid,
+          })}
+          onLoad={({ currentTarget: { contentWindow } }) =>
+            setPhones(phones => ({ ...phones, [side]: contentWindow?.phone }))
+          }
+        />
+      ))}
+      <aside>
+        <Masthead restaurants={desk.restaurants} />
+        {left &&
+          right &&
+          sections.map(Section => (
+            <Section
+              key={Section.name}
+              desk={desk}
+              change={settings => changeDesk(settings).then(setDesk)}
+              phones={{ left, right }}
+            />
+          ))}
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Point } from '../../../domain';
+import type { Backend } from '../../../src/services';
+import type { ServerAddress } from '../../addresses';
+import type { Controls, Switch } from '../../standIns/controls';
+
+export interface Launch {
+  /** Phones with different names share no storage. */
+  name: string;
+  server: ServerAddress;
+  position: Point;
+  /** How the phone is found when it is first opened. A reload is a restart, and keeps what it has. */
+  uid?: string;
+  link?: string;
+  switchedOn?: Switch[];
+}
+
+export const phonePath = (launch: Launch) =>
+  `/phone.html?${new URLSearchParams({ launch: JSON.stringify(launch) })}`;
+
+export const readLaunch = (): Launch =>
+  JSON.parse(String(new URLSearchParams(location.search).get('launch')));
+
+/** What a phone's page offers to whoever holds it. */
+export interface PhoneHandle {
+  controls: Controls;
+  signInAs(uid: string | null): Promise<unknown>;
+  auth: Backend['auth'];
+}
+
+declare global {
+  interface Window {
+    phone: PhoneHandle;
+  }
+}

@@ -1,0 +1,51 @@
+import { omit } from 'es-toolkit';
+import App from '../../../App';
+import { signInAs } from '../../emulatedBackend';
+import { createControls } from '../../standIns/controls';
+import { mount } from '../mount';
+import { type Launch, readLaunch } from './launch';
+import './phone.css';
+import { browserServices } from './services';
+
+const first = readLaunch();
+const switchesKey = `${first.name}/switches`;
+const keptSwitches = sessionStorage.getItem(switchesKey);
+const launch: Launch = keptSwitches
+  ? {
+      ...omit(first, ['uid', 'link']),
+      switchedOn: JSON.parse(keptSwitches),
+    }
+  : first;
+
+const controls = createControls(launch.switchedOn);
+const keepSwitches = () =>
+  sessionStorage.setItem(
+    switchesKey,
+    JSON.stringify(controls.read().switchedOn),
+  );
+
+// Offline is more than news for the app: its requests fail too.
+const fetchOnline = window.fetch;
+window.fetch = (...request) =>
+  controls.isOn('offline')
+    ? Promise.reject(new TypeError('Failed to fetch'))
+    : fetchOnline(...request);
+
+const services = browserServices(launch, controls);
+const { backend } = services;
+window.phone = {
+  controls,
+  auth: backend.auth,
+  signInAs: uid => (uid ? signInAs(backend, uid) : backend.auth.signOut()),
+};
+
+async function start() {
+  if (launch.uid) {
+    await signInAs(backend, launch.uid);
+  }
+  keepSwitches();
+  controls.subscribe(keepSwitches);
+  mount(<App services={services} />);
+}
+
+start();

@@ -1,0 +1,25 @@
+import { browserSessionPersistence } from 'firebase/auth';
+import type { Services } from '../../../src/services';
+import { emulatedBackend } from '../../emulatedBackend';
+import { createConnection } from '../../standIns/connection';
+import type { Controls } from '../../standIns/controls';
+import { createIdentity } from '../../standIns/identity';
+import { createLinks } from '../../standIns/links';
+import { createLocator } from '../../standIns/locator';
+import { DrawnRadiusMap } from '../../standIns/RadiusMap';
+import { createStorage } from '../../standIns/storage';
+import type { Launch } from './launch';
+
+export const browserServices = (
+  { name, server, position, link }: Launch,
+  controls: Controls,
+): Services => ({
+  backend: emulatedBackend(name, server, browserSessionPersistence),
+  storage: createStorage(name),
+  connection: createConnection(controls),
+  links: createLinks(controls, server.linkOrigin, link),
+  identity: createIdentity(controls),
+  locator: createLocator(controls, position),
+  RadiusMap: DrawnRadiusMap,
+  scanner: { requestPermission: async () => false, Viewfinder: () => null },
+});
