@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import {
   FREE_GROUP_LIMIT,
   type Group,
-  hasPremium,
+  hasRoomForGroup,
   Refusal,
 } from '../../domain';
 import type { Server } from '../core/server';
@@ -20,11 +20,8 @@ export async function mayOwnAnother(
   uid: string,
 ) {
   const user = (await tx.get(db.users().doc(uid))).data();
-  if (user && hasPremium(user, now())) {
-    return true;
-  }
   const owned = await tx.get(
     db.groups().where('ownerId', '==', uid).limit(FREE_GROUP_LIMIT),
   );
-  return owned.size < FREE_GROUP_LIMIT;
+  return user !== undefined && hasRoomForGroup(user, owned.size, now());
 }

@@ -1,3 +1,33 @@
+import { Loaded, Screen, SkeletonCard } from '../../components';
+import { useInviteLinks } from '../../groups/join/useInviteLinks';
+import { useLostGroups } from '../../groups/useLostGroups';
+import { Greeting } from '../components/Greeting';
+import { GroupList } from '../components/GroupList';
+import { Hero } from '../components/Hero';
+import { HowItWorks } from '../components/HowItWorks';
+import { PICTURE_HEIGHT } from '../components/PromptCard';
+import { QuickActions } from '../components/QuickActions';
+import { useHome } from '../useHome';
+
 export default function HomeScreen() {
-  return null;
+  const { groups, isLoading } = useHome();
+  // Home lies beneath every other screen, so it keeps watch for all of them.
+  useInviteLinks();
+  useLostGroups();
+
+  const hero = isLoading ? (
+    <SkeletonCard height={PICTURE_HEIGHT} />
+  ) : (
+    groups.data && <Hero groups={groups.data} />
+  );
+
+  return (
+    <Screen hero={<Greeting overlap={hero !== undefined} />}>
+      {hero}
+      <QuickActions />
+      <Loaded source={groups} empty={<HowItWorks />}>
+        {loaded => <GroupList groups={loaded} />}
+      </Loaded>
+    </Screen>
+  );
 }

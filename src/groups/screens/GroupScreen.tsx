@@ -1,0 +1,51 @@
+import { refusals } from '../../../domain';
+import { EmptyState, Header, Loaded, Screen, TopTabs } from '../../components';
+import type { ScreenProps } from '../../types/navigation';
+import { GroupMenu } from '../manage/GroupMenu';
+import { groupTabs } from '../tabs';
+import { useGroup } from '../useGroup';
+
+export default function GroupScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Group'>) {
+  const source = useGroup(params.groupId);
+  const group = source.data;
+  const { value, Content } =
+    groupTabs.find(tab => tab.value === params.tab) ?? groupTabs[0];
+
+  return (
+    <Screen
+      scroll={false}
+      padded={!group}
+      header={
+        <Header
+          title={group?.name}
+          right={group && <GroupMenu group={group} />}
+        >
+          {group !== null && (
+            <TopTabs
+              tabs={groupTabs}
+              value={value}
+              onChange={tab => navigation.setParams({ tab })}
+            />
+          )}
+        </Header>
+      }
+    >
+      <Loaded
+        source={source}
+        empty={
+          <EmptyState
+            dish="wave"
+            title={refusals.notMember}
+            hint="Ask someone in it for a new invite."
+            action={{ label: 'Back to Home', onPress: navigation.popToTop }}
+          />
+        }
+      >
+        {loaded => <Content key={loaded.id} group={loaded} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { isPassing } from '../../api/problems';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  Notice,
+  Row,
+  Screen,
+} from '../../components';
+import type { ScreenProps } from '../../types/navigation';
+import { CodeField } from '../join/CodeField';
+import { JoinProblem } from '../join/JoinProblem';
+import { ScanWindow } from '../join/ScanWindow';
+import { useCamera } from '../join/useCamera';
+import { useJoin } from '../join/useJoin';
+
+const invited = {
+  dish: 'party',
+  title: 'You’re invited',
+  hint: 'The code is filled in. One tap and you’re at the table.',
+} as const;
+
+const uninvited = {
+  dish: 'letter',
+  title: 'Got an invite?',
+  hint: 'Type its six-character code, or paste the link or the whole message.',
+} as const;
+
+const readClipboard = () => Clipboard.getString().catch(() => '');
+
+export default function JoinScreen(props: ScreenProps<'Join'>) {
+  const { code, problem, isBusy, join, type, paste, scan } = useJoin(props);
+  const camera = useCamera();
+  const isInvited = props.route.params?.code !== undefined;
+  const canRetry = problem !== undefined && isPassing(problem);
+
+  return (
+    <Screen
+      header={<Header title="Join a group" />}
+      footer={
+        <Button
+          label={canRetry ? 'Retry' : 'Join group'}
+          busy={isBusy}
+          onPress={join}
+        />
+      }
+    >
+      <Card gap="lg">
+        {camera.status === 'on' ? (
+          <ScanWindow onScan={scan} onFail={camera.fail} />
+        ) : (
+          <EmptyState compact {...(isInvited ? invited : uninvited)} />
+        )}
+        <CodeField
+          code={code}
+          invalid={problem !== undefined && !canRetry}
+          autoFocus={!isInvited}
+          onChangeText={type}
+          onSubmitEditing={join}
+        />
+        {problem && <JoinProblem {...problem} />}
+        <Row gap="md">
+          <Button
+            grow
+            small
+            label="Paste"
+            variant="tinted"
+            icon="clipboard-outline"
+            onPress={() => readClipboard().then(paste)}
+          />
+          {camera.status !== 'unavailable' && (
+            <Button
+              grow
+              small
+              variant="tinted"
+              {...(camera.status === 'on'
+                ? { label: 'Stop', icon: 'close', onPress: camera.close }
+                : { label: 'Scan QR', icon: 'scan', onPress: camera.open })}
+            />
+          )}
+        </Row>
+      </Card>
+      {camera.status === 'unavailable' && (
+        <Notice
+          icon="camera-outline"
+          message="Tallyfork can’t use the camera. Type the code that’s under the QR code instead."
+          action={{ label: 'Open Settings', onPress: camera.openSettings }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { type GroupType, refusals } from '../../../domain';
+import { isPassing } from '../../api/problems';
+import { Row, toast } from '../../components';
+import { GroupNameSheet } from '../../groups/components/GroupNameSheet';
+import {
+  useCreateGroup,
+  useHasRoomForGroup,
+} from '../../groups/useCreateGroup';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { RoundAction } from './RoundAction';
+
+const NAME_IDEAS = ['Friends', 'Work lunch', 'Flatmates'];
+
+/** The four ways into a group. */
+export function QuickActions() {
+  const navigation = useAppNavigation();
+  const create = useCreateGroup();
+  const hasRoom = useHasRoomForGroup();
+  const [isNaming, setNaming] = useState(false);
+
+  const withinLimit = (start: () => unknown) => () =>
+    hasRoom ? start() : toast(refusals.groupLimit, { tone: 'error' });
+
+  async function createAtOnce(type: GroupType) {
+    const problem = await create(type);
+    if (problem) {
+      const retry = { label: 'Retry', onPress: () => createAtOnce(type) };
+      toast(problem.message, {
+        tone: 'error',
+        action: isPassing(problem) ? retry : undefined,
+      });
+    }
+  }
+
+  return (
+    <Row gap="none" align="start">
+      <RoundAction
+        label="New group"
+        icon="add"
+        onPress={withinLimit(() => setNaming(true))}
+      />
+      <RoundAction
+        label="Date night"
+        icon="heart"
+        onPress={withinLimit(() => createAtOnce('date'))}
+      />
+      <RoundAction
+        label="Family"
+        icon="people"
+        onPress={withinLimit(() => createAtOnce('family'))}
+      />
+      <RoundAction
+        label="Join by code"
+        icon="qr-code"
+        onPress={() => navigation.navigate('Join')}
+      />
+      <GroupNameSheet
+        visible={isNaming}
+        title="New group"
+        saveLabel="Create group"
+        ideas={NAME_IDEAS}
+        onSave={name => create('custom', name)}
+        onClose={() => setNaming(false)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  type Action,
+  IconCircle,
+  type IconName,
+  Text,
+  Touchable,
+  useSinglePress,
+} from '../../components';
+import { spacing, useTheme } from '../../theme';
+
+export function RoundAction({
+  label,
+  icon,
+  onPress,
+}: Action & { icon: IconName }) {
+  const { colors } = useTheme();
+  const { press, pending } = useSinglePress(onPress);
+  return (
+    <Touchable
+      label={label}
+      aria-busy={pending}
+      onPress={press}
+      style={styles.action}
+    >
+      <View>
+        <IconCircle icon={pending ? undefined : icon} size={60} />
+        {pending && (
+          <ActivityIndicator
+            aria-hidden
+            color={colors.action}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+      <Text variant="tag" align="center" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+});

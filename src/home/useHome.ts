@@ -1,0 +1,39 @@
+import { orderBy } from 'es-toolkit';
+import type { Group, Vote } from '../../domain';
+import { useMyGroups } from '../groups/useMyGroups';
+import { type Source, useUserId } from '../store';
+import { useMyOpenVotes } from '../votes/overview';
+
+export interface HomeGroup {
+  group: Group;
+  /** Its open vote that closes soonest. */
+  vote: Vote | undefined;
+}
+
+/** My groups: those that are voting first, soonest to close on top, then the most recently joined. */
+export function useHome() {
+  const userId = useUserId();
+  const mine = useMyGroups();
+  const openVotes = useMyOpenVotes();
+  const entries = mine.data?.map(group => ({
+    group,
+    vote: openVotes.data?.find(({ groupId }) => groupId === group.id),
+  }));
+  const groups: Source<HomeGroup[]> = {
+    ...mine,
+    data:
+      entries &&
+      orderBy(
+        entries,
+        [
+          ({ vote }) => vote?.deadline ?? Infinity,
+          ({ group }) => group.members[userId]?.joinedAt,
+        ],
+        ['asc', 'desc'],
+      ),
+  };
+  return {
+    groups,
+    isLoading: mine.status === 'loading' || openVotes.status === 'loading',
+  };
+}
