@@ -1,0 +1,126 @@
+import {
+  type BallotFailure,
+  type CheckedRequest,
+  DAY,
+  isTakingBallots,
+  mealTimeProblem,
+  PLACE_LIFETIME,
+  type Point,
+  Refusal,
+  roundCenter,
+  scheduleVote,
+  type Vote,
+  type VoteStart,
+} from '../../domain';
+import { buildBallot, type BuiltBallot } from '../ballot/buildBallot';
+import { defineAction } from '../core/feature';
+import { type RateLimit, spendAllowance } from '../core/rateLimit';
+import type { Server } from '../core/server';
+import { concludeVote } from './concludeVote';
+import { readTastes } from './readTastes';
+import { checkStart, sendTo, storeVote } from './storeVote';
+
+const BUILDS: RateLimit = {
+  max: 30,
+  per: DAY,
+  message:
+    'You’ve built 30 ballots today, the most in a day. Ask a friend to start this one.',
+};
+
+const voteFrom = (
+  request: CheckedRequest<'startVote'>,
+  starterId: string,
+  now: number,
+): Vote => ({
+  id: request.voteId,
+  groupId: request.groupId,
+  dinnerId: request.voteId,
+  eventId: null,
+  starterId,
+  memberIds: [],
+  mode: request.mode,
+  filters: request.filters,
+  ...scheduleVote(request, now),
+  status: 'building',
+  placeIds: [],
+  widenedToKm: null,
+  failure: null,
+  result: null,
+  draw: null,
+  winnerPlaceId: null,
+  passedOver: [],
+  createdAt: now,
+});
+
+async function openOrFail(
+  server: Server,
+  vote: Vote,
+  center: Point,
+  built: BuiltBallot,
+): Promise<VoteStart> {
+  const fail = (failure: BallotFailure) =>
+    storeVote(server, { ...vote, status: 'failed', failure });
+
+  switch (built.outcome) {
+    case 'built': {
+      const { cards, widenedToKm } = built;
+      const placeIds = cards.map(card => card.placeId);
+      const instead = await storeVote(
+        server,
+        { ...vote, status: 'open', placeIds, widenedToKm },
+        { center, cards, purgeAt: server.now() + PLACE_LIFETIME },
+      );
+      return instead ?? { outcome: 'started', voteId: vote.id };
+    }
+    case 'failed': {
+      const { outcome, failure } = built;
+      return (await fail(failure)) ?? { outcome, failure };
+    }
+    case 'ownPlaceFiltered': {
+      const { outcome, placeId, loosen } = built;
+      const instead = await fail({ cause: 'noMatch', loosen });
+      return instead ?? { outcome, placeId, loosen };
+    }
+  }
+}
+
+export const startVote = defineAction('startVote', {
+  async run(server, request, { uid }) {
+    const vote = voteFrom(request, uid, server.now());
+    const { group, earlier } = await checkStart(server, vote);
+    if (earlier) {
+      if (earlier.id === vote.id || isTakingBallots(earlier, vote.createdAt)) {
+        return sendTo(earlier, vote);
+      }
+      // Its time is up, and the sweep has not come round yet.
+      await concludeVote(server, { groupId: group.id, voteId: earlier.id });
+    }
+    const problem = mealTimeProblem(request, vote.createdAt);
+    if (problem) {
+      throw new Refusal(problem);
+    }
+    // Spent here, so that a repeated request and a second starter cost nothing.
+    const [members] = await Promise.all([
+      readTastes(server, group),
+      spendAllowance(server, `startVote/${uid}`, BUILDS),
+    ]);
+
+    const center = roundCenter(request.center);
+    const [built] = await Promise.all([
+      buildBallot(server, {
+        members,
+        center,
+        filters: vote.filters,
+        mealAt: vote.mealAt,
+        recentWinnerIds: group.recentWinners.map(({ placeId }) => placeId),
+        ownPlaceIds: request.ownPlaceIds,
+      }),
+      storeVote(server, vote),
+    ]);
+    const [reply] = await Promise.all([
+      openOrFail(server, vote, center, built),
+      built.cached,
+    ]);
+    return reply;
+  },
+});

@@ -1,0 +1,80 @@
+import { isEqual } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  areRivalVotes,
+  type Deck,
+  type Group,
+  hasOpened,
+  type Vote,
+  type VoteStart,
+} from '../../domain';
+import { postNews } from '../chat/postNews';
+import { recordsOf } from '../core/database';
+import type { Server } from '../core/server';
+import { readGroupAs } from '../groups/readGroupAs';
+import { openVotesOf } from './voteState';
+
+/** The starter's group, and this vote or a rival if one has opened already. */
+export async function checkStart(server: Server, vote: Vote, tx?: Transaction) {
+  const ref = server.db.votes(vote.groupId).doc(vote.id);
+  const openVotes = openVotesOf(server, vote.groupId);
+  const [group, stored, open] = await Promise.all([
+    readGroupAs(server, vote.groupId, vote.starterId, tx),
+    tx ? tx.get(ref) : ref.get(),
+    tx ? tx.get(openVotes) : openVotes.get(),
+  ]);
+
+  const same = stored.data();
+  const earlier =
+    same && hasOpened(same)
+      ? same
+      : recordsOf(open).find(other => areRivalVotes(vote, other));
+  return { group, earlier };
+}
+
+/** Takes the starter to the vote that opened first. */
+export const sendTo = (earlier: Vote, wanted: Vote): VoteStart => ({
+  outcome: earlier.id === wanted.id ? 'started' : 'alreadyOpen',
+  voteId: earlier.id,
+});
+
+function dealCards(
+  server: Server,
+  tx: Transaction,
+  group: Group,
+  { id: voteId, starterId, mode, filters }: Vote,
+  deck: Deck,
+) {
+  const { db } = server;
+  tx.set(db.decks(group.id).doc(voteId), deck);
+  postNews(server, tx, group.id, starterId, { type: 'voteStarted', voteId });
+  // Every member listens to the group, so it is written only when it changes.
+  if (mode !== group.lastMode || !isEqual(filters, group.lastFilters)) {
+    tx.update(db.groups().doc(group.id), {
+      lastFilters: filters,
+      lastMode: mode,
+    });
+  }
+}
+
+/**
+ * Stores a vote that is building, has failed or, with its deck, opens. Of two rivals the first to
+ * open wins, so nobody is sent to a vote that then fails, and a build that crashed blocks no other.
+ */
+export const storeVote = (server: Server, vote: Vote, deck?: Deck) =>
+  server.db.transaction(async tx => {
+    const ref = server.db.votes(vote.groupId).doc(vote.id);
+    const { group, earlier } = await checkStart(server, vote, tx);
+    if (earlier) {
+      if (earlier.id !== vote.id) {
+        tx.delete(ref);
+      }
+      return sendTo(earlier, vote);
+    }
+
+    tx.set(ref, { ...vote, memberIds: group.memberIds });
+    if (deck) {
+      dealCards(server, tx, group, vote, deck);
+    }
+    return undefined;
+  });
