@@ -5,10 +5,9 @@ import {
 } from '@reduxjs/toolkit';
 import { keyBy, orderBy } from 'es-toolkit';
 import { z } from 'zod';
-import { HOUR, type Place } from '../../domain';
+import { type Place, PLACE_LIFETIME } from '../../domain';
 import type { Problem } from '../api/problems';
 
-const PLACE_LIFETIME = 72 * HOUR;
 const MOST_KEPT = 200;
 
 export const hasExpired = ({ fetchedAt }: Place, now: number) =>

@@ -1,5 +1,6 @@
 import { locationState } from '../location/state';
 import { statePart } from '../store/statePart';
+import { failedPhotosSlice } from './failedPhotos';
 import {
   placeCacheSchema,
   placeCacheSlice,
@@ -13,5 +14,6 @@ export const placeState = {
     throttle: 250,
   }),
   placeLoads: statePart(placeLoadsSlice),
+  failedPhotos: statePart(failedPhotosSlice),
   ...locationState,
 };

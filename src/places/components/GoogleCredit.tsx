@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { Place } from '../../../domain';
 import { Text, type TextProps } from '../../components';
+import { usePlacePhoto } from '../usePlacePhoto';
 
 type Props = TextProps & {
   /** Left out under a list, whose thumbnails leave their authors to the larger view. */
@@ -10,7 +11,7 @@ type Props = TextProps & {
 
 /** Google's terms ask for this wherever its content shows. */
 export function GoogleCredit({ place, photoIndex = 0, ...text }: Props) {
-  const author = place?.photoCredits?.[photoIndex]?.name;
+  const author = usePlacePhoto(place, photoIndex).author?.name;
   const providers = place?.attributions?.map(({ name }) => name) ?? [];
   return (
     <Text variant="caption" tone="muted" {...text}>

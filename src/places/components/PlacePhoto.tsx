@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cuisinesOf, kindOf, type Place } from '../../../domain';
 import { DishArt, dishForCuisine, Photo } from '../../components';
+import { useIsOnline } from '../../store';
 import { radii } from '../../theme';
 import { usePlacePhoto } from '../usePlacePhoto';
 
@@ -28,7 +30,11 @@ export function PlacePhoto({
   size,
   radius = size ? radii.control : 0,
 }: Props) {
-  const photo = usePlacePhoto(place, index);
+  const { url, reportFailure } = usePlacePhoto(place, index);
+  const isOnline = useIsOnline();
+  // Failing offline says nothing of the address, so the same one is tried afresh on reconnecting.
+  const [hasFailedOffline, setFailedOffline] = useState(false);
+  const isWaiting = hasFailedOffline && !isOnline;
   return (
     <View
       style={[
@@ -37,7 +43,9 @@ export function PlacePhoto({
       ]}
     >
       <Photo
-        {...photo}
+        key={String(isWaiting)}
+        uri={isWaiting ? null : url}
+        onError={() => (isOnline ? reportFailure() : setFailedOffline(true))}
         fallback={
           <DishArt dish={place ? dishFor(place) : 'plate'} seed={placeId} />
         }

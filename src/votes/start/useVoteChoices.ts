@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import {
-  defaultFilters,
   type Filter,
   type Group,
+  groupPresets,
   needsMealTime,
   scheduleVote,
   type VoteMode,
@@ -63,7 +63,11 @@ export function useVoteChoices(group: Group, headStart: HeadStart) {
     problemWithMealAt: (mealAt: number | undefined) =>
       mealTimeWarning({ minutes: choices.minutes, mealAt }, now),
     reset: () =>
-      setChoices({ ...timing, mode: 'swipe', filters: defaultFilters }),
+      setChoices({
+        ...timing,
+        mode: 'swipe',
+        filters: groupPresets[group.type].filters,
+      }),
   };
 }
 
