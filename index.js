@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import settings from './settings.json';
+import { nativeServices } from './src/services/native';
+import { checkSettings } from './src/services/native/settings';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = nativeServices(checkSettings(settings));
+
+const Tallyfork = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Tallyfork);

@@ -26,7 +26,7 @@ module.exports = {
       ...inNode,
       displayName: 'domain',
       testMatch: [
-        '<rootDir>/{domain,functions,dev,scripts,bench}/**/*.test.ts',
+        '<rootDir>/{domain,functions,dev,scripts,bench,__tests__}/**/*.test.ts',
       ],
       testPathIgnorePatterns: [serverTests],
     },

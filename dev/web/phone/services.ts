@@ -7,6 +7,7 @@ import { createIdentity } from '../../standIns/identity';
 import { createLinks } from '../../standIns/links';
 import { createLocator } from '../../standIns/locator';
 import { DrawnRadiusMap } from '../../standIns/RadiusMap';
+import { createScanner } from '../../standIns/scanner';
 import { createStorage } from '../../standIns/storage';
 import type { Launch } from './launch';
 
@@ -21,5 +22,5 @@ export const browserServices = (
   identity: createIdentity(controls),
   locator: createLocator(controls, position),
   RadiusMap: DrawnRadiusMap,
-  scanner: { requestPermission: async () => false, Viewfinder: () => null },
+  scanner: createScanner(controls),
 });

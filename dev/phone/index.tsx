@@ -1,0 +1,33 @@
+import { AppRegistry, DevSettings } from 'react-native';
+import App from '../../App';
+import { name } from '../../app.json';
+import { mapboxPublicToken } from '../../settings.json';
+import type { Services } from '../../src/services';
+import { deviceServices } from '../../src/services/native';
+import { keychainPersistence } from '../../src/services/native/keychain';
+import { createRadiusMap } from '../../src/services/native/RadiusMap';
+import { stackAddress } from '../addresses';
+import { emulatedBackend, signInAs } from '../emulatedBackend';
+import { logins } from '../seed/logins';
+import { createControls } from '../standIns/controls';
+import { createIdentity } from '../standIns/identity';
+import { DrawnRadiusMap } from '../standIns/RadiusMap';
+
+const services: Services = {
+  ...deviceServices(stackAddress.linkOrigin),
+  backend: emulatedBackend('phone', stackAddress, keychainPersistence),
+  identity: createIdentity(createControls()),
+  RadiusMap: mapboxPublicToken
+    ? createRadiusMap(mapboxPublicToken)
+    : DrawnRadiusMap,
+};
+
+for (const login of Object.values(logins)) {
+  DevSettings.addMenuItem(`Sign in as ${login.name}`, () =>
+    signInAs(services.backend, login.uid),
+  );
+}
+
+const Tallyfork = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Tallyfork);

@@ -1,0 +1,38 @@
+import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { smtpMailer } from './accounts/smtpMailer';
+import { createFunctions } from './createFunctions';
+import { createGoogleClient, googleOrigins } from './google/client';
+
+const googleKey = defineSecret('GOOGLE_MAPS_API_KEY');
+const smtpUrl = defineSecret('SMTP_URL');
+const mailFrom = defineString('MAIL_FROM', {
+  description: 'The sender of sign-in links, as Name <address>',
+});
+const linkHost = defineString('LINK_HOST', {
+  description: 'The same as linkHost in settings.json',
+});
+const appleTeamId = defineString('APPLE_TEAM_ID', {
+  description: 'The team that signs the iOS app',
+});
+const androidCertificate = defineString('ANDROID_CERTIFICATE_SHA256', {
+  description: 'The fingerprint of the Play signing certificate',
+});
+
+const APP_ID = 'com.tallyfork.app';
+
+setGlobalOptions({ secrets: [googleKey, smtpUrl] });
+
+module.exports = createFunctions(() => ({
+  firebase: initializeApp(),
+  now: Date.now,
+  linkOrigin: `https://${linkHost.value()}`,
+  apps: {
+    appleAppId: `${appleTeamId.value()}.${APP_ID}`,
+    androidPackage: APP_ID,
+    androidCertificateSha256: androidCertificate.value(),
+  },
+  google: createGoogleClient({ ...googleOrigins, apiKey: googleKey.value() }),
+  sendMail: smtpMailer({ url: smtpUrl.value(), from: mailFrom.value() }),
+}));
