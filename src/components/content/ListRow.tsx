@@ -49,7 +49,7 @@ export function ListRow({
         <IconCircle icon={icon} tone={destructive ? 'error' : 'action'} />
       )}
       {leading}
-      <Stack gap="none" grow>
+      <Stack gap="none" grow style={styles.lines}>
         {overline ? <Text tone="muted">{overline}</Text> : null}
         <Text
           variant="title"
@@ -62,7 +62,13 @@ export function ListRow({
           ? subtitle
           : Boolean(subtitle) && <Text tone="muted">{subtitle}</Text>}
       </Stack>
-      {isString(trailing) ? <Text tone="muted">{trailing}</Text> : trailing}
+      {isString(trailing) ? (
+        <Text tone="muted" align="right" style={styles.value}>
+          {trailing}
+        </Text>
+      ) : (
+        trailing
+      )}
       {chevron && <Icon name="chevron-forward" size={18} tone="hint" />}
     </>
   );
@@ -88,6 +94,8 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  lines: { minWidth: '25%' },
+  value: { maxWidth: '35%' },
   main: {
     flex: 1,
     minHeight: touchSize,

@@ -32,7 +32,7 @@ export function SectionHeader({ title, aside, action, small }: Props) {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.xs },
-  title: { flexGrow: 1 },
+  title: { flex: 1, minWidth: '40%' },
   // The 44 pt target reaches into the gaps, so a link does not make the header taller.
   link: { marginVertical: -spacing.md },
 });

@@ -38,7 +38,6 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       disabled={disabled}
       onPress={onPress}
-      style={styles.target}
     >
       <View
         style={[
@@ -58,7 +57,6 @@ export function Chip({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { maxWidth: '100%' },
   chip: {
     minHeight: 38,
     flexDirection: 'row',

@@ -17,7 +17,7 @@ type Props<T> = {
 );
 
 /** A few choices side by side: one of them, or any number with `multiple`. */
-export function Segmented<T>(props: Props<T>) {
+export function Segmented<const T>(props: Props<T>) {
   const styles = useStyles();
   const isChosen = (value: T) =>
     props.multiple ? props.value.includes(value) : props.value === value;

@@ -32,7 +32,7 @@ export function TopTabs<T extends string>({ tabs, value, onChange }: Props<T>) {
               tone={tab === value ? 'action' : 'muted'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
             >
               {label}
             </Text>

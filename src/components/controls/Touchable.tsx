@@ -32,6 +32,7 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: {
+    maxWidth: '100%',
     minWidth: touchSize,
     minHeight: touchSize,
     justifyContent: 'center',
