@@ -26,6 +26,7 @@ export default defineConfig(({ mode }) => ({
     warmup: { clientFiles: ['./phone/main.tsx', './panel/main.tsx'] },
   },
   optimizeDeps: {
+    entries: ['*.html'],
     rolldownOptions: {
       moduleTypes,
       resolve: { extensions },

@@ -1,5 +1,5 @@
 import { HOST, origins, ports } from '../addresses';
-import { seed } from '../seed';
+import { seedStack } from '../seed';
 import { checkFullStackCanStart } from '../stack';
 import { command, runTool } from '../stack/command';
 import { keepSweeping, startFullStack } from '../stack/fullStack';
@@ -12,7 +12,7 @@ async function runStack() {
     photos: process.env.TALLYFORK_PHOTOS,
     apiKey: process.env.GOOGLE_MAPS_API_KEY,
   });
-  await seed(google, center);
+  await seedStack(google, center);
   await eventually(() => fetch(origins.app));
   console.log(`Tallyfork is ready at ${origins.app}`);
   return keepSweeping();

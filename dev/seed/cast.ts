@@ -1,11 +1,12 @@
 import { DAY, type Point } from '../../domain';
 import type { openServer } from '../testing/openServer';
-import { logins } from './logins';
+import { logins as testLogins } from './logins';
 
 /** The people and their groups, which every other part of the seed builds on. */
 export async function seedCast(
   server: ReturnType<typeof openServer>,
   center: Point,
+  logins = testLogins,
 ) {
   server.clock.advance(-45 * DAY);
   const [maya, jonas, priya, sam, alex] = await Promise.all([

@@ -8,18 +8,23 @@ import { seedVotes } from './votes';
 
 const parts: ((cast: Cast) => Promise<void>)[] = [seedVotes];
 
-const switchTriggers = (to: 'enable' | 'disable') =>
-  fetch(`${origins.hub}/functions/${to}BackgroundTriggers`, { method: 'PUT' });
-
 /** A lived-in start, made through the real actions. */
-export async function seed(google: GoogleSettings, center: Point) {
-  // The past is made with the clock set back, and a trigger would answer it with today's.
-  await switchTriggers('disable');
-  const server = openServer(stackAddress, stackServices(google));
-  const cast = await seedCast(server, center);
+export async function seed(...where: Parameters<typeof seedCast>) {
+  const cast = await seedCast(...where);
   for (const part of parts) {
     await part(cast);
   }
+  return cast;
+}
+
+const switchTriggers = (to: 'enable' | 'disable') =>
+  fetch(`${origins.hub}/functions/${to}BackgroundTriggers`, { method: 'PUT' });
+
+export async function seedStack(google: GoogleSettings, center: Point) {
+  // The past is made with the clock set back, and a trigger would answer it with today's.
+  await switchTriggers('disable');
+  const server = openServer(stackAddress, stackServices(google));
+  await seed(server, center);
   await server.close();
   await switchTriggers('enable');
 }

@@ -7,6 +7,7 @@ import {
   MINUTE,
   type VoteKey,
 } from '../../domain';
+import { Obstacle } from '../stack/command';
 import { freshId, type TestPerson } from '../testing/people';
 import type { Cast } from './cast';
 
@@ -34,13 +35,15 @@ export async function seedVotes({ server, center, people, groups }: Cast) {
       minutes: 120,
     });
     if (outcome !== 'started') {
-      throw new Error(`No restaurants were found for ${group.name}.`);
+      throw new Obstacle(
+        'The seed found no restaurants: check TALLYFORK_CITY or GOOGLE_MAPS_API_KEY.',
+      );
     }
     return key;
   }
 
-  /** Everyone likes the first card, and a different half of the rest. */
-  async function swipe(key: VoteKey, voters: TestPerson[]) {
+  /** Each voter likes a different two thirds of the cards. */
+  async function swipe(key: VoteKey, voters: TestPerson[], mood = 0) {
     const vote = await db.votes(key.groupId).doc(key.voteId).get();
     const placeIds = vote.data()?.placeIds ?? [];
     for (const [turn, { uid }] of voters.entries()) {
@@ -48,7 +51,10 @@ export async function seedVotes({ server, center, people, groups }: Cast) {
         voteId: key.voteId,
         userId: uid,
         swipes: Object.fromEntries(
-          placeIds.map((id, card) => [id, (card * (turn + 2)) % 11 < 5]),
+          placeIds.map((id, card) => [
+            id,
+            ((card + 1) * (turn + 2) + mood) % 11 < 7,
+          ]),
         ),
         castAt: clock.now(),
         submittedAt: Timestamp.fromMillis(clock.now()),
@@ -64,6 +70,7 @@ export async function seedVotes({ server, center, people, groups }: Cast) {
     await swipe(
       key,
       Object.values(people).filter(({ uid }) => memberIds.includes(uid)),
+      daysAgo,
     );
     await starter.call('closeVote', key);
     clock.reset();
@@ -72,7 +79,7 @@ export async function seedVotes({ server, center, people, groups }: Cast) {
   await decide(21, groups.crew, sam, { cuisines: ['mexican', 'pizza'] });
   await decide(16, groups.dateNight, maya, { cuisines: ['italian', 'french'] });
   await decide(14, groups.crew, priya, { cuisines: ['indian', 'thai'] });
-  await decide(10, groups.family, sam);
+  await decide(10, groups.family, sam, { cuisines: ['chinese', 'american'] });
   await decide(7, groups.crew, alex, { cuisines: ['japanese', 'vietnamese'] });
   await decide(3, groups.dateNight, jonas, { cuisines: ['korean', 'burgers'] });
 

@@ -71,6 +71,9 @@ export async function startEmulators(
       env: {
         ...functionsEnv,
         METADATA_SERVER_DETECTION: 'none',
+        // Otherwise the CLI lists the functions through a server on a random port, open to the network.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '90',
         NO_UPDATE_NOTIFIER: '1',
         XDG_CONFIG_HOME: inStack(),
         TMPDIR: scratch,

@@ -4,7 +4,17 @@ import type { Table } from './table';
 
 const leaps = { '10 min': 10 * MINUTE, '1 hour': HOUR, '1 day': DAY };
 
-export function Server({ desk, change }: Table) {
+export function Server({ desk, change, phones }: Table) {
+  async function moveClock(leap: number) {
+    await change({ clockOffset: desk.clockOffset + leap });
+    // A phone asks the time whenever its connection comes back.
+    for (const { controls } of Object.values(phones)) {
+      const wasOffline = controls.isOn('offline');
+      controls.set('offline', true);
+      controls.set('offline', wasOffline);
+    }
+  }
+
   return (
     <section>
       <h2 className="line">Server</h2>
@@ -30,10 +40,7 @@ export function Server({ desk, change }: Table) {
           </small>
         </div>
         {Object.entries(leaps).map(([label, leap]) => (
-          <button
-            key={label}
-            onClick={() => change({ clockOffset: desk.clockOffset + leap })}
-          >
+          <button key={label} onClick={() => moveClock(leap)}>
             +{label}
           </button>
         ))}

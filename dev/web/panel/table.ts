@@ -8,6 +8,6 @@ export type Side = (typeof sides)[number];
 /** What every section of the panel is given. */
 export interface Table {
   desk: DeskState;
-  change(settings: Partial<DeskSettings>): void;
+  change(settings: Partial<DeskSettings>): Promise<void>;
   phones: Record<Side, PhoneHandle>;
 }
