@@ -1,3 +1,4 @@
+import { openVoteIn } from '../functions/votes/testing/openVote';
 import { expect, test } from './support';
 import {
   addOwnPlace,
@@ -7,7 +8,6 @@ import {
   openNewVote,
   radio,
   runningVote,
-  startElsewhere,
 } from './support/newVote';
 
 const NO_MATCH = { name: 'No places match—loosen filters' };
@@ -104,7 +104,7 @@ test('a starter who is beaten to it is taken to the other’s vote', async ({
   const { page } = await openPhone(maya);
   await openNewVote(page);
   await interceptStart(page, async route => {
-    await startElsewhere(jonas, group);
+    await openVoteIn(server, group.id, jonas);
     await route.fallback();
   });
   await button(page, 'Start the vote').click();

@@ -1,11 +1,10 @@
-import { sendBallot } from '../src/api/ballots';
+import { openVoteIn } from '../functions/votes/testing/openVote';
 import { expect, test } from './support';
 import {
   addPastWinners,
   button,
   hungryCrew,
   openGroup,
-  startElsewhere,
   townPlaces,
 } from './support/newVote';
 
@@ -18,18 +17,12 @@ test('Home follows an open vote’s turnout, and keeps its ballot for an offline
   const { maya, jonas, group } = await hungryCrew(server);
   const phone = await openPhone(maya);
   const { page } = phone;
-  const key = await startElsewhere(jonas, group);
+  const { cast, stored } = await openVoteIn(server, group.id, jonas);
   await expect(page.getByText('No votes yet. Your turn.')).toBeVisible();
-  await sendBallot(await jonas.backend(), jonas.uid, {
-    ...key,
-    choice: { satOut: true },
-    castAt: Date.now(),
-  });
+  await cast(jonas, { satOut: true });
   await expect(page.getByText('1 of 3 has voted. Your turn.')).toBeVisible();
 
-  const { cards } = (
-    await server.db.decks(group.id).doc(key.voteId).get()
-  ).data();
+  const { cards } = await stored.deck();
   await page.waitForFunction(() =>
     JSON.stringify({ ...localStorage, ...sessionStorage }).includes('satOut'),
   );
@@ -69,7 +62,7 @@ test('a photo whose address has expired is looked up again, once', async ({
   const { googleStandIn: google } = server;
   google.setSwatches(true);
   const { maya, jonas, group } = await hungryCrew(server);
-  await startElsewhere(jonas, group);
+  await openVoteIn(server, group.id, jonas);
   const photosOn = ({ page }) =>
     page.evaluate(
       origin =>

@@ -1,3 +1,4 @@
+import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { expect, shoot, test } from '../support';
 import {
   addMatch,
@@ -11,7 +12,6 @@ import {
   radio,
   search,
   sheet,
-  startElsewhere,
   townPlaces,
 } from '../support/newVote';
 
@@ -113,7 +113,7 @@ test('building a ballot, and failing to', async ({ server, openPhone }) => {
   await button(page, 'Retry').click();
   await shootAt(phone, button(page, /^Try /), 'new-vote-no-match');
   await button(page, 'Back to the filters').click();
-  await startElsewhere(jonas, group);
+  await openVoteIn(server, group.id, jonas);
   await shootAt(
     phone,
     page.getByText('Jonas has a vote running.'),
@@ -130,7 +130,7 @@ test('the Votes tab', async ({ server, openPhone }) => {
 
   const placeIds = townPlaces(3).map(place => place.placeId);
   await addPastWinners(server, jonas, group, [...placeIds, 'long-gone']);
-  await startElsewhere(jonas, group);
+  await openVoteIn(server, group.id, jonas);
   await expect(button(page, /said yes$/)).toHaveCount(4);
   await shootAt(phone, button(page, 'Vote in Thursday Crew'), 'votes');
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { sampleTown } from '../../dev/google/towns/sampleTown';
 import { freshId } from '../../dev/testing';
 import { DAY, defaultFilters } from '../../domain';
+import { openVoteIn } from '../../functions/votes/testing/openVote';
 
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true });
@@ -76,19 +77,6 @@ export async function runningVote(page, server, group) {
   };
 }
 
-/** Starts a vote as if from another phone, and gives its key. */
-export async function startElsewhere(person, group, filters = {}) {
-  const key = { groupId: group.id, voteId: freshId() };
-  await person.call('startVote', {
-    ...key,
-    mode: 'swipe',
-    filters: { ...usualFilters, ...filters },
-    center: sampleTown.center,
-    minutes: 30,
-  });
-  return key;
-}
-
 /** Hands this phone's requests to start a vote to `handle`, as Playwright routes. */
 export const interceptStart = (page, handle) =>
   page.route('**/api', route =>
@@ -99,7 +87,7 @@ export const interceptStart = (page, handle) =>
 
 /** Gives the group a closed vote for each of these places, a week apart, the first the newest. */
 export async function addPastWinners(server, starter, group, placeIds) {
-  const key = await startElsewhere(starter, group);
+  const { key } = await openVoteIn(server, group.id, starter);
   await starter.call('closeVote', key);
   const votes = server.db.votes(group.id);
   const closed = (await votes.doc(key.voteId).get()).data();
@@ -112,17 +100,15 @@ export async function addPastWinners(server, starter, group, placeIds) {
         ballotCount: 3,
         standings: [{ placeId, score: weeks % 2 ? 2 / 3 : 1 }],
       };
-      return votes
-        .doc(id)
-        .set({
-          ...closed,
-          id,
-          result,
-          placeIds: [placeId],
-          winnerPlaceId: placeId,
-          createdAt: at,
-          mealAt: at,
-        });
+      return votes.doc(id).set({
+        ...closed,
+        id,
+        result,
+        placeIds: [placeId],
+        winnerPlaceId: placeId,
+        createdAt: at,
+        mealAt: at,
+      });
     }),
   );
 }

@@ -3,10 +3,12 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { keyBy, orderBy } from 'es-toolkit';
+import { keyBy, omit, orderBy } from 'es-toolkit';
 import { z } from 'zod';
-import { type Place, PLACE_LIFETIME } from '../../domain';
+import { type Deck, type Place, PLACE_LIFETIME } from '../../domain';
+import { type Feed, feedFrom } from '../api/feeds';
 import type { Problem } from '../api/problems';
+import { feedDelivered } from '../store/feeds/liveFeeds';
 
 const MOST_KEPT = 200;
 
@@ -27,6 +29,8 @@ export const placeCacheSchema = z.object({
   byId: z.record(z.string(), z.custom<Place>()).transform(worthKeeping),
 });
 
+const isDeckFeed = ({ path }: Feed) => path.endsWith('/decks');
+
 export const placesWanted = createAction<string[]>('places/wanted');
 export const placesLearned = createAction<Place[]>('places/learned');
 
@@ -42,6 +46,20 @@ export const placeCacheSlice = createSlice({
       })
       .addCase(placesLearned, ({ byId }, { payload: places }) => {
         places.forEach(place => (byId[place.placeId] = place));
+      })
+      // A vote's winner is then known the moment it closes, with nothing to load.
+      .addCase(feedDelivered, ({ byId }, { payload: { key, data } }) => {
+        if (isDeckFeed(feedFrom(key))) {
+          (data as Deck | null)?.cards.forEach(card => {
+            if (card.fetchedAt > (byId[card.placeId]?.fetchedAt ?? 0)) {
+              byId[card.placeId] = omit(card, [
+                'distanceKm',
+                'reason',
+                'cautions',
+              ]);
+            }
+          });
+        }
       }),
 });
 

@@ -1,10 +1,14 @@
-import { headlessPhone, startTestServer } from '../../dev/testing';
+import { eventually, headlessPhone, startTestServer } from '../../dev/testing';
 import { HOUR } from '../../domain';
+import { openVote } from '../../functions/votes/testing/openVote';
+import { keyOf } from '../api/feeds';
+import { deckFeed } from '../api/votes';
+import { watchFeed } from '../store/feeds/useFeed';
 import { openSession } from '../store/openSession';
 import { placesLearned } from './placeCache';
 import { wantPlaces } from './wantPlaces';
 
-let server, phone, session, townIds;
+let server, maya, phone, session, townIds;
 const calls = jest.spyOn(globalThis, 'fetch');
 
 beforeAll(async () => {
@@ -13,7 +17,7 @@ beforeAll(async () => {
   townIds = town.listingsAround(town.center).map(listing => listing.placeId);
 });
 beforeEach(async () => {
-  const [maya] = await server.people('Maya');
+  [maya] = await server.people('Maya');
   phone = headlessPhone(await maya.backend());
   session = await openSession(phone.services, maya.uid);
   calls.mockClear();
@@ -93,4 +97,15 @@ test('the phone keeps the 200 freshest places', async () => {
   session.store.dispatch(placesLearned(places.toReversed()));
   await restart();
   expect(keptIds()).toEqual(places.slice(0, 200).map(place => place.placeId));
+});
+
+test('the places of a ballot that the phone has seen are never asked for', async () => {
+  const { key, placeIds } = await openVote(server, [maya]);
+  session.store.dispatch(watchFeed(keyOf(deckFeed(key))));
+  await eventually(() => expect(keptIds()).toEqual(placeIds));
+  await want(placeIds);
+  expect(pageSizes()).toEqual([]);
+  expect(session.store.getState().places.byId[placeIds[0]]).not.toHaveProperty(
+    'cautions',
+  );
 });
