@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express, { type RequestHandler, Router } from 'express';
+import { serve } from '../stack/serve';
 import { emptyAlbum, readAlbum } from './album';
 import { usageOf } from './billing';
 import {
@@ -29,8 +28,6 @@ export interface GoogleStandInOptions {
   /** The clock by which "open now" is judged. */
   now?(): number;
 }
-
-const HOST = '127.0.0.1';
 
 const statusOf = ({ town, conditions }: World) => ({
   town: { name: town.name, center: town.center, credit: town.credit },
@@ -94,17 +91,15 @@ export async function startGoogleStandIn({
     conditions: fairConditions(),
     now,
   };
-  const server = express()
+  const routes = express()
     .use(express.json())
     .use('/control', controlRoute(world))
     .use(['/v1', '/maps'], delay(world))
     .use('/v1', checkKey(world))
     .use(placeRoutes(world), photoRoutes(world), geocodeRoute(world))
-    .use(answerError)
-    .listen(port, HOST);
-  await once(server, 'listening');
+    .use(answerError);
+  const { origin, close } = await serve(routes, port);
 
-  const origin = `http://${HOST}:${(server.address() as AddressInfo).port}`;
   const change = (wanted: GoogleChange) =>
     applyChange(world.conditions, wanted);
   return {
@@ -122,10 +117,7 @@ export async function startGoogleStandIn({
     reset() {
       Object.assign(world.conditions, fairConditions());
     },
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close,
   };
 }
 

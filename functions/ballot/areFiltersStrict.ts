@@ -1,8 +1,11 @@
 import { sum } from 'es-toolkit';
-import { DAY, HOUR, type Outing } from '../../domain';
+import { DAY, type Filter, HOUR, type Outing } from '../../domain';
 
 const STRICT_BELOW = 0.2;
 const shareAtEachPrice = [0.35, 0.45, 0.15, 0.05];
+
+export const sharePriced = ({ priceMin, priceMax }: Filter) =>
+  sum(shareAtEachPrice.slice(priceMin - 1, priceMax));
 
 const shareRated = (minRating: number) => Math.min(1, (4.85 - minRating) / 1.1);
 
@@ -14,9 +17,9 @@ function shareOpen({ center, mealAt }: Outing) {
 
 /** Whether so few places are likely to pass that Google should do the filtering, one cuisine at a time. */
 export function areFiltersStrict(outing: Outing) {
-  const { priceMin, priceMax, minRating, openNow, fastFood } = outing.filters;
+  const { minRating, openNow, fastFood } = outing.filters;
   const sharePassing =
-    sum(shareAtEachPrice.slice(priceMin - 1, priceMax)) *
+    sharePriced(outing.filters) *
     shareRated(minRating) *
     (openNow ? shareOpen(outing) : 1);
   return fastFood === 'only' || sharePassing < STRICT_BELOW;

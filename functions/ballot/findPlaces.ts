@@ -1,4 +1,4 @@
-import { compact, isEqual, uniqBy } from 'es-toolkit';
+import { compact, isEqual, isSubset, uniqBy } from 'es-toolkit';
 import {
   BALLOT_SIZE,
   type BallotWish,
@@ -11,7 +11,8 @@ import {
 } from '../../domain';
 import type { Server } from '../core/server';
 import { ignoreFailure } from '../google/askGoogle';
-import { type BallotSearch, searchesFor } from './searchesFor';
+import type { BallotSearch } from './phraseSearches';
+import { searchesFor } from './searchesFor';
 
 const EXTRA_SEARCHES = 3;
 
@@ -35,23 +36,25 @@ export function countCards(places: Place[], wish: BallotWish) {
   const suitable = candidatesFor(places, wish).filter(
     place => !conflictsWithNeeds(place, needs),
   );
-  const near = suitable.filter(place => place.distanceKm <= wish.filters.radiusKm);
+  const near = suitable.filter(
+    place => place.distanceKm <= wish.filters.radiusKm,
+  );
   return { all: own + suitable.length, near: own + near.length };
 }
 
-/** A Nearby Search that came back short has shown every place of its types. */
+/** A search that ran out of results has shown every place of its types, unless it left out the unpriced. */
 function couldFindMore(search: BallotSearch, findings: Finding[]) {
-  const isExhausted = (type: string) =>
-    findings.some(
-      ({ search: done, hasMore }) =>
-        done.method === 'nearby' &&
-        !hasMore &&
+  const exhausted = findings
+    .filter(({ hasMore }) => !hasMore)
+    .map(finding => finding.search)
+    .filter(
+      done =>
         done.radiusKm >= search.radiusKm &&
-        done.types.includes(type),
-    );
-  const types = search.method === 'nearby' ? search.types : [search.type];
+        !(done.method === 'text' && done.prices),
+    )
+    .flatMap(done => done.types);
   return (
-    !types.every(isExhausted) &&
+    !isSubset(exhausted, search.types) &&
     !findings.some(finding => isEqual(finding.search, search))
   );
 }
@@ -68,17 +71,25 @@ function bestFallback(wish: BallotWish, findings: Finding[], now: number) {
 }
 
 /** The search most likely to lengthen a short ballot, with `left` searches still allowed. */
-function nextSearch(wish: BallotWish, findings: Finding[], left: number, now: number) {
-  const { all, near } = countCards(placesIn(findings), wish);
+function nextSearch(
+  wish: BallotWish,
+  findings: Finding[],
+  left: number,
+  now: number,
+) {
+  const places = placesIn(findings);
+  const { all, near } = countCards(places, wish);
   if (all >= (wish.size ?? BALLOT_SIZE)) {
     return undefined;
   }
   const inside = bestFallback(wish, findings, now);
-  if (near >= WIDEN_BELOW || (inside && left === EXTRA_SEARCHES)) {
+  if (near >= WIDEN_BELOW || (inside && left > 1)) {
     return inside;
   }
   const wider = bestFallback(widen(wish), findings, now);
-  const isLastResort = all === 0 && (!wider || left === 1);
+  // With nothing at all to offer, the last resort takes in places that conflict with a diet.
+  const isLastResort =
+    (!wider || left === 1) && candidatesFor(places, wish).length === 0;
   return isLastResort
     ? bestFallback(widen({ ...wish, members: [] }), findings, now)
     : wider;
@@ -95,7 +106,9 @@ export async function findPlaces(
       .search(search, startedAt)
       .then((found): Finding => ({ search, ...found }), ignoreFailure());
 
-  const answers = await Promise.all(searchesFor(wish, startedAt).opening.map(run));
+  const answers = await Promise.all(
+    searchesFor(wish, startedAt).opening.map(run),
+  );
   for (let left = EXTRA_SEARCHES; left > 0 && answers.every(Boolean); left--) {
     const search = nextSearch(wish, compact(answers), left, startedAt);
     if (!search) {

@@ -1,4 +1,4 @@
-import { maxBy, minBy, range, sumBy } from 'es-toolkit';
+import { maxBy, minBy, range, sumBy, without } from 'es-toolkit';
 import type { Cuisine } from '../../domain';
 
 /** Each member's favourites among the cuisines worth searching for. */
@@ -49,16 +49,25 @@ export function shareOutCuisines(
     // Between equally fair splits, the one that shows the most cuisines wins.
     sumBy(cuisines, cuisine => chanceOfNothing([cuisine], lots)) / 100;
 
-  let lots = range(searches).map((): Cuisine[] => []);
-  // The second pass reconsiders each cuisine now that it can see where the others went.
-  for (const cuisine of [...cuisines, ...cuisines]) {
-    const rest = lots.map(lot => lot.filter(other => other !== cuisine));
+  const assign = (lots: Cuisine[][], cuisine: Cuisine) => {
+    const rest = lots.map(lot => without(lot, cuisine));
     const options = rest.map(chosen =>
       rest.map(lot => (lot === chosen ? [...lot, cuisine] : lot)),
     );
-    lots = minBy(options, risk) ?? lots;
-  }
-  return lots.filter(lot => lot.length > 0);
+    return minBy(options, risk) ?? lots;
+  };
+  // The second pass reconsiders each cuisine now that it can see where the others went.
+  const split = (order: Cuisine[]) =>
+    [...order, ...order].reduce(
+      assign,
+      range(searches).map((): Cuisine[] => []),
+    );
+
+  const rarestFirst = [...cuisines].sort(
+    (a, b) => placesOf([a]) - placesOf([b]),
+  );
+  const splits = [cuisines, rarestFirst, [...rarestFirst].reverse()].map(split);
+  return (minBy(splits, risk) ?? []).filter(lot => lot.length > 0);
 }
 
 /** Orders cuisines so that the first few please as many different members as they can. */

@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions';
 import type { z } from 'zod';
 import { Refusal } from '../../domain';
 import { replies } from './replies';
@@ -49,6 +50,8 @@ export async function askGoogle<Reply>(
     .catch(() => Promise.reject(new GoogleFailure('NO_ANSWER')));
   const reply = schema.safeParse(body);
   if (!ok || !reply.success) {
+    // Most callers have a fallback, so this is the only trace of a bad key or a spent quota.
+    logger.warn(`Google answered ${codeOf(body)}`);
     throw new GoogleFailure(codeOf(body));
   }
   return reply.data;

@@ -22,6 +22,7 @@ export interface TextSearch extends Circle {
   minRating: number;
   /** Asking for any loses the places whose price is unknown. */
   prices?: { min: number; max: number };
+  nearestFirst?: boolean;
   pageToken?: string;
 }
 
@@ -71,6 +72,7 @@ export function bodyOf(search: Search) {
         priceLevels:
           search.prices &&
           priceLevels.slice(search.prices.min - 1, search.prices.max),
+        rankPreference: search.nearestFirst ? 'DISTANCE' : 'RELEVANCE',
         pageToken: search.pageToken,
       };
     case 'name':

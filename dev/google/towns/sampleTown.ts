@@ -4,7 +4,12 @@ import { FAST_FOOD, type Point } from '../../../domain';
 import { type Dice, diceFor } from './dice';
 import { sampleHours } from './sampleHours';
 import { sampleChains, sampleKitchens } from './sampleKitchens';
-import { type Listing, madeUpReputation, type Town, withGeneralTypes } from './town';
+import {
+  type Listing,
+  madeUpReputation,
+  type Town,
+  withGeneralTypes,
+} from './town';
 
 const NAME = 'Larchmere';
 const streets = [
@@ -22,17 +27,14 @@ const streets = [
 const counterFood = /^(pizza|taco|hamburger|falafel|sandwich|dumpling)_/;
 
 function businesses(dice: Dice) {
-  const independents = sampleKitchens.flatMap(({ types, count, names }) =>
-    dice
-      .shuffle(names)
-      .slice(0, count)
-      .map(name => ({
-        name,
-        types:
-          counterFood.test(types.join()) && dice.chance(0.5)
-            ? [...types, FAST_FOOD]
-            : types,
-      })),
+  const independents = sampleKitchens.flatMap(({ types, words, forms }) =>
+    words.map(word => ({
+      name: dice.pick(forms).replace('%', word),
+      types:
+        counterFood.test(types.join()) && dice.chance(0.5)
+          ? [...types, FAST_FOOD]
+          : types,
+    })),
   );
   const branches = sampleChains.flatMap(({ types, branches: count, name }) =>
     range(count).map(branch => ({
@@ -88,7 +90,8 @@ const listingsAt = memoize((site: string): Listing[] => {
 });
 
 // Rounding as the app rounds a centre first keeps a point and its rounded twin in the same town.
-const hundredths = (degrees: number) => Math.round(Math.round(degrees * 1000) / 10);
+const hundredths = (degrees: number) =>
+  Math.round(Math.round(degrees * 1000) / 10);
 
 /** The same fictional town, set down within a kilometre of wherever it is looked for. */
 export const sampleTown: Town = {
