@@ -12,7 +12,11 @@ export const answer = async (server: Server, call: IncomingCall) =>
 // Like the Functions emulator, this reads a token without verifying it.
 function claimsIn(authorization = '') {
   const [, payload] = authorization.split('.');
-  return payload && JSON.parse(Buffer.from(payload, 'base64url').toString());
+  if (!payload) {
+    return undefined;
+  }
+  const claims = JSON.parse(Buffer.from(payload, 'base64url').toString());
+  return { ...claims, uid: claims.sub };
 }
 
 /** Speaks the callable protocol, so that the client SDK can reach a server in this process. */

@@ -30,6 +30,17 @@ test('the phone and the server see the same sign-in', async () => {
   expect((await maya.backend()).auth.currentUser.email).toBe(maya.email);
 });
 
+test('a call from a person’s backend is made as them', async () => {
+  const maya = await server.person();
+  await callServer(await maya.backend(), {
+    action: 'createGroup',
+    input: { groupId: 'crew', name: 'Crew', type: 'custom' },
+  });
+
+  const group = await server.db.groups().doc('crew').get();
+  expect(group.data().ownerId).toBe(maya.uid);
+});
+
 test('a refusal reaches the client SDK with its reason', async () => {
   const problem = await callServer(server.backend(), {
     action: 'nonsense',
