@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { useWindowDimensions } from 'react-native';
 import {
   type BallotCard,
   type Group,
@@ -10,7 +11,7 @@ import {
   Button,
   Header,
   IconButton,
-  Notice,
+  Pill,
   Row,
   Screen,
 } from '../../components';
@@ -37,15 +38,16 @@ interface Props {
 export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
   const { draft, ...ballot } = useBallot(vote, mine);
   const { sheet, openPlace } = usePlaceSheet();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const isRanking = vote.mode === 'rank';
   const ranking = rankingIn(vote, draft);
   const topId = isRanking ? undefined : nextCard(vote, draft);
   const top = cards.find(card => card.placeId === topId);
 
   const widening = vote.widenedToKm !== null && (
-    <Notice
+    <Pill
       icon="expand"
-      message={`Few places matched, so we looked as far as ${formatDistance(vote.widenedToKm)}.`}
+      label={`Few matched, so we widened to ${formatDistance(vote.widenedToKm)}`}
     />
   );
   const smallPrint = (
@@ -59,11 +61,11 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
   );
   const header = (
     <Header
-      title={isRanking ? 'Rank your picks' : group.name}
+      title={isRanking ? 'Your ranking' : group.name}
       right={
         <Row gap="none">
           <IconButton
-            icon="podium-outline"
+            icon="stats-chart"
             label="Live results"
             tone="muted"
             onPress={onShowResults}
@@ -95,7 +97,7 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
       <Screen
         header={header}
         footer={footer}
-        scroll={!isRanking && !top}
+        scroll={!isRanking && (!top || hasLargeText)}
         padded={!isRanking}
       >
         {isRanking && (

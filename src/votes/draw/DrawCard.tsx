@@ -49,7 +49,7 @@ export function DrawCard({
       opacity: opacity.get(),
       zIndex: Math.round((nearness + 1) * 100),
       transform: [
-        { translateX: across * width * 0.42 },
+        { translateX: across * width * 0.38 },
         { translateY: (nearness - 1) * width * 0.08 },
         { rotate: `${across * 8 - 2}deg` },
         { scale: interpolate(nearness, [-1, 1], [0.55, 1]) * swell.get() },

@@ -6,6 +6,7 @@ import {
   Gradient,
   Icon,
   IconButton,
+  Row,
   Stack,
   Text,
   Touchable,
@@ -41,55 +42,61 @@ export function RankRow({ card, index, onMove, onOpen }: Props) {
 
   return (
     <Animated.View style={[styles.row, tilt]}>
-      <Touchable
-        label={[
-          `${index + 1}. ${card.name}`,
-          describePlace(card),
-          ...card.cautions.map(({ text }) => text),
-        ].join(', ')}
-        onPress={onOpen}
-        style={styles.place}
-        {...spokenActions({
-          moveUp,
-          moveDown,
-          moveToTop: {
-            label: 'Make it my favourite',
-            onPress: () => onMove(0),
-          },
-        })}
-      >
-        <View>
-          <PlacePhoto place={card} size={56} />
-          <View style={styles.position}>
-            {isFirst && <Gradient />}
-            <Text
-              variant="tag"
-              bold
-              tone={isFirst ? 'white' : 'action'}
-              allowFontScaling={false}
-            >
-              {index + 1}
-            </Text>
+      <Row gap="none">
+        <Touchable
+          label={[
+            `${index + 1}. ${card.name}`,
+            describePlace(card),
+            ...card.cautions.map(({ text }) => text),
+          ].join(', ')}
+          onPress={onOpen}
+          style={styles.place}
+          {...spokenActions({
+            moveUp,
+            moveDown,
+            moveToTop: {
+              label: 'Make it my favourite',
+              onPress: () => onMove(0),
+            },
+          })}
+        >
+          <View>
+            <PlacePhoto place={card} size={56} />
+            <View style={styles.position}>
+              {isFirst && <Gradient />}
+              <Text
+                variant="tag"
+                bold
+                tone={isFirst ? 'white' : 'action'}
+                allowFontScaling={false}
+              >
+                {index + 1}
+              </Text>
+            </View>
           </View>
-        </View>
-        <Stack gap="xxs" grow>
-          <Text variant="title" numberOfLines={2}>
-            {card.name}
-          </Text>
-          <PlaceFacts place={card} variant="caption" />
+          <Stack gap="xxs" grow>
+            <Text variant="title" numberOfLines={2}>
+              {card.name}
+            </Text>
+            <PlaceFacts place={card} variant="caption" />
+          </Stack>
+        </Touchable>
+        <IconButton
+          icon={isFirst ? 'chevron-down' : 'chevron-up'}
+          tone="action"
+          {...(isFirst ? moveDown : moveUp)}
+        />
+        <Sortable.Handle style={styles.handle}>
+          <View testID={`drag ${card.name}`}>
+            <Icon name="reorder-three" size={26} tone="muted" />
+          </View>
+        </Sortable.Handle>
+      </Row>
+      {card.cautions.length > 0 && (
+        <Stack aria-hidden gap="xs" style={styles.cautions}>
           <Cautions cautions={card.cautions} />
         </Stack>
-      </Touchable>
-      <IconButton
-        icon={isFirst ? 'chevron-down' : 'chevron-up'}
-        tone="action"
-        {...(isFirst ? moveDown : moveUp)}
-      />
-      <Sortable.Handle style={styles.handle}>
-        <View testID={`drag ${card.name}`}>
-          <Icon name="reorder-three" size={26} tone="muted" />
-        </View>
-      </Sortable.Handle>
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, styles.outline, glow]} />
     </Animated.View>
   );
@@ -97,8 +104,6 @@ export function RankRow({ card, index, onMove, onOpen }: Props) {
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
@@ -130,6 +135,11 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  cautions: {
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    marginTop: -spacing.xs,
   },
   outline: {
     borderWidth: 2,

@@ -76,7 +76,9 @@ export function LiveResults({
         )
       }
     >
-      {isOver && <TooLateNotice message={tooLate ?? wait} />}
+      {(isOver || mine.problem?.reason === 'voteClosed') && (
+        <TooLateNotice message={tooLate ?? wait} />
+      )}
       <Card gap="sm" padding="md">
         <Turnout vote={vote} group={group} awaitedIds={awaitedIds} />
         <Divider />

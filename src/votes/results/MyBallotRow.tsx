@@ -27,22 +27,29 @@ interface Props {
   onVote?: () => void;
 }
 
-export function MyBallotRow({ mine: { status, latest }, onVote }: Props) {
+export function MyBallotRow({
+  mine: { status, latest, problem },
+  onVote,
+}: Props) {
   const isOnline = useIsOnline();
   const hasChosen = latest !== undefined && !('satOut' in latest.choice);
   const { icon, tone, words } =
     looks[status === 'counted' && !hasChosen ? 'satOut' : status];
+  const detail =
+    status === 'queued' && !isOnline
+      ? 'Sends when you’re back online'
+      : problem?.message;
   useAnnouncement(words);
   return (
     <Row>
       <Icon name={icon} tone={tone} />
       <Stack role="status" gap="none" grow>
         <Text variant="label">{words}</Text>
-        {status === 'queued' && !isOnline && (
+        {detail ? (
           <Text variant="caption" tone="muted">
-            Sends when you’re back online
+            {detail}
           </Text>
-        )}
+        ) : null}
       </Stack>
       {onVote && (
         <Button

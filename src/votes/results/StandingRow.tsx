@@ -44,21 +44,23 @@ export function StandingRow({
           {place.status === 'loading' ? (
             <Skeleton width="50%" />
           ) : (
-            <Text variant="title" numberOfLines={1} grow>
+            <Text variant="title" numberOfLines={2} grow>
               {placeName(place)}
             </Text>
           )}
           {placeId === vote.winnerPlaceId && (
             <Icon name="trophy" size={14} tone="star" />
           )}
-          <Text
-            variant="tag"
-            bold
-            tabular
-            tone={isLeading ? 'action' : 'muted'}
-          >
-            {scored}
-          </Text>
+          {ballotCount > 0 && (
+            <Text
+              variant="tag"
+              bold
+              tabular
+              tone={isLeading ? 'action' : 'muted'}
+            >
+              {scored}
+            </Text>
+          )}
         </Row>
         <ProgressBar
           value={barLength(vote, score, ballotCount)}

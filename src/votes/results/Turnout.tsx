@@ -23,6 +23,7 @@ export function Turnout({ vote, group, awaitedIds }: Props) {
     <ListRow
       leading={
         <Faces
+          size={24}
           people={[...voters, ...awaited]}
           label={`Voted: ${voters.map(({ name }) => name).join(', ') || 'nobody yet'}`}
         />

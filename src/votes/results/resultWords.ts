@@ -76,15 +76,15 @@ function howItWasDecided(
   { tieBreak }: Count,
 ) {
   if (draw?.placeId === winnerPlaceId && draw.candidates.length > 1) {
-    return 'won the draw';
+    return 'Won the draw';
   }
   if (passedOver.length > 0) {
-    return 'next in line when there was no table';
+    return 'Next in line after no table';
   }
-  return tieBreak && `won the tie: ${tieBreakWords[tieBreak]}`;
+  return tieBreak && `Won the tie: ${tieBreakWords[tieBreak]}`;
 }
 
-/** "3 of 4 said yes · won the draw" */
+/** "3 of 4 said yes", then "Won the draw" if the count alone did not decide it. */
 export function whyItWon(vote: Vote, count: Count) {
   const score =
     count.standings.find(({ placeId }) => placeId === vote.winnerPlaceId)
@@ -96,5 +96,5 @@ export function whyItWon(vote: Vote, count: Count) {
     (vote.mode === 'swipe'
       ? `${scored} said yes`
       : `${scored} from ${ballots}`);
-  return [support, howItWasDecided(vote, count)].filter(Boolean).join(' · ');
+  return { support, decider: howItWasDecided(vote, count) };
 }

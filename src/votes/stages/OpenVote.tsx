@@ -31,8 +31,7 @@ export function OpenVote({ vote, group }: { vote: Vote; group: Group }) {
   const mine = useMyBallot(key);
   const isVoting =
     useDraftUnderWay(vote.id, mine) !== undefined || mine.status === 'none';
-  const isOver =
-    useCloseAtDeadline(vote) || mine.problem?.reason === 'voteClosed';
+  const isOver = useCloseAtDeadline(vote);
   const [isPeeking, setPeeking] = useState(false);
   const showsBallot = isVoting && !isPeeking && !isOver;
 

@@ -50,7 +50,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  photo: { flex: 1, minHeight: 140, overflow: 'hidden' },
+  photo: { flex: 1, minHeight: 108, overflow: 'hidden' },
   rating: {
     position: 'absolute',
     top: spacing.md,

@@ -8,6 +8,7 @@ import { SwipeCard } from './SwipeCard';
 /** Those behind are still flying off or may be undone; those ahead are loading their photos. */
 const CARDS_EITHER_SIDE = 2;
 const SHORT_SCREEN = 700;
+const SHORTEST_CARD = 250;
 
 interface Props {
   cards: BallotCard[];
@@ -28,7 +29,8 @@ export function SwipeDeck({
   onUndo,
   onOpen,
 }: Props) {
-  const buttonSize = useWindowDimensions().height < SHORT_SCREEN ? 52 : 68;
+  const { height, fontScale } = useWindowDimensions();
+  const buttonSize = height < SHORT_SCREEN ? 52 : 68;
   const topIndex = cards.indexOf(top);
   const backToFront = cards
     .map((card, index) => ({ card, depth: index - topIndex }))
@@ -39,7 +41,7 @@ export function SwipeDeck({
   return (
     <>
       <ProgressTicks position={topIndex + 1} count={cards.length} />
-      <View style={styles.pile}>
+      <View style={[styles.pile, { minHeight: SHORTEST_CARD * fontScale }]}>
         {backToFront.map(({ card, depth }) => (
           <SwipeCard
             key={card.placeId}

@@ -59,7 +59,7 @@ export function useSwipeMotion({ answer, depth, onAnswer, onTap }: Options) {
   }, [opacity, restingOpacity, restingSink, sink]);
 
   const pan = usePanGesture({
-    minDistance: DRAG_STARTS_AT,
+    activeOffsetX: [-DRAG_STARTS_AT, DRAG_STARTS_AT],
     onUpdate: ({ translationX, translationY }) => {
       'worklet';
       x.set(translationX);

@@ -29,6 +29,7 @@ interface Props {
 
 /** Who won and why, overlapping the photo above it. */
 export function WinnerCard({ vote, result, place, supporters }: Props) {
+  const { support, decider } = whyItWon(vote, result);
   return (
     <Appear style={styles.overlap}>
       <Card align="center" gap="sm" style={styles.card}>
@@ -70,7 +71,10 @@ export function WinnerCard({ vote, result, place, supporters }: Props) {
         <Row justify="center" style={styles.reason}>
           <Faces people={supporters} max={4} size={26} />
           <Text tone="muted" align={supporters.length > 0 ? 'left' : 'center'}>
-            {whyItWon(vote, result)}
+            <Text variant="label" tone="ink">
+              {support}
+            </Text>
+            {decider ? `\n${decider}` : null}
           </Text>
         </Row>
       </Card>

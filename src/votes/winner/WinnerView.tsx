@@ -82,7 +82,7 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
         {tooLate ? <TooLateNotice message={tooLate} /> : null}
         {lackOfSupport(vote, result) && !winner.isOver ? (
           <Notice
-            message="Nobody asked for this one, so feel free to try again."
+            message="Not what you’re all hungry for?"
             action={{
               label: 'Start a new vote',
               onPress: () =>

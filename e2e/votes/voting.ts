@@ -1,0 +1,106 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { openVoteIn } from '../../functions/votes/testing/openVote';
+
+export const GROUP_NAME = 'Thursday Crew';
+
+/** A group of these people with an open vote, which the first of them started. */
+export async function voteAmong(server, people, changes?) {
+  const group = await server.group(people, { name: GROUP_NAME });
+  const vote = await openVoteIn(server, group.id, people[0], changes);
+  const { groupId, voteId } = vote.key;
+  const { cards } = await vote.stored.deck();
+  const deck = server.db.decks(groupId).doc(voteId);
+  return {
+    ...vote,
+    cards,
+    names: cards.map(card => card.name),
+    change: fields => server.db.votes(groupId).doc(voteId).update(fields),
+    /** Takes the changes by position on the ballot. */
+    changeCards: byPosition =>
+      deck.update({
+        cards: cards.map((card, position) => ({
+          ...card,
+          ...byPosition[position],
+        })),
+      }),
+    expireCards: () => deck.delete(),
+    ballotOf: async ({ uid }) =>
+      (await vote.stored.ballots()).find(({ userId }) => userId === uid),
+    async winnerName() {
+      const { winnerPlaceId } = await vote.stored.vote();
+      return cards.find(card => card.placeId === winnerPlaceId)?.name;
+    },
+  };
+}
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const heading = (page: Page, name: string | RegExp) =>
+  page.getByRole('heading', { name, exact: true });
+
+/** Screens further back in the stack stay in the page, unseen. */
+export const words = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
+
+export const topCard = (page: Page) => page.getByRole('article');
+
+export const standings = (page: Page) =>
+  page.getByRole('list', { name: 'Standings' }).getByRole('button');
+
+/** From Home's card. */
+export const enterVote = (page: Page) =>
+  button(page, new RegExp(`^(Vote|Results) in ${GROUP_NAME}`)).click();
+
+/** From the group's past winners. */
+export async function enterResult(page: Page, winner: string) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${GROUP_NAME}`) })
+    .click();
+  await page.getByRole('button', { name: `${winner}, ` }).click();
+}
+
+export async function expectWinner(page: Page, name: string) {
+  await expect(words(page, /We have a (new )?winner/)).toBeVisible();
+  await expect(heading(page, name)).toBeVisible();
+}
+
+/** Presses on something and moves it, without letting go. */
+export async function drag(target: Locator, across: number, down = 0) {
+  const { mouse } = target.page();
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2 + across, y + height / 2 + down, {
+    steps: 15,
+  });
+}
+
+export async function swipe(page: Page, name: string, isYes: boolean) {
+  await expect(topCard(page)).toContainText(name);
+  await drag(topCard(page), isYes ? 150 : -150);
+  await page.mouse.up();
+}
+
+/** Answers these cards with the buttons, saying yes to those at the given positions. */
+export async function tapThrough(
+  page: Page,
+  names: string[],
+  ...liked: number[]
+) {
+  for (const [position, name] of names.entries()) {
+    await button(
+      page,
+      `${liked.includes(position) ? 'Yes' : 'No'} to ${name}`,
+    ).click();
+  }
+}
+
+export async function confirm(
+  page: Page,
+  ask: string | RegExp,
+  answer: string,
+) {
+  await button(page, ask).click();
+  await button(page, answer).click();
+}
