@@ -54,7 +54,7 @@ export function loosenToAdmit(
       );
 }
 
-/** The filter that kept the most of these places out. With no place nearby at all, it is the distance. */
+/** The filter that kept the most of these places out. With no place at all, it is one that bounded the search. */
 export function filterToLoosen(places: Place[], outing: Outing) {
   const { filters } = outing;
   const failures = places
@@ -67,7 +67,7 @@ export function filterToLoosen(places: Place[], outing: Outing) {
       failed => (failed.length === 1 ? failures.length : 1 / failed.length),
     );
   const suspects: readonly FilterName[] =
-    failures.length > 0 ? filterNames : ['distance'];
+    failures.length > 0 ? filterNames : ['cuisines', 'distance'];
   return maxBy(
     suspects.filter(name => !isEqual(loosen(filters, name), filters)),
     blame,

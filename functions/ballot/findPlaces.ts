@@ -10,7 +10,7 @@ import {
   WIDEN_BELOW,
 } from '../../domain';
 import type { Server } from '../core/server';
-import { ignoreFailure } from '../google/askGoogle';
+import { ignoreFailure } from '../google/failure';
 import type { BallotSearch } from './phraseSearches';
 import { searchesFor } from './searchesFor';
 
@@ -42,6 +42,9 @@ export function countCards(places: Place[], wish: BallotWish) {
   return { all: own + suitable.length, near: own + near.length };
 }
 
+const wasRun = (search: BallotSearch, findings: Finding[]) =>
+  findings.some(finding => isEqual(finding.search, search));
+
 /** A search that ran out of results has shown every place of its types, unless it left out the unpriced. */
 function couldFindMore(search: BallotSearch, findings: Finding[]) {
   const exhausted = findings
@@ -53,10 +56,7 @@ function couldFindMore(search: BallotSearch, findings: Finding[]) {
         !(done.method === 'text' && done.prices),
     )
     .flatMap(done => done.types);
-  return (
-    !isSubset(exhausted, search.types) &&
-    !findings.some(finding => isEqual(finding.search, search))
-  );
+  return !isSubset(exhausted, search.types) && !wasRun(search, findings);
 }
 
 function bestFallback(wish: BallotWish, findings: Finding[], now: number) {
@@ -67,6 +67,17 @@ function bestFallback(wish: BallotWish, findings: Finding[], now: number) {
   );
   return [...nextPages, ...searchesFor(wish, now).fallbacks].find(search =>
     couldFindMore(search, findings),
+  );
+}
+
+/** Takes in places that conflict with a diet. Failing that, it looks for any place, to learn which filter is in the way. */
+function lastResort(wish: BallotWish, findings: Finding[], now: number) {
+  const anyone = widen({ ...wish, members: [] });
+  const { survey } = searchesFor(anyone, now);
+  const isMystery =
+    placesIn(findings).length === 0 && !wasRun(survey, findings);
+  return (
+    bestFallback(anyone, findings, now) ?? (isMystery ? survey : undefined)
   );
 }
 
@@ -87,12 +98,9 @@ function nextSearch(
     return inside;
   }
   const wider = bestFallback(widen(wish), findings, now);
-  // With nothing at all to offer, the last resort takes in places that conflict with a diet.
-  const isLastResort =
+  const isHopeless =
     (!wider || left === 1) && candidatesFor(places, wish).length === 0;
-  return isLastResort
-    ? bestFallback(widen({ ...wish, members: [] }), findings, now)
-    : wider;
+  return isHopeless ? lastResort(wish, findings, now) : wider;
 }
 
 /** Asks Google for places to build a ballot from: up to three searches at once, then up to three more while it is short. */

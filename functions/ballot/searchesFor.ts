@@ -13,6 +13,8 @@ interface SearchPlan {
   opening: BallotSearch[];
   /** For a short ballot, the most promising first. */
   fallbacks: BallotSearch[];
+  /** The nearest places, whatever their price, rating or hours. */
+  survey: BallotSearch;
 }
 
 export function searchesFor(wish: BallotWish, now: number): SearchPlan {
@@ -39,7 +41,7 @@ export function searchesFor(wish: BallotWish, now: number): SearchPlan {
   const unpriced = filtered
     .filter(search => search.prices)
     .map(search => ({ ...search, prices: undefined, nearestFirst: true }));
-  const nearest = {
+  const survey = {
     ...nearby(isAnyCuisine ? undefined : cuisines),
     nearestFirst: true,
   };
@@ -53,6 +55,7 @@ export function searchesFor(wish: BallotWish, now: number): SearchPlan {
 
   return {
     opening: opening.slice(0, OPENING_SEARCHES),
-    fallbacks: [...filtered, ...unpriced, ...shared, nearest],
+    fallbacks: [...filtered, ...unpriced, ...shared, survey],
+    survey,
   };
 }

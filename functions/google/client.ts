@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import { type AddressMatch, SECOND } from '../../domain';
-import { askGoogle, GoogleFailure, ignoreFailure } from './askGoogle';
+import { failureCodeIn, GoogleFailure, ignoreFailure } from './failure';
 import { photosFrom, placeFrom, placeMask, replies } from './replies';
 import { bodyOf, RESULTS_PER_SEARCH, type Search } from './searches';
 
@@ -10,6 +10,8 @@ export interface GoogleSettings {
   placesOrigin: string;
   geocodingOrigin: string;
   timeLimit?: number;
+  /** Most failures meet a fallback, so this is the only trace of a bad key or a spent quota. */
+  onFailure?(code: string): void;
 }
 
 export const googleOrigins = {
@@ -27,27 +29,47 @@ export function createGoogleClient({
   placesOrigin,
   geocodingOrigin,
   timeLimit = 5 * SECOND,
+  onFailure,
 }: GoogleSettings) {
+  function fail(code: string): never {
+    onFailure?.(code);
+    throw new GoogleFailure(code);
+  }
+
+  async function ask<Reply>(
+    url: string,
+    schema: z.ZodType<Reply>,
+    request?: RequestInit,
+  ) {
+    const { ok, body } = await fetch(url, {
+      ...request,
+      signal: AbortSignal.timeout(timeLimit),
+    })
+      .then(async response => ({
+        ok: response.ok,
+        body: (await response.json()) as unknown,
+      }))
+      // The cause is dropped because it may quote a URL that holds the key.
+      .catch(() => fail('NO_ANSWER'));
+    const reply = schema.safeParse(body);
+    return ok && reply.success ? reply.data : fail(failureCodeIn(body));
+  }
+
   const askPlaces = <Reply>(
     path: string,
     schema: z.ZodType<Reply>,
     mask?: string[],
     body?: object,
   ) =>
-    askGoogle(
-      `${placesOrigin}/v1/${path}`,
-      {
-        method: body ? 'POST' : 'GET',
-        headers: {
-          'X-Goog-Api-Key': apiKey,
-          ...(mask && { 'X-Goog-FieldMask': mask.join(',') }),
-          ...(body && { 'Content-Type': 'application/json' }),
-        },
-        body: JSON.stringify(body),
-        signal: AbortSignal.timeout(timeLimit),
+    ask(`${placesOrigin}/v1/${path}`, schema, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        'X-Goog-Api-Key': apiKey,
+        ...(mask && { 'X-Goog-FieldMask': mask.join(',') }),
+        ...(body && { 'Content-Type': 'application/json' }),
       },
-      schema,
-    );
+      body: JSON.stringify(body),
+    });
 
   // Google answers NOT_FOUND for an id that it has retired, and INVALID_ARGUMENT for one it never issued.
   const askDetails = (placeId: string, mask: string[]) =>
@@ -99,13 +121,12 @@ export function createGoogleClient({
 
     async geocode(address: string): Promise<AddressMatch[]> {
       const query = new URLSearchParams({ address, key: apiKey });
-      const { status, results } = await askGoogle(
+      const { status, results } = await ask(
         `${geocodingOrigin}/maps/api/geocode/json?${query}`,
-        { signal: AbortSignal.timeout(timeLimit) },
         replies.geocode,
       );
       if (status !== 'OK' && status !== 'ZERO_RESULTS') {
-        throw new GoogleFailure(status);
+        fail(status);
       }
       return results.map(result => ({
         label: result.formatted_address,

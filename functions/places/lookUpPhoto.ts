@@ -1,9 +1,14 @@
 import { omit } from 'es-toolkit';
-import { type CachedPlace, type CheckedRequest, MINUTE, type ReplyOf } from '../../domain';
+import {
+  type CachedPlace,
+  type CheckedRequest,
+  MINUTE,
+  type ReplyOf,
+} from '../../domain';
 import { defineAction } from '../core/feature';
 import { spendAllowance } from '../core/rateLimit';
 import type { Server } from '../core/server';
-import { ignoreFailure } from '../google/askGoogle';
+import { ignoreFailure } from '../google/failure';
 import { allowances } from './allowances';
 import { changeCachedPhotos, readCacheRecords } from './placeCache';
 
@@ -16,7 +21,11 @@ const noPhoto: Photo = { url: null };
 /** A group's phones ask for the same photo in the same moment, so they share one answer. */
 const underWay = new Map<string, Promise<Photo | undefined>>();
 
-async function askForPhoto({ google }: Server, place: CachedPlace, index: number) {
+async function askForPhoto(
+  { google }: Server,
+  place: CachedPlace,
+  index: number,
+) {
   const urlIn = ({ photoRefs }: { photoRefs: string[] }) => {
     const photoRef = photoRefs[index];
     return photoRef ? google.photoUrl(photoRef) : null;
@@ -58,7 +67,9 @@ async function findPhoto(
       ...((failedUrl || !url) && { [index]: server.now() }),
     },
   }));
-  return url ? { url, credit: (renamed ?? place).photoCredits?.[index] } : noPhoto;
+  return url
+    ? { url, credit: (renamed ?? place).photoCredits?.[index] }
+    : noPhoto;
 }
 
 export const lookUpPhoto = defineAction('lookUpPhoto', {

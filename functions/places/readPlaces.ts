@@ -1,6 +1,6 @@
 import { compact, difference, uniq } from 'es-toolkit';
 import type { Server } from '../core/server';
-import { ignoreFailure } from '../google/askGoogle';
+import { ignoreFailure } from '../google/failure';
 import { cachePlaces, readCachedPlaces } from './placeCache';
 
 /**
@@ -14,7 +14,10 @@ export async function readPlaces(
 ) {
   const placeIds = uniq(wantedIds);
   const cached = await readCachedPlaces(server, placeIds);
-  const missingIds = difference(placeIds, cached.map(place => place.placeId));
+  const missingIds = difference(
+    placeIds,
+    cached.map(place => place.placeId),
+  );
   if (missingIds.length > 0) {
     await beforePaying?.(missingIds.length);
   }
@@ -31,10 +34,14 @@ export async function readPlaces(
   const fetched = compact(answers.map(({ place }) => place));
   await cachePlaces(server, fetched);
 
-  const byId = new Map([...cached, ...fetched].map(place => [place.placeId, place]));
+  const byId = new Map(
+    [...cached, ...fetched].map(place => [place.placeId, place]),
+  );
   return {
     places: compact(placeIds.map(placeId => byId.get(placeId))),
-    retiredIds: answers.flatMap(({ placeId, place }) => (place ? [] : [placeId])),
+    retiredIds: answers.flatMap(({ placeId, place }) =>
+      place ? [] : [placeId],
+    ),
     hasGoogleFailed: answers.length < missingIds.length,
   };
 }

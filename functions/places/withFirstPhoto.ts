@@ -1,5 +1,5 @@
 import type { Place } from '../../domain';
-import { ignoreFailure } from '../google/askGoogle';
+import { ignoreFailure } from '../google/failure';
 import type { GoogleClient } from '../google/client';
 
 /** Looks up the photo that a card leads with, once for everyone. A failure leaves it to `lookUpPhoto`. */

@@ -1,5 +1,3 @@
-import { logger } from 'firebase-functions';
-import type { z } from 'zod';
 import { Refusal } from '../../domain';
 import { replies } from './replies';
 
@@ -27,32 +25,11 @@ export const ignoreFailure =
     throw error;
   };
 
-function codeOf(body: unknown) {
+export function failureCodeIn(body: unknown) {
   const error = replies.error.safeParse(body).data?.error;
   return (
     error?.details.find(detail => detail.reason)?.reason ??
     error?.status ??
     'UNREADABLE'
   );
-}
-
-export async function askGoogle<Reply>(
-  url: string,
-  request: RequestInit,
-  schema: z.ZodType<Reply>,
-) {
-  const { ok, body } = await fetch(url, request)
-    .then(async response => ({
-      ok: response.ok,
-      body: (await response.json()) as unknown,
-    }))
-    // The cause is dropped because it may quote a URL that holds the key.
-    .catch(() => Promise.reject(new GoogleFailure('NO_ANSWER')));
-  const reply = schema.safeParse(body);
-  if (!ok || !reply.success) {
-    // Most callers have a fallback, so this is the only trace of a bad key or a spent quota.
-    logger.warn(`Google answered ${codeOf(body)}`);
-    throw new GoogleFailure(codeOf(body));
-  }
-  return reply.data;
 }
