@@ -1,5 +1,4 @@
 import {
-  AggregateQuery,
   Firestore,
   Query,
   QuerySnapshot,
@@ -11,13 +10,12 @@ import {
 const READS: [object, string][] = [
   [Firestore.prototype, 'getAll'],
   [Query.prototype, 'get'],
-  [AggregateQuery.prototype, 'get'],
   [Transaction.prototype, 'get'],
   [Transaction.prototype, 'getAll'],
 ];
 const WRITES = ['create', 'set', 'update', 'delete'];
 
-/** As Firestore bills them: an empty query and a count cost one read each. */
+/** As Firestore bills them: an empty query costs one read. */
 function readsIn(result: unknown) {
   if (result instanceof QuerySnapshot) {
     return Math.max(result.size, 1);
@@ -42,6 +40,10 @@ function observe(
 /** Counts the documents that server code in this process reads and writes during `work`. */
 export async function meterFirestore(work: () => Promise<unknown>) {
   const usage = { reads: 0, writes: 0 };
+  const countAs = (kind: keyof typeof usage) => (result: unknown) => {
+    usage[kind] += 1;
+    return result;
+  };
   const undo = [
     ...READS.map(([owner, name]) =>
       observe(owner, name, async pending => {
@@ -50,11 +52,9 @@ export async function meterFirestore(work: () => Promise<unknown>) {
         return result;
       }),
     ),
+    observe(Query.prototype, 'count', countAs('reads')),
     ...WRITES.map(name =>
-      observe(WriteBatch.prototype, name, batch => {
-        usage.writes += 1;
-        return batch;
-      }),
+      observe(WriteBatch.prototype, name, countAs('writes')),
     ),
   ];
   await work().finally(() => undo.forEach(restore => restore()));
