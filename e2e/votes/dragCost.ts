@@ -1,49 +1,20 @@
 import type { Page } from '@playwright/test';
-import type { Phone } from '../support';
-import { drag, enterVote, topCard } from './voting';
+import { inProject } from '../../dev/stack/folders';
+import type { Phone } from '../support/phone';
+import { boxOf, drag, enterVote, type TestVote, topCard } from './voting';
 
-/** Runs in the page before React does, and counts through the hook that React offers its developer tools. */
-function countRenders() {
-  const PERFORMED_WORK = 1;
-  const renders = { count: 0 };
-  const elementOf = fiber =>
-    fiber &&
-    (fiber.stateNode instanceof Element
-      ? fiber.stateNode
-      : elementOf(fiber.child));
-  const isOfCountdown = fiber => elementOf(fiber)?.closest('[role=timer]');
-
-  function visit(fiber) {
-    // eslint-disable-next-line no-bitwise
-    if (fiber.flags & PERFORMED_WORK && !isOfCountdown(fiber)) {
-      renders.count += 1;
-    }
-    if (fiber.child !== fiber.alternate?.child) {
-      for (let child = fiber.child; child; child = child.sibling) {
-        visit(child);
-      }
-    }
-  }
-
-  Object.assign(window, {
-    renders,
-    __REACT_DEVTOOLS_GLOBAL_HOOK__: {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: (_renderer, root) => visit(root.current),
-    },
-  });
-}
+const PHOTO_FOLDER = '/sample-photos/';
+const QUIET_FRAMES = 30;
 
 /** Gives every card a photo, named after its position. */
-async function servePhotos(page: Page, vote) {
-  const folder = new URL('/sample-photos/', page.url()).href;
-  await page.route(`${folder}*`, async route => {
-    await route.fulfill({
+async function servePhotos(page: Page, vote: TestVote) {
+  const folder = new URL(PHOTO_FOLDER, page.url()).href;
+  await page.route(`${folder}*`, route =>
+    route.fulfill({
       contentType: 'image/svg+xml',
       body: '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>',
-    });
-  });
+    }),
+  );
   await vote.changeCards(
     vote.cards.map((_card, position) => ({
       photoRefs: ['sample'],
@@ -52,54 +23,50 @@ async function servePhotos(page: Page, vote) {
   );
 }
 
-/** Drags the top card to the right and lets go. The countdown ticks regardless, so its renders are left out. */
+const rendersSoFar = (page: Page) =>
+  page.evaluate<number>('window.renderCount');
+
+/** Photos that are still arriving render too, so a count waits for a quiet moment. */
+async function rendersOnceQuiet(page: Page): Promise<number> {
+  const count = await rendersSoFar(page);
+  await page.evaluate(async frames => {
+    for (let frame = 0; frame < frames; frame++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, QUIET_FRAMES);
+  return count === (await rendersSoFar(page)) ? count : rendersOnceQuiet(page);
+}
+
 async function measureDrag(page: Page, position: number) {
-  const rendersSoFar = () => page.evaluate(() => window.renders.count);
-  const card = await topCard(page).elementHandle();
-  // Photos that are still arriving render too, so wait for a quiet moment.
-  let before;
-  do {
-    before = await rendersSoFar();
-    await page.evaluate(async () => {
-      for (let frame = 0; frame < 30; frame++) {
-        await new Promise(requestAnimationFrame);
-      }
-    });
-  } while (before !== (await rendersSoFar()));
-  const { x: restingX } = await card.boundingBox();
+  const atRest = await rendersOnceQuiet(page);
+  const { x: restingX } = await boxOf(topCard(page));
 
   await drag(topCard(page), 150);
-  await card.waitForElementState('stable');
-  const whileHeld = await rendersSoFar();
-  const travelled = (await card.boundingBox()).x - restingX;
-  const photosLoaded = await page
-    .locator('article img[src*="/sample-photos/"]')
-    .evaluateAll(images =>
-      images
-        .filter(image => image.naturalWidth > 0)
-        .map(image => Number(image.src.split('/').at(-1))),
+  const whileHeld = await rendersOnceQuiet(page);
+  const travelled = (await boxOf(topCard(page))).x - restingX;
+  const isNextPhotoLoaded = await page
+    .locator(`article img[src$="${PHOTO_FOLDER}${position + 1}"]`)
+    .evaluateAll((images: HTMLImageElement[]) =>
+      images.some(image => image.naturalWidth > 0),
     );
   await page.mouse.up();
-  await page.waitForFunction(count => window.renders.count > count, whileHeld);
 
   return {
     travelled,
-    isNextPhotoLoaded: photosLoaded.includes(position + 1),
-    rendersWhileHeld: whileHeld - before,
-    rendersOnRelease: (await rendersSoFar()) - whileHeld,
+    isNextPhotoLoaded,
+    rendersWhileHeld: whileHeld - atRest,
+    rendersOnRelease: (await rendersOnceQuiet(page)) - whileHeld,
   };
 }
 
 /** Opens the vote on this phone and measures a drag of each of its first cards. */
 export async function measureDrags(
   { page, restart }: Phone,
-  vote,
+  vote: TestVote,
   count: number,
 ) {
-  await Promise.all([
-    page.addInitScript(countRenders),
-    servePhotos(page, vote),
-  ]);
+  await page.addInitScript({ path: inProject('e2e/votes/countRenders.js') });
+  await servePhotos(page, vote);
   await restart();
   await enterVote(page);
   const costs = [];

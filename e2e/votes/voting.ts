@@ -1,22 +1,33 @@
+import assert from 'node:assert';
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { TestPerson, TestServer } from '../../dev/testing';
+import type { BallotCard, RequestOf, Vote } from '../../domain';
 import { openVoteIn } from '../../functions/votes/testing/openVote';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 export const GROUP_NAME = 'Thursday Crew';
 
 /** A group of these people with an open vote, which the first of them started. */
-export async function voteAmong(server, people, changes?) {
+export async function voteAmong(
+  server: TestServer,
+  people: [TestPerson, ...TestPerson[]],
+  changes?: Partial<RequestOf<'startVote'>>,
+) {
   const group = await server.group(people, { name: GROUP_NAME });
   const vote = await openVoteIn(server, group.id, people[0], changes);
   const { groupId, voteId } = vote.key;
-  const { cards } = await vote.stored.deck();
+  const cards = (await vote.stored.deck())?.cards ?? [];
   const deck = server.db.decks(groupId).doc(voteId);
   return {
     ...vote,
     cards,
     names: cards.map(card => card.name),
-    change: fields => server.db.votes(groupId).doc(voteId).update(fields),
+    change: (fields: Partial<Vote>) =>
+      server.db.votes(groupId).doc(voteId).update(fields),
     /** Takes the changes by position on the ballot. */
-    changeCards: byPosition =>
+    changeCards: (byPosition: Record<number, Partial<BallotCard>>) =>
       deck.update({
         cards: cards.map((card, position) => ({
           ...card,
@@ -24,17 +35,16 @@ export async function voteAmong(server, people, changes?) {
         })),
       }),
     expireCards: () => deck.delete(),
-    ballotOf: async ({ uid }) =>
+    ballotOf: async ({ uid }: TestPerson) =>
       (await vote.stored.ballots()).find(({ userId }) => userId === uid),
     async winnerName() {
-      const { winnerPlaceId } = await vote.stored.vote();
+      const winnerPlaceId = (await vote.stored.vote())?.winnerPlaceId;
       return cards.find(card => card.placeId === winnerPlaceId)?.name;
     },
   };
 }
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export type TestVote = Awaited<ReturnType<typeof voteAmong>>;
 
 export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
@@ -65,11 +75,17 @@ export async function expectWinner(page: Page, name: string) {
   await expect(heading(page, name)).toBeVisible();
 }
 
+export async function boxOf(target: Locator) {
+  const box = await target.boundingBox();
+  assert(box, 'It is not on the screen');
+  return box;
+}
+
 /** Presses on something and moves it, without letting go. */
 export async function drag(target: Locator, across: number, down = 0) {
   const { mouse } = target.page();
   await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
+  const { x, y, width, height } = await boxOf(target);
   await mouse.down();
   await mouse.move(x + width / 2 + across, y + height / 2 + down, {
     steps: 15,
