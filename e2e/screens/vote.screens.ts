@@ -1,4 +1,4 @@
-import { SECOND } from '../../domain';
+import { DAY, SECOND } from '../../domain';
 import { expect, shoot, test } from '../support';
 import {
   button,
@@ -66,6 +66,7 @@ test.describe('in motion', () => {
 test('the rank ballot', async ({ server, openPhone }) => {
   const { page, shootAt } = await crewVoting(server, openPhone, {
     mode: 'rank',
+    mealAt: Date.now() + DAY,
   });
   await shootAt('Drag your favourite', 'rank');
   await button(page, 'Submit ranking').click();
@@ -120,6 +121,7 @@ test('a tie, the draw and the winner', async ({ server, openPhone }) => {
 test('a couple’s tie', async ({ server, openPhone }) => {
   const { people, vote, shootAt } = await crewVoting(server, openPhone, {
     size: 2,
+    mealAt: Date.now() + DAY,
   });
   await Promise.all(
     people.map((person, seat) => vote.cast(person, vote.yesTo(seat))),

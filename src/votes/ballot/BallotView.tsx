@@ -22,6 +22,7 @@ import { Stage } from '../components/Stage';
 import { RankList } from '../rank/RankList';
 import { SwipeDeck } from '../swipe/SwipeDeck';
 import { SwipeReview } from '../swipe/SwipeReview';
+import { useMealWords } from '../useMealWords';
 import type { MyBallot } from '../useMyBallot';
 import { AloneDialog } from './AloneDialog';
 import { BallotSmallPrint } from './BallotSmallPrint';
@@ -39,6 +40,7 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
   const { draft, ...ballot } = useBallot(vote, mine);
   const { sheet, openPlace } = usePlaceSheet();
   const hasLargeText = useWindowDimensions().fontScale > 1;
+  const meal = useMealWords(vote);
   const isRanking = vote.mode === 'rank';
   const ranking = rankingIn(vote, draft);
   const topId = isRanking ? undefined : nextCard(vote, draft);
@@ -62,6 +64,7 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
   const header = (
     <Header
       title={isRanking ? 'Your ranking' : group.name}
+      subtitle={meal}
       right={
         <Row gap="none">
           <IconButton

@@ -19,6 +19,7 @@ import {
 } from '../../places';
 import { radii, spacing } from '../../theme';
 import { whyItWon } from '../results/resultWords';
+import { useMealWords } from '../useMealWords';
 
 interface Props {
   vote: Vote;
@@ -29,6 +30,7 @@ interface Props {
 
 /** Who won and why, overlapping the photo above it. */
 export function WinnerCard({ vote, result, place, supporters }: Props) {
+  const meal = useMealWords(vote);
   const { support, decider } = whyItWon(vote, result);
   return (
     <Appear style={styles.overlap}>
@@ -51,6 +53,7 @@ export function WinnerCard({ vote, result, place, supporters }: Props) {
             {placeName(place)}
           </Text>
         )}
+        {meal ? <Pill icon="calendar" label={meal} /> : null}
         {place.data && (
           <Stack gap="xxs" align="center">
             <PlaceFacts place={place.data} align="center" />
