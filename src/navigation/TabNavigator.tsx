@@ -5,6 +5,7 @@ import {
 import HomeScreen from '../home/screens/HomeScreen';
 import ProfileScreen from '../settings/screens/ProfileScreen';
 import type { TabRoutes } from '../types/navigation';
+import { useRefusedBallotNews } from '../votes/useRefusedBallotNews';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -12,6 +13,9 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  // The tabs lie beneath every other screen, so they keep watch for all of them.
+  useRefusedBallotNews();
+
   return (
     <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />
