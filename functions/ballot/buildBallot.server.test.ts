@@ -14,6 +14,7 @@ import {
   fridayAtSeven,
 } from '../../domain/places/testing/samplePlaces';
 import { createGoogleClient } from '../google/client';
+import { readCachedPlaces } from '../places/placeCache';
 import { buildBallot } from './buildBallot';
 
 const friends = [
@@ -58,7 +59,7 @@ const listingThat = fits => standIn.town.listingsAround(center).find(fits);
 
 test('six friends each get a favourite for three searches and ten photos', async () => {
   standIn.setSwatches(true);
-  const { cards, widenedToKm } = await build({ openNow: true });
+  const { cards, withPhotos, widenedToKm } = await build({ openNow: true });
   expect(
     friends.filter(
       ({ cuisines }) => !cards.some(card => servesAnyCuisine(card, cuisines)),
@@ -71,13 +72,27 @@ test('six friends each get a favourite for three searches and ten photos', async
     photos: 10,
     dollars: 0.175,
   });
-  expect((await fetch(cards[0].photoUrls[0])).headers.get('content-type')).toBe(
-    'image/png',
-  );
+  expect(
+    (await fetch((await withPhotos)[0].photoUrls[0])).headers.get(
+      'content-type',
+    ),
+  ).toBe('image/png');
+});
+
+test('phones have no photo to look up before the photos come, and the cache keeps them after', async () => {
+  standIn.setSwatches(true);
+  const { cards, withPhotos } = await build();
+  expect(cards.flatMap(card => card.photoRefs)).toEqual([]);
+  const [{ placeId, photoUrls }] = await withPhotos;
+  const [cached] = await readCachedPlaces(server, [placeId]);
+  expect(cached.photoUrls[0]).toBe(photoUrls[0]);
+  expect(cached).not.toHaveProperty('cautions');
 });
 
 test('a card whose photo has no picture gives phones nothing to look up', async () => {
-  expect((await build()).cards.flatMap(card => card.photoRefs)).toEqual([]);
+  expect(
+    (await (await build()).withPhotos).flatMap(card => card.photoRefs),
+  ).toEqual([]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { differenceBy, intersectionBy, omit } from 'es-toolkit';
+import { differenceBy, omit } from 'es-toolkit';
 import { logger } from 'firebase-functions';
 import {
   type BallotCard,
@@ -25,7 +25,14 @@ export interface BallotOrder extends Omit<BallotWish, 'ownPlaces'> {
 }
 
 export type BuiltBallot = (
-  | { outcome: 'built'; cards: BallotCard[]; widenedToKm: number | null }
+  | {
+      outcome: 'built';
+      /** Ready at once, with no photos, so that no phone pays to look up one that is on its way. */
+      cards: BallotCard[];
+      /** The same cards, one Google round trip later. */
+      withPhotos: Promise<BallotCard[]>;
+      widenedToKm: number | null;
+    }
   | { outcome: 'failed'; failure: BallotFailure }
   | { outcome: 'ownPlaceFiltered'; placeId: string; loosen: FilterName }
 ) & {
@@ -34,7 +41,10 @@ export type BuiltBallot = (
 };
 
 async function readOwnPlaces(server: Server, placeIds: string[]) {
-  const { places, retiredIds, hasGoogleFailed } = await readPlaces(server, placeIds);
+  const { places, retiredIds, hasGoogleFailed } = await readPlaces(
+    server,
+    placeIds,
+  );
   if (retiredIds.length > 0 || !places.every(isTrading)) {
     throw new Refusal('placeGone');
   }
@@ -51,6 +61,12 @@ async function placesFromCache(server: Server, wish: BallotWish) {
 }
 
 const idOf = (place: Place) => place.placeId;
+
+const withPhotosOf = (cards: BallotCard[], places: Place[]) =>
+  places.map(place => {
+    const card = cards.find(({ placeId }) => placeId === place.placeId);
+    return card ? omit(card, ['distanceKm', 'reason', 'cautions']) : place;
+  });
 
 /** Searches, picks the cards and looks up their photos. It serves one diner as well as a group. */
 export async function buildBallot(
@@ -73,7 +89,12 @@ export async function buildBallot(
     const [loosen] = failedFilters(place, order);
     if (loosen) {
       const { placeId } = place;
-      return { outcome: 'ownPlaceFiltered', placeId, loosen, cached: cache([]) };
+      return {
+        outcome: 'ownPlaceFiltered',
+        placeId,
+        loosen,
+        cached: cache([]),
+      };
     }
   }
 
@@ -95,19 +116,19 @@ export async function buildBallot(
 
   // A Google that answered no search is not waited on again for photos.
   const isGoogleDown = hasGoogleFailed && found.length === 0;
-  const lookUps = picked.map(card =>
-    isGoogleDown ? card : withFirstPhoto(server.google, card),
+  const withPhotos = Promise.all(
+    picked.map(card =>
+      isGoogleDown ? card : withFirstPhoto(server.google, card),
+    ),
   );
-  const restCached = cache(differenceBy(found, picked, idOf));
-  const cards = await Promise.all(lookUps);
-  const freshCards = intersectionBy(cards, found, idOf).map(card =>
-    omit(card, ['distanceKm', 'reason', 'cautions']),
+  const isWidened = picked.some(
+    card => card.distanceKm > wish.filters.radiusKm,
   );
-  const isWidened = cards.some(card => card.distanceKm > wish.filters.radiusKm);
   return {
     outcome: 'built',
-    cards,
+    cards: picked.map(card => ({ ...card, photoRefs: [] })),
+    withPhotos,
     widenedToKm: isWidened ? widen(wish).filters.radiusKm : null,
-    cached: Promise.all([restCached, cache(freshCards)]),
+    cached: withPhotos.then(cards => cache(withPhotosOf(cards, found))),
   };
 }
