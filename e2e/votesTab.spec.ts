@@ -8,8 +8,6 @@ import {
   townPlaces,
 } from './support/newVote';
 
-test.use({ ownServer: true });
-
 test('Home follows an open vote’s turnout, and keeps its ballot for an offline start', async ({
   server,
   openPhone,
@@ -46,7 +44,7 @@ test('past winners load a page at a time, and survive a place that Google has re
   await openGroup(page);
 
   const rows = button(page, /said yes$/);
-  await expect(rows.nth(0)).toContainText('A place that has closed');
+  await expect(rows.nth(0)).toContainText('A place that’s gone');
   await expect(rows.nth(1)).toContainText(places[0].name);
   await expect(rows).toHaveCount(10);
   await expect(async () => {
@@ -55,33 +53,37 @@ test('past winners load a page at a time, and survive a place that Google has re
   }).toPass();
 });
 
-test('a photo whose address has expired is looked up again, once', async ({
-  server,
-  openPhone,
-}) => {
-  const { googleStandIn: google } = server;
-  google.setSwatches(true);
-  const { maya, jonas, group } = await hungryCrew(server);
-  await openVoteIn(server, group.id, jonas);
-  const photosOn = ({ page }) =>
-    page.evaluate(
-      origin =>
-        [...document.images].filter(
-          image => image.src.startsWith(origin) && image.naturalWidth > 0,
-        ).length,
-      google.origin,
-    );
-  const deck = (await server.db.decks(group.id).get()).docs[0].data();
-  const shown = deck.cards
-    .slice(0, 3)
-    .filter(card => card.photoRefs.length > 0).length;
-  expect(shown).toBeGreaterThan(0);
-  const first = await openPhone(jonas);
-  await expect.poll(() => photosOn(first)).toBe(shown);
+test.describe(() => {
+  test.use({ ownServer: true });
 
-  google.expirePhotos();
-  google.resetUsage();
-  const second = await openPhone(maya);
-  await expect.poll(() => photosOn(second)).toBe(shown);
-  expect(google.usage().photos).toBe(shown);
+  test('a photo whose address has expired is looked up again, once', async ({
+    server,
+    openPhone,
+  }) => {
+    const { googleStandIn: google } = server;
+    google.setSwatches(true);
+    const { maya, jonas, group } = await hungryCrew(server);
+    await openVoteIn(server, group.id, jonas);
+    const photosOn = ({ page }) =>
+      page.evaluate(
+        origin =>
+          [...document.images].filter(
+            image => image.src.startsWith(origin) && image.naturalWidth > 0,
+          ).length,
+        google.origin,
+      );
+    const deck = (await server.db.decks(group.id).get()).docs[0].data();
+    const shown = deck.cards
+      .slice(0, 3)
+      .filter(card => card.photoRefs.length > 0).length;
+    expect(shown).toBeGreaterThan(0);
+    const first = await openPhone(jonas);
+    await expect.poll(() => photosOn(first)).toBe(shown);
+
+    google.expirePhotos();
+    google.resetUsage();
+    const second = await openPhone(maya);
+    await expect.poll(() => photosOn(second)).toBe(shown);
+    expect(google.usage().photos).toBe(shown);
+  });
 });

@@ -15,8 +15,6 @@ import {
   townPlaces,
 } from '../support/newVote';
 
-test.use({ ownServer: true });
-
 async function shootAt(phone, locator, name) {
   await expect(locator.first()).toBeVisible();
   await shoot(phone, name);
@@ -89,36 +87,40 @@ test('own places', async ({ server, openPhone }) => {
   );
 });
 
-test('building a ballot, and failing to', async ({ server, openPhone }) => {
-  const { maya, jonas, group } = await hungryCrew(server, {
-    cuisines: ['french'],
-    fastFood: 'only',
-  });
-  const phone = await openPhone(maya);
-  const { page } = phone;
-  await openNewVote(page);
-  const held = new Promise(resolve => interceptStart(page, resolve));
-  server.googleStandIn.setFault('unavailable');
-  await button(page, 'Start the vote').click();
-  await shootAt(
-    phone,
-    page.getByText('Dealing your ballot'),
-    'new-vote-building',
-  );
-  await (await held).fallback();
-  await page.unrouteAll();
-  await shootAt(phone, button(page, 'Retry'), 'new-vote-google-down');
+test.describe(() => {
+  test.use({ ownServer: true });
 
-  server.googleStandIn.setFault(null);
-  await button(page, 'Retry').click();
-  await shootAt(phone, button(page, /^Try /), 'new-vote-no-match');
-  await button(page, 'Back to the filters').click();
-  await openVoteIn(server, group.id, jonas);
-  await shootAt(
-    phone,
-    page.getByText('Jonas has a vote running.'),
-    'new-vote-already-open',
-  );
+  test('building a ballot, and failing to', async ({ server, openPhone }) => {
+    const { maya, jonas, group } = await hungryCrew(server, {
+      cuisines: ['french'],
+      fastFood: 'only',
+    });
+    const phone = await openPhone(maya);
+    const { page } = phone;
+    await openNewVote(page);
+    const held = new Promise(resolve => interceptStart(page, resolve));
+    server.googleStandIn.setFault('unavailable');
+    await button(page, 'Start the vote').click();
+    await shootAt(
+      phone,
+      page.getByText('Dealing your ballot'),
+      'new-vote-building',
+    );
+    await (await held).fallback();
+    await page.unrouteAll();
+    await shootAt(phone, button(page, 'Retry'), 'new-vote-google-down');
+
+    server.googleStandIn.setFault(null);
+    await button(page, 'Retry').click();
+    await shootAt(phone, button(page, /^Try /), 'new-vote-no-match');
+    await button(page, 'Back to the filters').click();
+    await openVoteIn(server, group.id, jonas);
+    await shootAt(
+      phone,
+      page.getByText('Jonas has a vote running.'),
+      'new-vote-already-open',
+    );
+  });
 });
 
 test('the Votes tab', async ({ server, openPhone }) => {
@@ -132,5 +134,5 @@ test('the Votes tab', async ({ server, openPhone }) => {
   await addPastWinners(server, jonas, group, [...placeIds, 'long-gone']);
   await openVoteIn(server, group.id, jonas);
   await expect(button(page, /said yes$/)).toHaveCount(4);
-  await shootAt(phone, button(page, 'Vote in Thursday Crew'), 'votes');
+  await shootAt(phone, page.getByText('Your turn.'), 'votes');
 });

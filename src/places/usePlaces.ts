@@ -48,7 +48,5 @@ export const usePlace = (placeId: string | null | undefined) =>
 
 /** What to call a place, whether or not it could be loaded. */
 export function placeName({ data }: Pick<PlaceSource, 'data'>) {
-  return data === null
-    ? 'A place that has closed'
-    : (data?.name ?? 'A restaurant');
+  return data === null ? 'A place that’s gone' : (data?.name ?? 'A restaurant');
 }

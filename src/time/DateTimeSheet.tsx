@@ -5,6 +5,7 @@ import {
   Button,
   Chip,
   ChipGroup,
+  Divider,
   Icon,
   Notice,
   Row,
@@ -13,7 +14,7 @@ import {
   Text,
 } from '../components';
 import { useNow } from '../store';
-import { makeStyles, radii, spacing, typeScale } from '../theme';
+import { makeStyles, radii, touchSize, typeScale } from '../theme';
 import { dayAndTimeWords, timeWords } from './words';
 
 const STEP_MINUTES = 15;
@@ -78,16 +79,6 @@ export function DateTimeSheet({
         </>
       }
     >
-      <DateTimePicker
-        mode="single"
-        date={time}
-        minDate={atMinute(now, 0)}
-        onChange={({ date }) => setPicked(atMinute(date?.valueOf(), minute))}
-        disableMonthPicker
-        disableYearPicker
-        components={arrows}
-        styles={calendarStyles}
-      />
       <Row justify="between">
         <Text variant="title">Time</Text>
         <Stepper
@@ -110,13 +101,33 @@ export function DateTimeSheet({
           />
         ))}
       </ChipGroup>
+      <Divider />
+      <DateTimePicker
+        mode="single"
+        date={time}
+        minDate={atMinute(now, 0)}
+        onChange={({ date }) => setPicked(atMinute(date?.valueOf(), minute))}
+        disableMonthPicker
+        disableYearPicker
+        components={arrows}
+        styles={calendarStyles}
+      />
     </Sheet>
   );
 }
 
+const headerButton = {
+  minWidth: touchSize,
+  minHeight: touchSize,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+
 const useCalendarStyles = makeStyles(({ colors }) => ({
-  button_prev: { padding: spacing.md },
-  button_next: { padding: spacing.md },
+  button_prev: headerButton,
+  button_next: headerButton,
+  month_selector: headerButton,
+  year_selector: headerButton,
   month_selector_label: { ...typeScale.title, color: colors.ink },
   year_selector_label: { ...typeScale.title, color: colors.ink },
   weekday_label: { ...typeScale.tag, color: colors.muted },

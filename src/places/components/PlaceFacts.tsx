@@ -26,7 +26,7 @@ export function PlaceFacts({
       )}
       {factsOf(place)
         .map(fact => fact.replaceAll(' ', NO_BREAK_SPACE))
-        .join(' · ')}
+        .join(`${NO_BREAK_SPACE}· `)}
     </Text>
   );
 }

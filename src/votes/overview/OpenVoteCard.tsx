@@ -19,10 +19,15 @@ import { useOpenVote } from './useOpenVote';
 const PHOTO_COUNT = 3;
 const PHOTO_HEIGHT = 104;
 
-type Props = { group: Pick<Group, 'name'>; vote: Vote };
+type Props = {
+  group: Pick<Group, 'name'>;
+  vote: Vote;
+  /** In place of the group's name, where that is already plain. */
+  title?: string;
+};
 
 /** An open vote at a glance: what is on the ballot, the time left, and whose turn it is. */
-export function OpenVoteCard({ group, vote }: Props) {
+export function OpenVoteCard({ group, vote, title = group.name }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { key, cards, words, isMyTurn, isTimeUp } = useOpenVote(vote);
@@ -65,7 +70,7 @@ export function OpenVoteCard({ group, vote }: Props) {
       <Row gap="md" style={styles.foot}>
         <Stack gap="none" grow style={styles.passive}>
           <Text variant="title" numberOfLines={1}>
-            {group.name}
+            {title}
           </Text>
           <Text tone="muted">{words}</Text>
         </Stack>

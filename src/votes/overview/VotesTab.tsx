@@ -1,10 +1,11 @@
 import { FlatList, StyleSheet } from 'react-native';
-import type { Group } from '../../../domain';
+import { type Group, personIn } from '../../../domain';
 import { pastVotesFeed } from '../../api/votes';
 import {
   Button,
   EmptyState,
   Loaded,
+  Notice,
   Row,
   Screen,
   SectionHeader,
@@ -13,7 +14,7 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit } from '../../places';
-import { useFeed, useIsOnline } from '../../store';
+import { useFeed, useIsOnline, useUserId } from '../../store';
 import { spacing } from '../../theme';
 import { OpenVoteCard } from './OpenVoteCard';
 import { PastVoteRow } from './PastVoteRow';
@@ -24,7 +25,9 @@ export function VotesTab({ group }: { group: Group }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const groupId = group.id;
-  const openVotes = useMyOpenVotes(groupId).data ?? [];
+  const userId = useUserId();
+  const open = useMyOpenVotes(groupId);
+  const openVotes = open.data ?? [];
   const past = useFeed(pastVotesFeed(groupId));
   const hasPast = Boolean(past.data?.length);
   const running = useRunningVote(groupId);
@@ -61,8 +64,20 @@ export function VotesTab({ group }: { group: Group }) {
         ListHeaderComponent={
           <Stack>
             {openVotes.map(vote => (
-              <OpenVoteCard key={vote.id} group={group} vote={vote} />
+              <OpenVoteCard
+                key={vote.id}
+                group={group}
+                vote={vote}
+                title={`Started by ${vote.starterId === userId ? 'you' : personIn(group, vote.starterId).name}`}
+              />
             ))}
+            {open.status === 'error' && (
+              <Notice
+                tone="error"
+                message="We couldn’t check for an open vote."
+                action={{ label: 'Retry', onPress: open.retry }}
+              />
+            )}
             {hasPast && (
               <Row justify="between" align="baseline">
                 <SectionHeader title="Past winners" />

@@ -1,13 +1,9 @@
 import { range, union, xor } from 'es-toolkit';
 import type { ComponentProps } from 'react';
-import {
-  Card,
-  SectionHeader,
-  Segmented,
-  Stack,
-  SwitchRow,
-} from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Segmented, SwitchRow, Text } from '../../../components';
 import { priceName, priceSigns } from '../../../places';
+import { spacing } from '../../../theme';
 import { tapPrice } from '../filterScales';
 import type { FilterProps } from '../useVoteChoices';
 import { CuisinePicker } from './CuisinePicker';
@@ -39,7 +35,7 @@ export function FiltersCard({
 }: FilterProps & { isMealNow: boolean }) {
   const prices = range(filters.priceMin, filters.priceMax + 1);
   return (
-    <Card gap="sm">
+    <Card gap="sm" style={styles.card}>
       <CuisinePicker
         chosen={filters.cuisines}
         onChange={cuisines => onChange({ cuisines })}
@@ -74,9 +70,18 @@ export function FiltersCard({
 
 function Choice<Value>(props: ComponentProps<typeof Segmented<Value>>) {
   return (
-    <Stack gap="xs">
-      <SectionHeader small title={props.label} />
-      <Segmented {...props} />
-    </Stack>
+    <Row gap="xs" wrap>
+      <Text variant="label" heading style={styles.name}>
+        {props.label}
+      </Text>
+      <Segmented {...props} style={styles.options} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.sm },
+  // Side by side, the whole form fits a usual phone; on a narrow one the options drop under their name.
+  name: { minWidth: 76 },
+  options: { flexGrow: 1, flexBasis: 210 },
+});

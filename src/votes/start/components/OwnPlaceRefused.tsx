@@ -30,7 +30,6 @@ export function OwnPlaceRefused({ vote, placeId, loosen }: Props) {
 
   return (
     <SetbackScreen
-      dish="pin"
       title="One of your places doesn’t fit"
       cause={failed.map(name => ownPlaceWords[name].why).join(' ')}
       remedies={compact([

@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 
 type Props = {
-  dish: DishName;
+  dish?: DishName;
   title: string;
   cause: string;
   /** The likeliest to help comes first. */

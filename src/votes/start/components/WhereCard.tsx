@@ -43,7 +43,7 @@ export function WhereCard({
         )}
       </Stack>
       <Stack gap="none" style={styles.controls}>
-        <Row justify="between">
+        <Row justify="between" style={styles.labels}>
           <SearchCenterButton where={where} />
           <Text variant="label" tone="action" tabular style={styles.radius}>
             {radius}
@@ -65,5 +65,7 @@ export function WhereCard({
 const useStyles = makeStyles(({ colors }) => ({
   map: { minHeight: 100, backgroundColor: colors.tint },
   controls: { paddingHorizontal: spacing.lg },
+  // Both are taller than they look, to be easy to touch, so they can sit closer.
+  labels: { marginBottom: -spacing.md, zIndex: 1, pointerEvents: 'box-none' },
   radius: { flexShrink: 0 },
 }));
