@@ -61,3 +61,22 @@ test('a new name and the chosen appearance outlast a restart', async ({
   await expect(heading(phone, 'Maya Chen')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
+
+test('saving cuisines keeps an allergy that another phone added meanwhile', async ({
+  server,
+  openPhone,
+}) => {
+  const maya = await server.person({ name: 'Maya' });
+  const phone = await openPhone(maya);
+  await tab(phone, 'Profile').click();
+  await button(phone, /^Food preferences/).click();
+  await pick(phone, 'Greek');
+  await server.db
+    .preferences()
+    .doc(maya.uid)
+    .update({ allergens: ['egg'] });
+  await expect(chip(phone, 'Egg')).toBeChecked();
+
+  await button(phone, 'Save').click();
+  await expect(button(phone, 'Food preferences, No egg · Greek')).toBeVisible();
+});

@@ -112,7 +112,7 @@ test('an account that fails to open offers Retry, and keeps the name that Apple 
   await answerProviderAs(phone, { name: 'Priya Nair', email: freshEmail() });
   await phone.page.route('**/api', route => route.abort());
   await button(phone, 'Continue with Apple').click();
-  await expect(heading(phone, 'We couldn’t open your account')).toBeVisible();
+  await expect(heading(phone, 'Your account didn’t open')).toBeVisible();
 
   await phone.page.unroute('**/api');
   await button(phone, 'Retry').click();

@@ -26,7 +26,7 @@ export interface AccountReplies {
 
 export const accountRefusals = {
   providerRefused:
-    'That sign-in didn’t go through. Try again, or pick another way in.',
+    'That sign-in didn’t go through. Try again, or pick another way.',
   otherMethod:
     'That address already has an account. Sign in the way you did before.',
   mailNotSent: 'We couldn’t send the email. Check the address and try again.',

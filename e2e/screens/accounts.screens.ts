@@ -5,12 +5,14 @@ import {
   button,
   continueToStep,
   heading,
+  leaveBallotUnsent,
   linkMailedTo,
   pick,
   submitEmail,
   tab,
 } from '../steps/signIn';
 import { expect, shoot, test } from '../support';
+import { voteAmong } from '../votes/voting';
 
 test.use({ ownServer: true });
 
@@ -107,4 +109,18 @@ test('profile', async ({ server, openPhone }) => {
   await server.db.users().doc(maya.uid).delete();
   await expect(button(phone, 'Continue with Apple')).toBeVisible();
   await shoot(phone, 'sign-in-shut-out');
+});
+
+test('signing out with a ballot unsent', async ({ server, openPhone }) => {
+  const people = await server.people(
+    'Maximiliana Featherstonehaugh-Okonkwo',
+    'Jonas',
+  );
+  const { names } = await voteAmong(server, people);
+  const phone = await openPhone(people[0]);
+  await leaveBallotUnsent(phone, names);
+  await tab(phone, 'Profile').click();
+  await shoot(phone, 'profile-offline');
+  await askToSignOut(phone);
+  await shoot(phone, 'profile-sign-out-unsent');
 });

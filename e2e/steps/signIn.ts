@@ -1,5 +1,6 @@
 import type { ProviderAccount } from '../../dev/standIns/identity';
 import { expect, type Phone } from '../support';
+import { enterVote, tapThrough, words } from '../votes/voting';
 
 interface Mailbox {
   mailTo(email: string): Promise<{ text: string }[]>;
@@ -59,4 +60,14 @@ export async function askToSignOut(phone: Phone) {
   const dialog = phone.page.getByRole('dialog', { name: 'Sign out?' });
   await expect(dialog).toBeVisible();
   return dialog;
+}
+
+/** Ends on Home, offline. */
+export async function leaveBallotUnsent(phone: Phone, places: string[]) {
+  await enterVote(phone.page);
+  await tapThrough(phone.page, places, 0);
+  await phone.setOffline(true);
+  await button(phone, 'Submit ballot').click();
+  await expect(words(phone.page, 'Not counted yet')).toBeVisible();
+  await button(phone, 'Back').click();
 }

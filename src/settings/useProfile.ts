@@ -5,7 +5,7 @@ import { myGroupsFeed } from '../api/groups';
 import { priceSigns } from '../places/placeWords';
 import { useFeed, useUserId } from '../store';
 
-const TASTES_NAMED = 3;
+const TASTES_NAMED = 2;
 
 function summaryOf({ diets, allergens, cuisines }: Tastes) {
   const tastes = [
@@ -15,7 +15,7 @@ function summaryOf({ diets, allergens, cuisines }: Tastes) {
   ];
   const named = tastes.slice(0, TASTES_NAMED).join(' · ');
   const more = tastes.length - TASTES_NAMED;
-  return more > 0 ? `${named} and ${more} more` : named;
+  return more > 0 ? `${named} +${more}` : named;
 }
 
 export function useProfile() {

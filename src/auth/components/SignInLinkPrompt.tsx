@@ -1,6 +1,6 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { isPassing } from '../../api/problems';
-import { Dialog } from '../../components';
+import { Dialog, Text } from '../../components';
 import type { SignedOutRoutes } from '../routes';
 import { useSignInLink } from '../useSignInLink';
 import { UnsentWarning } from './UnsentWarning';
@@ -21,7 +21,6 @@ export function SignInLinkPrompt({ isSignedIn }: { isSignedIn: boolean }) {
   const { link, problem } = held;
   const dialog = {
     visible: stage === 'asking',
-    dish: 'letter',
     cancelLabel: 'Not now',
     onClose: dismiss,
     onConfirm: () => redeem(link),
@@ -35,6 +34,7 @@ export function SignInLinkPrompt({ isSignedIn }: { isSignedIn: boolean }) {
   return problem ? (
     <Dialog
       {...dialog}
+      icon="unlink-outline"
       title="That link didn’t work"
       message={problem.message}
       {...(isPassing(problem)
@@ -44,10 +44,14 @@ export function SignInLinkPrompt({ isSignedIn }: { isSignedIn: boolean }) {
   ) : (
     <Dialog
       {...dialog}
+      dish="letter"
       title={isSignedIn ? 'Switch accounts?' : 'Is this you?'}
-      message={`This link signs you in as ${link.email}. Carry on only if that address is yours.`}
+      message="Carry on only if this address is yours. The link signs you in as:"
       confirmLabel={isSignedIn ? 'Sign out and switch' : 'Yes, sign me in'}
     >
+      <Text variant="title" align="center">
+        {link.email}
+      </Text>
       <UnsentWarning />
     </Dialog>
   );

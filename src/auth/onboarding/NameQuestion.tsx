@@ -25,9 +25,9 @@ export function NameQuestion({ photoUrl }: Pick<Face, 'photoUrl'>) {
             <IconCircle dish="wave" size={RING_SIZE} />
           )
         }
-        title="What should we call you?"
+        title="What’s your name?"
       >
-        This is how friends see you at the table.
+        It’s how your friends will see you.
       </Question>
       <NameField onSubmit={goOn} />
     </>

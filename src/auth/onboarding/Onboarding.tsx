@@ -37,8 +37,8 @@ export function Onboarding({ face }: { face: Face }) {
     Name: <NameQuestion photoUrl={face.photoUrl} />,
     Cuisines: (
       <>
-        <Question title="What do you love to eat?">
-          Pick as many as you like. They get a boost on every ballot.
+        <Question title="What do you love?">
+          Pick as many cuisines as you like. They get a boost on every ballot.
         </Question>
         <CuisinesField />
       </>
@@ -53,8 +53,8 @@ export function Onboarding({ face }: { face: Face }) {
     ),
     Price: (
       <>
-        <Question title="What’s your usual spend?">
-          You can change any of this later in Profile.
+        <Question title="Your usual spend?">
+          Change any of this in Profile.
         </Question>
         <PriceField />
       </>

@@ -1,14 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { requests } from '../../../domain';
-import {
-  Button,
-  FormField,
-  Header,
-  IconCircle,
-  Notice,
-  Screen,
-} from '../../components';
+import { Button, FormField, Header, Notice, Screen } from '../../components';
 import { useAppSelector } from '../../store';
 import { Question } from '../components/Question';
 import type { SignedOutScreenProps } from '../routes';
@@ -43,11 +36,8 @@ export default function EmailScreen({
         </>
       }
     >
-      <Question
-        picture={<IconCircle icon="mail-outline" size={72} />}
-        title="What’s your email?"
-      >
-        New or returning, one tap on the link we send gets you in.
+      <Question title="What’s your email?">
+        We’ll send a link that gets you in.
       </Question>
       <FormField
         control={control}

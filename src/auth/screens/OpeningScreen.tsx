@@ -19,7 +19,7 @@ export default function OpeningScreen({
     <Screen>
       <EmptyState
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-        title="We couldn’t open your account"
+        title="Your account didn’t open"
         hint={isOffline ? refusals.offline : account.problem?.message}
         action={{
           label: 'Retry',

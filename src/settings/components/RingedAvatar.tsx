@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Avatar, type Face, Gradient } from '../../components';
-import { gradients, makeStyles, radii } from '../../theme';
+import { backdrops, makeStyles, radii } from '../../theme';
 
 export const RING_SIZE = 104;
 const BAND = 4;
@@ -8,7 +8,7 @@ const BAND = 4;
 export function RingedAvatar(face: Face) {
   const styles = useStyles();
   return (
-    <Gradient colors={gradients.brand} direction="diagonal" style={styles.band}>
+    <Gradient colors={backdrops.amber} direction="diagonal" style={styles.band}>
       <View style={[styles.band, styles.gap]}>
         <Avatar {...face} size={RING_SIZE - 4 * BAND} />
       </View>

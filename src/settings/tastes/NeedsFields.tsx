@@ -31,14 +31,14 @@ function NeedsCard({ title, choices, children }: Props) {
 export function NeedsFields() {
   return (
     <>
-      <NeedsCard title="Diets" choices={useChoices('diets', diets)} />
       <NeedsCard title="Allergies" choices={useChoices('allergens', allergens)}>
         <Notice
           tone="warning"
           title="We can’t tell you a place is safe."
-          message="We steer round the obvious clashes, but we can’t see into a kitchen. Always ask the staff."
+          message="We avoid obvious clashes, but can’t see into a kitchen. Always ask."
         />
       </NeedsCard>
+      <NeedsCard title="Diets" choices={useChoices('diets', diets)} />
     </>
   );
 }

@@ -26,10 +26,10 @@ export function TastesForm({ saved }: { saved: Tastes }) {
       }
     >
       <FormProvider {...form}>
-        <SectionHeader title="Favourite cuisines" />
-        <CuisinesField />
         <SectionHeader title="Off the menu" />
         <NeedsFields />
+        <SectionHeader title="Favourite cuisines" />
+        <CuisinesField />
         <SectionHeader title="Usual spend" />
         <PriceField />
       </FormProvider>

@@ -19,7 +19,9 @@ export function useTastesForm(saved: Tastes) {
   const [heldExit, holdExit] = useState<NavigationAction>();
   const form = useForm({
     resolver: zodResolver(tastesSchema),
-    defaultValues: saved,
+    // Untouched lists follow the server, so that Save cannot undo an allergy added on another phone.
+    values: saved,
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
   });
 
   usePreventRemove(form.formState.isDirty, ({ data: { action } }) =>
