@@ -42,5 +42,5 @@ export const groupRefusals = {
   groupLimit: `You already own ${FREE_GROUP_LIMIT} groups, the most on a free account.`,
   groupFull: `This group is full: it has ${MEMBER_LIMIT} members.`,
   successorNeeded: 'Pick someone in the group to take over as owner.',
-  successorAtLimit: `They already own ${FREE_GROUP_LIMIT} groups. Pick someone else.`,
+  successorAtLimit: `They already own ${FREE_GROUP_LIMIT} groups. Pick someone else, or delete the group.`,
 };

@@ -17,7 +17,7 @@ header { padding: 56px 16px 88px; color: var(--white); font-size: 28px; font-wei
 svg { display: block; margin: 0 auto 8px; fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }
 main { display: grid; gap: 16px; width: min(420px, 100% - 32px); margin: -56px auto 32px; padding: 24px;
   border-radius: 24px; background: var(--card); overflow-wrap: anywhere; }
-h1 { font-size: 24px; line-height: 1.25; letter-spacing: -0.5px; }
+h1 { font-size: 24px; line-height: 1.25; letter-spacing: -0.5px; text-wrap: balance; }
 p, small { color: var(--muted); }
 small { font-size: 14px; }
 strong { padding: 12px 0 12px 0.25em; border: 1px solid var(--tintEdge); border-radius: 12px; background: var(--tint);

@@ -7,7 +7,7 @@ export function JoinProblem({ reason, message }: Problem) {
       <FieldError message={message} />
       {reason === 'inviteNotValid' && (
         <Text variant="caption" tone="muted" align="center">
-          Check the code, or ask for a new one. They last a week.
+          Check the code, or ask for a new one.
         </Text>
       )}
     </Stack>

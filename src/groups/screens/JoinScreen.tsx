@@ -1,44 +1,25 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { isPassing } from '../../api/problems';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Header,
-  Notice,
-  Row,
-  Screen,
-} from '../../components';
+import { Button, Card, Notice, Row, Screen } from '../../components';
 import type { ScreenProps } from '../../types/navigation';
 import { CodeField } from '../join/CodeField';
+import { JoinHeader } from '../join/JoinHeader';
 import { JoinProblem } from '../join/JoinProblem';
 import { ScanWindow } from '../join/ScanWindow';
 import { useCamera } from '../join/useCamera';
 import { useJoin } from '../join/useJoin';
-
-const invited = {
-  dish: 'party',
-  title: 'You’re invited',
-  hint: 'The code is filled in. One tap and you’re at the table.',
-} as const;
-
-const uninvited = {
-  dish: 'letter',
-  title: 'Got an invite?',
-  hint: 'Type its six-character code, or paste the link or the whole message.',
-} as const;
 
 const readClipboard = () => Clipboard.getString().catch(() => '');
 
 export default function JoinScreen(props: ScreenProps<'Join'>) {
   const { code, problem, isBusy, join, type, paste, scan } = useJoin(props);
   const camera = useCamera();
-  const isInvited = props.route.params?.code !== undefined;
+  const linkedCode = props.route.params?.code;
   const canRetry = problem !== undefined && isPassing(problem);
 
   return (
     <Screen
-      header={<Header title="Join a group" />}
+      hero={<JoinHeader isInvited={code === linkedCode && !problem} />}
       footer={
         <Button
           label={canRetry ? 'Retry' : 'Join group'}
@@ -48,15 +29,13 @@ export default function JoinScreen(props: ScreenProps<'Join'>) {
       }
     >
       <Card gap="lg">
-        {camera.status === 'on' ? (
+        {camera.status === 'on' && (
           <ScanWindow onScan={scan} onFail={camera.fail} />
-        ) : (
-          <EmptyState compact {...(isInvited ? invited : uninvited)} />
         )}
         <CodeField
           code={code}
           invalid={problem !== undefined && !canRetry}
-          autoFocus={!isInvited}
+          autoFocus={!linkedCode}
           onChangeText={type}
           onSubmitEditing={join}
         />

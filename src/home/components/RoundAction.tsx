@@ -41,5 +41,5 @@ export function RoundAction({
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs },
 });

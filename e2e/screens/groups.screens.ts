@@ -1,0 +1,125 @@
+import { range } from 'es-toolkit';
+import { inviteLink } from '../../domain';
+import { openVoteIn } from '../../functions/votes/testing/openVote';
+import {
+  chooseGroupOption,
+  codeField,
+  groupRow,
+  openMembers,
+  tap,
+} from '../steps/groups';
+import { shoot, test } from '../support';
+
+/** Waits until those words are on screen and have stopped moving. */
+async function shootAt(phone, words, name) {
+  const shown = phone.page.getByText(words).filter({ visible: true }).last();
+  await (await shown.elementHandle()).waitForElementState('stable');
+  await shoot(phone, name);
+}
+
+test('Home', async ({ server, openPhone }) => {
+  const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');
+  const [maya, jonas, priya, sam, alex] = people;
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  await shootAt(phone, 'Who do you eat with?', 'home-no-groups');
+  await tap(page, 'New group');
+  await shootAt(phone, 'Create group', 'home-new-group');
+  await tap(page, 'Close');
+
+  await server.group([sam, maya, alex, priya], {
+    name: 'The Extremely Serious Dumpling Society',
+  });
+  const family = await server.group([maya, jonas, priya], {
+    name: 'Family',
+    type: 'family',
+  });
+  await server.group([maya, alex], { name: 'Date night', type: 'date' });
+  const crew = await server.group(people);
+  await maya.call('closeVote', (await openVoteIn(server, family.id, maya)).key);
+  await shootAt(phone, 'Last time:', 'home-no-vote');
+  await tap(page, 'New vote');
+  await shootAt(phone, 'Who’s eating?', 'home-which-group');
+  await tap(page, 'Close');
+
+  await openVoteIn(server, crew.id, jonas);
+  await shootAt(phone, 'Your turn', 'home');
+  await phone.setOffline(true);
+  await tap(page, 'Family');
+  await shootAt(phone, 'You already own', 'home-offline-at-limit');
+});
+
+test('Join', async ({ server, openPhone }) => {
+  const link = inviteLink(server.linkOrigin, 'K7M4Q0');
+  const phone = await openPhone(await server.person());
+  const { page } = phone;
+  await tap(page, 'Join by code');
+  await codeField(page).fill('k7m');
+  await shoot(phone, 'join');
+  await phone.openLink(link);
+  await shootAt(phone, 'You’re invited', 'join-from-link');
+  await tap(page, 'Scan QR');
+  await shootAt(phone, 'Point at', 'join-scanning');
+  await tap(page, 'Stop');
+  await phone.deny('camera');
+  await tap(page, 'Scan QR');
+  await shootAt(phone, 'Open Settings', 'join-camera-denied');
+  await tap(page, 'Join group');
+  await shootAt(phone, 'Invite not valid', 'join-not-valid');
+  await page.goto(link);
+  await shoot(phone, 'join-landing-page');
+});
+
+test('Members, as the owner', async ({ server, openPhone }) => {
+  const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam');
+  await server.group(people);
+  const phone = await openPhone(people[0]);
+  const { page } = phone;
+  await openMembers(page);
+  await shoot(phone, 'members');
+  for (const [button, words, name] of [
+    ['New code', 'Make a new code?', 'members-new-code'],
+    ['Remove Sam', 'Remove Sam?', 'members-remove'],
+    ['Leave group', 'Pick who takes over', 'members-hand-over'],
+  ]) {
+    await tap(page, button);
+    await shootAt(phone, words, name);
+    await tap(page, 'Cancel');
+  }
+});
+
+test('A group’s options', async ({ server, openPhone }) => {
+  const maya = await server.person();
+  await server.group([maya]);
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  await groupRow(page).click();
+  await tap(page, 'Group options');
+  await shootAt(phone, 'Delete group', 'group-options');
+  await tap(page, 'Rename group');
+  await shootAt(phone, 'Save', 'group-rename');
+  await tap(page, 'Close');
+  await chooseGroupOption(page, 'Delete group');
+  await shootAt(phone, 'Delete for everyone', 'group-delete');
+});
+
+test('Members, with no invite to give', async ({ server, openPhone }) => {
+  const [maya] = await server.people('Maya');
+  const group = await server.group([maya]);
+  const stored = server.db.groups().doc(group.id);
+  const phone = await openPhone(maya);
+  await openMembers(phone.page);
+  await stored.update({ inviteExpires: 0 });
+  await shootAt(phone, 'has expired', 'members-expired');
+
+  const members = { ...group.members };
+  for (const n of range(1, 50)) {
+    members[`guest-${n}`] = {
+      displayName: `Guest ${n}`,
+      photoUrl: null,
+      joinedAt: n,
+    };
+  }
+  await stored.update({ members, memberIds: Object.keys(members) });
+  await shootAt(phone, 'Every seat', 'members-full');
+});
