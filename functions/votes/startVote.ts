@@ -52,6 +52,31 @@ const voteFrom = (
   createdAt: now,
 });
 
+/** Phones see the vote as soon as it has cards. The photos follow a Google round trip later. */
+async function open(
+  server: Server,
+  vote: Vote,
+  center: Point,
+  {
+    cards,
+    widenedToKm,
+    withPhotos,
+  }: Extract<BuiltBallot, { outcome: 'built' }>,
+): Promise<VoteStart> {
+  const placeIds = cards.map(card => card.placeId);
+  const instead = await storeVote(
+    server,
+    { ...vote, status: 'open', placeIds, widenedToKm },
+    { center, cards, purgeAt: server.now() + PLACE_LIFETIME },
+  );
+  if (instead) {
+    return instead;
+  }
+  const deck = server.db.decks(vote.groupId).doc(vote.id);
+  await deck.update({ cards: await withPhotos });
+  return { outcome: 'started', voteId: vote.id };
+}
+
 async function openOrFail(
   server: Server,
   vote: Vote,
@@ -62,16 +87,8 @@ async function openOrFail(
     storeVote(server, { ...vote, status: 'failed', failure });
 
   switch (built.outcome) {
-    case 'built': {
-      const { cards, widenedToKm } = built;
-      const placeIds = cards.map(card => card.placeId);
-      const instead = await storeVote(
-        server,
-        { ...vote, status: 'open', placeIds, widenedToKm },
-        { center, cards, purgeAt: server.now() + PLACE_LIFETIME },
-      );
-      return instead ?? { outcome: 'started', voteId: vote.id };
-    }
+    case 'built':
+      return open(server, vote, center, built);
     case 'failed': {
       const { outcome, failure } = built;
       return (await fail(failure)) ?? { outcome, failure };
