@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { eventually, startTestServer } from '../../dev/testing';
 import { DAY, defaultFilters, HOUR, MINUTE, roundCenter } from '../../domain';
 import { startVote } from './startVote';
@@ -25,24 +25,25 @@ beforeEach(async () => {
   stored = recordsOfVote(server, request);
 });
 
-/** Starts the vote, and does `work` while its searches are held up. */
-async function whileBuilding(starter, work) {
+/** Starts the vote, and does `work` once it has reached `status` with one kind of Google request held up. */
+const whileGoogleHolds = (kind, status) => async (starter, work) => {
   let release;
   const released = new Promise(resolve => (release = resolve));
-  const google = mapValues(
-    server.google,
-    ask =>
-      (...question) =>
-        released.then(() => ask(...question)),
-  );
+  const google = {
+    ...server.google,
+    [kind]: (...question) =>
+      released.then(() => server.google[kind](...question)),
+  };
   const starting = startVote.run({ ...server, google }, request, starter);
   await eventually(async () =>
-    expect((await stored.vote())?.status).toBe('building'),
+    expect((await stored.vote())?.status).toBe(status),
   );
   await work();
   release();
   return starting;
-}
+};
+const whileBuilding = whileGoogleHolds('search', 'building');
+const whilePhotosAreDue = whileGoogleHolds('photoUrl', 'open');
 
 test('a group’s needs are counts, also when a member has given no preferences', async () => {
   const newcomer = await server.person({ tastes: null });
@@ -81,6 +82,25 @@ test('a vote opens with its cards, tells the chat and becomes the group’s last
   expect(await stored.news('voteStarted')).toMatchObject([
     { senderId: jonas.uid, news: { voteId } },
   ]);
+});
+
+test('a vote opens without waiting for its photos, which no phone has to look up', async () => {
+  server.googleStandIn.setSwatches(true);
+  let early;
+  await whilePhotosAreDue(maya, async () => {
+    early = (await stored.deck()).cards;
+  });
+
+  const { cards } = await stored.deck();
+  const pictured = cards.filter(card => card.photoRefs.length > 0);
+  expect(early.flatMap(card => card.photoRefs)).toEqual([]);
+  expect(pictured).not.toEqual([]);
+  expect(pictured.filter(card => !card.photoUrls?.[0])).toEqual([]);
+  expect(cards).toMatchObject(
+    early.map(card =>
+      pick(card, ['placeId', 'rating', 'distanceKm', 'cautions']),
+    ),
+  );
 });
 
 test('the centre is rounded, and it and Google’s content are kept only in the deck, which expires', async () => {
