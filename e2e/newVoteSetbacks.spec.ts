@@ -128,13 +128,11 @@ test('a request that never arrives is retried, and a lost reply leads to the vot
     'couldn’t reach Tallyfork',
   );
 
-  await interceptStart(page, async route => {
-    await route.fetch();
-    await route.abort();
-  });
+  const retried = new Promise(resolve => interceptStart(page, resolve));
   await button(page, 'Retry').click();
-  await expect(page.getByText('You have a vote running.')).toBeVisible();
-  await button(page, 'Go to the vote').click();
+  const request = await retried;
+  await request.fetch();
+  await request.abort();
   expect((await runningVote(page, server, group)).vote.starterId).toBe(
     maya.uid,
   );

@@ -16,7 +16,7 @@ import {
 } from '../support/newVote';
 
 async function shootAt(phone, locator, name) {
-  await expect(locator.first()).toBeVisible();
+  await expect(locator.filter({ visible: true }).first()).toBeVisible();
   await shoot(phone, name);
 }
 

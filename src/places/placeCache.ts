@@ -51,7 +51,8 @@ export const placeCacheSlice = createSlice({
       .addCase(feedDelivered, ({ byId }, { payload: { key, data } }) => {
         if (isDeckFeed(feedFrom(key))) {
           (data as Deck | null)?.cards.forEach(card => {
-            if (card.fetchedAt > (byId[card.placeId]?.fetchedAt ?? 0)) {
+            // An equally fresh card is the same one again, now with its photos.
+            if (card.fetchedAt >= (byId[card.placeId]?.fetchedAt ?? 0)) {
               byId[card.placeId] = omit(card, [
                 'distanceKm',
                 'reason',

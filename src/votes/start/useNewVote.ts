@@ -1,6 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   type Filter,
   type Group,
@@ -13,6 +13,7 @@ import { useSearchCenter } from '../../location';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOwnPlaces } from '../../places';
 import { useAction } from '../../store';
+import { useMyOpenVotes } from '../overview';
 import type { HeadStart } from './routes';
 import { useVoteChoices } from './useVoteChoices';
 
@@ -33,8 +34,21 @@ export function useNewVote(group: Group, headStart: HeadStart) {
   const [setback, setSetback] = useState<Setback>();
   const groupId = group.id;
 
+  // The vote is heard of sooner than the reply, which waits for its photos and may be lost.
+  const isListed = useMyOpenVotes(groupId).data?.some(
+    ({ id }) => id === voteId,
+  );
+  const [repliedId, setRepliedId] = useState<string>();
+  const openedId = isListed ? voteId : repliedId;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (openedId && isFocused) {
+      navigation.replace('Vote', { groupId, voteId: openedId });
+    }
+  }, [groupId, isFocused, navigation, openedId]);
+
   const backToForm = () => setSetback(undefined);
-  usePreventRemove(setback !== undefined, backToForm);
+  usePreventRemove(setback !== undefined && !openedId, backToForm);
 
   async function start({
     filters = form.choices.filters,
@@ -64,7 +78,7 @@ export function useNewVote(group: Group, headStart: HeadStart) {
     if (reply.outcome === 'alreadyOpen') {
       toast('Someone beat you to it. Here’s their vote.', { tone: 'info' });
     }
-    navigation.replace('Vote', { groupId, voteId: reply.voteId });
+    setRepliedId(reply.voteId);
   }
 
   return {
@@ -72,7 +86,7 @@ export function useNewVote(group: Group, headStart: HeadStart) {
     where,
     ownPlaces,
     setback,
-    isBuilding: starting.isBusy,
+    isBuilding: starting.isBusy || openedId !== undefined,
     problem: starting.problem,
     start,
     backToForm,
