@@ -46,7 +46,7 @@ export function Onboarding({ face }: { face: Face }) {
     Needs: (
       <>
         <Question title="Anything off the menu?">
-          Tell us once. Your groups see how many, never who.
+          Allergies and diets. Groups see how many, never who.
         </Question>
         <NeedsFields />
       </>
