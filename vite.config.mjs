@@ -35,7 +35,6 @@ export default defineConfig(({ mode }) => ({
   },
   build: {
     emptyOutDir: true,
-    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { setGlobalOptions } from 'firebase-functions/options';
+import { logger, setGlobalOptions } from 'firebase-functions';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { smtpMailer } from './accounts/smtpMailer';
 import { createFunctions } from './createFunctions';
@@ -33,6 +33,10 @@ module.exports = createFunctions(() => ({
     androidPackage: APP_ID,
     androidCertificateSha256: androidCertificate.value(),
   },
-  google: createGoogleClient({ ...googleOrigins, apiKey: googleKey.value() }),
+  google: createGoogleClient({
+    ...googleOrigins,
+    apiKey: googleKey.value(),
+    onFailure: code => logger.warn(`Google failed: ${code}`),
+  }),
   sendMail: smtpMailer({ url: smtpUrl.value(), from: mailFrom.value() }),
 }));

@@ -74,6 +74,10 @@ export async function startEmulators(
         // Otherwise the CLI lists the functions through a server on a random port, open to the network.
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '90',
+        // Java's optimising compiler costs more than a short run wins back.
+        JAVA_TOOL_OPTIONS:
+          process.env.JAVA_TOOL_OPTIONS ??
+          '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         NO_UPDATE_NOTIFIER: '1',
         XDG_CONFIG_HOME: inStack(),
         TMPDIR: scratch,

@@ -30,7 +30,12 @@ export const findChromium = () =>
   findProgram(
     process.env.TALLYFORK_CHROMIUM
       ? [process.env.TALLYFORK_CHROMIUM]
-      : ['chromium', 'chromium-browser', 'google-chrome'],
+      : [
+          'chromium-headless-shell',
+          'chromium',
+          'chromium-browser',
+          'google-chrome',
+        ],
     'Chromium is missing: put it on PATH, or set TALLYFORK_CHROMIUM to its path.',
   );
 

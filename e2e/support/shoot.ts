@@ -33,6 +33,7 @@ export async function shoot({ page }: Phone, name: string) {
     await settle(page);
     await page.screenshot({
       path: inProject('build/screens', `${name}.${suffix}.png`),
+      style: '.system-bar { display: block !important }',
       animations: 'disabled',
     });
     if (size === phoneSizes.usual) {

@@ -39,6 +39,12 @@ window.phone = {
   signInAs: uid => (uid ? signInAs(backend, uid) : backend.auth.signOut()),
 };
 
+// Without a graphics card the bars are costly to draw, so an automated browser shows them only in pictures.
+document.body.classList.toggle(
+  'bare',
+  navigator.webdriver && window === window.top,
+);
+
 async function start() {
   if (launch.uid) {
     await signInAs(backend, launch.uid);

@@ -49,6 +49,10 @@ body > [style*='safe-area-inset'] {
   backdrop-filter: grayscale(1) brightness(0.72) contrast(100) invert(1);
 }
 
+.bare .system-bar {
+  display: none;
+}
+
 .clock {
   left: var(--margin);
   width: 34px;
