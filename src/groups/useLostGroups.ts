@@ -2,9 +2,17 @@ import { CommonActions, type NavigationState } from '@react-navigation/native';
 import { differenceBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Group } from '../../domain';
+import { feedFrom, isOfGroup } from '../api/feeds';
+import { reconnect } from '../api/network';
 import { toast } from '../components';
+import { useServices } from '../context/ServicesContext';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { groupForgotten, useAppDispatch, useUserId } from '../store';
+import {
+  groupForgotten,
+  useAppDispatch,
+  useAppSelector,
+  useUserId,
+} from '../store';
 import { useMyGroups } from './useMyGroups';
 
 /** A screen belongs to a group when its route has that `groupId`. */
@@ -16,6 +24,23 @@ const closeScreensOf = (groupId: string) => (state: NavigationState) => {
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 };
 
+/** A change that gets one listener refused can leave the list's listener silent, so the list is asked for again. */
+function useRecheckWhenRefused(groups: Group[] = []) {
+  const { backend } = useServices();
+  const isRefused = useAppSelector(({ liveFeeds }) =>
+    Object.entries(liveFeeds).some(
+      ([key, { problem }]) =>
+        problem?.reason === 'notAllowed' &&
+        groups.some(({ id }) => isOfGroup(feedFrom(key), id)),
+    ),
+  );
+  useEffect(() => {
+    if (isRefused) {
+      reconnect(backend);
+    }
+  }, [backend, isRefused]);
+}
+
 /**
  * Closes the screens and drops the data of each group that goes from my list. The list starts as the
  * phone's own copy, so this also catches what happened while the app was closed.
@@ -26,6 +51,7 @@ export function useLostGroups() {
   const userId = useUserId();
   const groups = useMyGroups().data;
   const known = useRef<Group[]>([]);
+  useRecheckWhenRefused(groups);
 
   const forget = useEffectEvent(({ id, name, ownerId }: Group) => {
     stack?.dispatch(closeScreensOf(id));
