@@ -21,6 +21,18 @@ test('six people get from the first ballot to the winner within 15 writes and 90
   });
 });
 
+test('when everyone votes at once, the ballots are still counted only once', async () => {
+  const people = await crowdOf(server, 8);
+  const { stored, cast, yesTo, fireTrigger } = await openVote(server, people);
+  await Promise.all(people.map(person => cast(person, yesTo(0))));
+
+  // The first trigger closes the vote with 13 reads. The other seven read only that it is closed.
+  expect(
+    await meterFirestore(() => Promise.all(people.map(fireTrigger))),
+  ).toEqual({ reads: 20, writes: 4 });
+  expect((await stored.vote()).result.ballotCount).toBe(8);
+});
+
 test('the sweep reads no vote that is not due', async () => {
   await openVote(server, await crowdOf(server, 1));
   await openVote(server, await crowdOf(server, 1));

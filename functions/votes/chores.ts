@@ -2,7 +2,7 @@ import { BUILD_TIME_LIMIT } from '../../domain';
 import { recordsOf } from '../core/database';
 import type { Chore } from '../core/feature';
 import { attemptEach } from '../core/sweep';
-import { concludeVote } from './concludeVote';
+import { closeIfDue } from './closeIfDue';
 
 export const closeOverdueVotes: Chore = async server => {
   const overdue = await server.db
@@ -11,7 +11,7 @@ export const closeOverdueVotes: Chore = async server => {
     .where('deadline', '<=', server.now())
     .get();
   await attemptEach(recordsOf(overdue), ({ groupId, id }) =>
-    concludeVote(server, { groupId, voteId: id }),
+    closeIfDue(server, { groupId, voteId: id }),
   );
 };
 

@@ -1,6 +1,7 @@
 import { isTakingBallots, Refusal } from '../../domain';
 import { defineAction } from '../core/feature';
 import { readGroupAs } from '../groups/readGroupAs';
+import { closeIfDue } from './closeIfDue';
 import { concludeVote } from './concludeVote';
 
 export const closeVote = defineAction('closeVote', {
@@ -18,7 +19,7 @@ export const closeVote = defineAction('closeVote', {
       return;
     }
     if (!isTakingBallots(vote, server.now())) {
-      await concludeVote(server, key);
+      await closeIfDue(server, key);
     } else if (!onlyIfDue) {
       await concludeVote(server, key, { uid, to: 'close' });
     }

@@ -16,7 +16,7 @@ import { buildBallot, type BuiltBallot } from '../ballot/buildBallot';
 import { defineAction } from '../core/feature';
 import { type RateLimit, spendAllowance } from '../core/rateLimit';
 import type { Server } from '../core/server';
-import { concludeVote } from './concludeVote';
+import { closeIfDue } from './closeIfDue';
 import { readTastes } from './readTastes';
 import { checkStart, sendTo, storeVote } from './storeVote';
 
@@ -110,7 +110,7 @@ export const startVote = defineAction('startVote', {
         return sendTo(earlier, vote);
       }
       // Its time is up, and the sweep has not come round yet.
-      await concludeVote(server, { groupId: group.id, voteId: earlier.id });
+      await closeIfDue(server, { groupId: group.id, voteId: earlier.id });
     }
     const problem = mealTimeProblem(request, vote.createdAt);
     if (problem) {
