@@ -54,7 +54,7 @@ test.describe('in motion', () => {
     await shoot(phone, 'vote-swipe-yes');
     await page.mouse.up();
     await vote.change({ widenedToKm: 4 });
-    await shootAt('Few places matched', 'swipe-widened');
+    await shootAt('Few matched', 'swipe-widened');
     await tapThrough(page, vote.names.slice(2), 1, 4);
     await shootAt('Submit ballot', 'review');
     await phone.setOffline(true);

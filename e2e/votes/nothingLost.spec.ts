@@ -91,6 +91,28 @@ test('a ballot that waited offline past Close now gets "Vote closed"', async ({
   expect(await vote.stored.ballots()).toEqual([]);
 });
 
+test('a ballot refused while its voter is on Home is reported there', async ({
+  server,
+  openPhone,
+}) => {
+  const [maya, jonas] = await server.people('Maya', 'Jonas');
+  const vote = await voteAmong(server, [maya, jonas], { mode: 'rank' });
+  const { page, setOffline } = await openPhone(jonas);
+  await enterVote(page);
+  await button(page, 'Submit ranking').waitFor();
+  await setOffline(true);
+  await button(page, 'Submit ranking').click();
+  await button(page, 'Back').click();
+  await maya.call('closeVote', vote.key);
+
+  await setOffline(false);
+
+  await expect(
+    words(page, 'Your ballot wasn’t counted. Vote closed'),
+  ).toBeVisible();
+  expect(await vote.stored.ballots()).toEqual([]);
+});
+
 for (const [fault, error] of [
   ['fast', HOUR],
   ['slow', -HOUR],

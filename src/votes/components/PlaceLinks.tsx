@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { directionsUrl, type Place } from '../../../domain';
 import { Button, Row } from '../../components';
 import { useOpenLink } from './useOpenLink';
@@ -26,6 +27,7 @@ export function PlaceLinks({ place }: { place: Place }) {
             {...button}
             variant="tinted"
             small
+            style={styles.link}
             onPress={() => openLink(url)}
           />
         ) : null,
@@ -33,3 +35,5 @@ export function PlaceLinks({ place }: { place: Place }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1 } });
