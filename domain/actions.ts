@@ -1,3 +1,21 @@
+import { type VisitReplies, visitRequests } from './visits/requests';
+import { type SafetyReplies, safetyRequests } from './safety/requests';
+import { type ReviewReplies, reviewRequests } from './reviews/requests';
+import { type PremiumReplies, premiumRequests } from './premium/requests';
+import { type PollReplies, pollRequests } from './polls/requests';
+import { type PlanReplies, planRequests } from './plans/requests';
+import { type PickReplies, pickRequests } from './picks/requests';
+import {
+  type NotificationReplies,
+  notificationRequests,
+} from './notifications/requests';
+import { type GlanceReplies, glanceRequests } from './glance/requests';
+import {
+  type FavouriteReplies,
+  favouriteRequests,
+} from './favourites/requests';
+import { type ChatReplies, chatRequests } from './chat/requests';
+import { type BillReplies, billRequests } from './bills/requests';
 import { z } from 'zod';
 import { type AccountReplies, accountRequests } from './accounts/requests';
 import type { Done } from './core';
@@ -11,11 +29,39 @@ export const requests = {
   ...accountRequests,
   ...groupRequests,
   ...placeRequests,
+  ...billRequests,
+  ...chatRequests,
+  ...favouriteRequests,
+  ...glanceRequests,
+  ...notificationRequests,
+  ...pickRequests,
+  ...planRequests,
+  ...pollRequests,
+  ...premiumRequests,
+  ...reviewRequests,
+  ...safetyRequests,
+  ...visitRequests,
   ...voteRequests,
 };
 
 interface Replies
-  extends AccountReplies, GroupReplies, PlaceReplies, VoteReplies {
+  extends
+    AccountReplies,
+    GroupReplies,
+    PlaceReplies,
+    BillReplies,
+    ChatReplies,
+    FavouriteReplies,
+    GlanceReplies,
+    NotificationReplies,
+    PickReplies,
+    PlanReplies,
+    PollReplies,
+    PremiumReplies,
+    ReviewReplies,
+    SafetyReplies,
+    VisitReplies,
+    VoteReplies {
   readClock: Done;
 }
 

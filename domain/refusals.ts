@@ -1,3 +1,15 @@
+import { visitRefusals } from './visits/requests';
+import { safetyRefusals } from './safety/requests';
+import { reviewRefusals } from './reviews/requests';
+import { premiumRefusals } from './premium/requests';
+import { pollRefusals } from './polls/requests';
+import { planRefusals } from './plans/requests';
+import { pickRefusals } from './picks/requests';
+import { notificationRefusals } from './notifications/requests';
+import { glanceRefusals } from './glance/requests';
+import { favouriteRefusals } from './favourites/requests';
+import { chatRefusals } from './chat/requests';
+import { billRefusals } from './bills/requests';
 import { accountRefusals } from './accounts/requests';
 import { groupRefusals } from './groups/requests';
 import { placeRefusals } from './places/requests';
@@ -15,6 +27,18 @@ export const refusals = {
   ...accountRefusals,
   ...groupRefusals,
   ...placeRefusals,
+  ...billRefusals,
+  ...chatRefusals,
+  ...favouriteRefusals,
+  ...glanceRefusals,
+  ...notificationRefusals,
+  ...pickRefusals,
+  ...planRefusals,
+  ...pollRefusals,
+  ...premiumRefusals,
+  ...reviewRefusals,
+  ...safetyRefusals,
+  ...visitRefusals,
   ...voteRefusals,
 };
 

@@ -1,3 +1,15 @@
+import { visits } from './visits';
+import { safety } from './safety';
+import { reviews } from './reviews';
+import { premium } from './premium';
+import { polls } from './polls';
+import { plans } from './plans';
+import { picks } from './picks';
+import { notifications } from './notifications';
+import { glance } from './glance';
+import { favourites } from './favourites';
+import { chat } from './chat';
+import { bills } from './bills';
 import { accounts } from './accounts';
 import { defineAction, type Feature } from './core/feature';
 import { groups } from './groups';
@@ -15,6 +27,18 @@ const features: Feature[] = [
   accounts,
   groups,
   places,
+  bills,
+  chat,
+  favourites,
+  glance,
+  notifications,
+  picks,
+  plans,
+  polls,
+  premium,
+  reviews,
+  safety,
+  visits,
   votes,
 ];
 

@@ -3,6 +3,9 @@ import { collectionAt } from '../core';
 /** Something that happened in a group. It holds ids, never names. */
 export type News =
   | { type: 'joined' }
+  | { type: 'plan'; eventId: string }
+  | { type: 'poll'; pollId: string }
+  | { type: 'bill'; splitId: string }
   | { type: 'voteStarted'; voteId: string }
   | {
       type: 'winner';

@@ -15,7 +15,8 @@ export function postNews(
     id: ref.id,
     groupId,
     senderId,
-    kind: news.type === 'onMyWay' ? news.type : 'system',
+    kind:
+      news.type === 'onMyWay' || news.type === 'poll' ? news.type : 'system',
     body: '',
     news,
     createdAt: FieldValue.serverTimestamp(),

@@ -23,5 +23,8 @@ export function seatDinner(
     voteId: vote.id,
     placeId,
     onTheWay: {},
+    rsvps: {},
+    isSkipped: false,
+    diners: {},
   });
 }

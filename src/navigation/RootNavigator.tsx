@@ -6,6 +6,7 @@ import {
 import { useMemo } from 'react';
 import { AccountGate } from '../auth/AccountGate';
 import { OfflineBanner } from '../components';
+import { PaywallProvider } from '../premium/PaywallProvider';
 import { useAppSelector } from '../store';
 import { useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -36,7 +37,9 @@ export function RootNavigator() {
     <OfflineBanner visible={!isOnline && userId !== null}>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
         <AccountGate>
-          <SignedInNavigator />
+          <PaywallProvider>
+            <SignedInNavigator />
+          </PaywallProvider>
         </AccountGate>
       </NavigationContainer>
     </OfflineBanner>

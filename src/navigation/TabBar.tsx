@@ -11,6 +11,12 @@ const tabs: Record<
   { label: string; icon: IconName; activeIcon: IconName }
 > = {
   Home: { label: 'Home', icon: 'home-outline', activeIcon: 'home' },
+  Saved: { label: 'Saved', icon: 'heart-outline', activeIcon: 'heart' },
+  ForYou: {
+    label: 'For you',
+    icon: 'sparkles-outline',
+    activeIcon: 'sparkles',
+  },
   Profile: { label: 'Profile', icon: 'person-outline', activeIcon: 'person' },
 };
 

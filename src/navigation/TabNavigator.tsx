@@ -2,6 +2,8 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import SavedScreen from '../favourites/screens/SavedScreen';
+import ForYouScreen from '../picks/screens/ForYouScreen';
 import HomeScreen from '../home/screens/HomeScreen';
 import ProfileScreen from '../settings/screens/ProfileScreen';
 import type { TabRoutes } from '../types/navigation';
@@ -19,6 +21,8 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="ForYou" component={ForYouScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

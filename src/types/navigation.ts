@@ -1,3 +1,15 @@
+import type { VisitRoutes } from '../visits/routes';
+import type { SafetyRoutes } from '../safety/routes';
+import type { ReviewRoutes } from '../reviews/routes';
+import type { PremiumRoutes } from '../premium/routes';
+import type { PollRoutes } from '../polls/routes';
+import type { PlanRoutes } from '../plans/routes';
+import type { PickRoutes } from '../picks/routes';
+import type { NotificationRoutes } from '../notifications/routes';
+import type { GlanceRoutes } from '../glance/routes';
+import type { FavouriteRoutes } from '../favourites/routes';
+import type { ChatRoutes } from '../chat/routes';
+import type { BillRoutes } from '../bills/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationOptions,
@@ -12,6 +24,8 @@ import type { VoteRoutes } from '../votes/routes';
 
 export type TabRoutes = {
   Home: undefined;
+  Saved: undefined;
+  ForYou: undefined;
   Profile: undefined;
 };
 
@@ -22,6 +36,18 @@ export type Routes = {
   NewVoteRoutes &
   PlaceRoutes &
   SettingsRoutes &
+  BillRoutes &
+  ChatRoutes &
+  FavouriteRoutes &
+  GlanceRoutes &
+  NotificationRoutes &
+  PickRoutes &
+  PlanRoutes &
+  PollRoutes &
+  PremiumRoutes &
+  ReviewRoutes &
+  SafetyRoutes &
+  VisitRoutes &
   VoteRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

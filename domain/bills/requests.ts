@@ -1,0 +1,5 @@
+export const billRequests = {};
+
+export interface BillReplies {}
+
+export const billRefusals = {};

@@ -1,0 +1,5 @@
+export const chatRequests = {};
+
+export interface ChatReplies {}
+
+export const chatRefusals = {};

@@ -1,0 +1,5 @@
+export const favouriteRequests = {};
+
+export interface FavouriteReplies {}
+
+export const favouriteRefusals = {};

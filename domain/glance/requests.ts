@@ -1,0 +1,5 @@
+export const glanceRequests = {};
+
+export interface GlanceReplies {}
+
+export const glanceRefusals = {};

@@ -1,0 +1,5 @@
+export const notificationRequests = {};
+
+export interface NotificationReplies {}
+
+export const notificationRefusals = {};

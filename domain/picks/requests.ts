@@ -1,0 +1,5 @@
+export const pickRequests = {};
+
+export interface PickReplies {}
+
+export const pickRefusals = {};

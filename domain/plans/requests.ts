@@ -1,0 +1,5 @@
+export const planRequests = {};
+
+export interface PlanReplies {}
+
+export const planRefusals = {};

@@ -1,0 +1,5 @@
+export const pollRequests = {};
+
+export interface PollReplies {}
+
+export const pollRefusals = {};

@@ -1,0 +1,5 @@
+export const premiumRequests = {};
+
+export interface PremiumReplies {}
+
+export const premiumRefusals = {};

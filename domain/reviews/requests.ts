@@ -1,0 +1,5 @@
+export const reviewRequests = {};
+
+export interface ReviewReplies {}
+
+export const reviewRefusals = {};

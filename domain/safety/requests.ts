@@ -1,0 +1,5 @@
+export const safetyRequests = {};
+
+export interface SafetyReplies {}
+
+export const safetyRefusals = {};

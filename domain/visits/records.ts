@@ -1,0 +1,3 @@
+export const visitCollections = {};
+
+export interface Diner {}

@@ -1,0 +1,5 @@
+export const visitRequests = {};
+
+export interface VisitReplies {}
+
+export const visitRefusals = {};

@@ -1,0 +1,3 @@
+import type { Group } from '../../domain';
+
+export const useNewSplit = (_group: Group) => (_dinnerId?: string) => {};

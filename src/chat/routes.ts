@@ -1,0 +1,5 @@
+import type { Screens } from '../types/navigation';
+
+export type ChatRoutes = {};
+
+export const chatScreens: Screens<ChatRoutes> = {};

@@ -1,0 +1,3 @@
+export function FavouriteButton(_props: { placeId: string }) {
+  return null;
+}

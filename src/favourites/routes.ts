@@ -1,0 +1,5 @@
+import type { Screens } from '../types/navigation';
+
+export type FavouriteRoutes = {};
+
+export const favouriteScreens: Screens<FavouriteRoutes> = {};

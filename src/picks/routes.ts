@@ -1,0 +1,5 @@
+import type { Screens } from '../types/navigation';
+
+export type PickRoutes = {};
+
+export const pickScreens: Screens<PickRoutes> = {};

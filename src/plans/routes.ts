@@ -1,0 +1,5 @@
+import type { Screens } from '../types/navigation';
+
+export type PlanRoutes = {};
+
+export const planScreens: Screens<PlanRoutes> = {};

@@ -1,0 +1,2 @@
+export const useNextPlanAt = (_groupId: string): number | undefined =>
+  undefined;

@@ -1,0 +1,5 @@
+import type { Screens } from '../types/navigation';
+
+export type PollRoutes = {};
+
+export const pollScreens: Screens<PollRoutes> = {};

@@ -1,0 +1,3 @@
+import type { Group } from '../../domain';
+
+export const useNewPoll = (_group: Group) => () => {};

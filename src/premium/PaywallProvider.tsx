@@ -1,0 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
+export function PaywallProvider({ children }: PropsWithChildren) {
+  return children;
+}

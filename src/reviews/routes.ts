@@ -1,0 +1,5 @@
+import type { Screens } from '../types/navigation';
+
+export type ReviewRoutes = {};
+
+export const reviewScreens: Screens<ReviewRoutes> = {};

@@ -1,0 +1,3 @@
+export function BlockedPeopleRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AfterDinnerCard() {
+  return null;
+}
