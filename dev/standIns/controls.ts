@@ -5,12 +5,14 @@ export const switchLabels = {
   locationUnavailable: 'No GPS fix',
   cameraDenied: 'Camera denied',
   signInFails: 'Provider sign-in fails',
+  storeFails: 'Purchases fail',
+  noStore: 'No store',
 };
 
 export type Switch = keyof typeof switchLabels;
 
 /** What reaches a phone from outside: a tapped link, a code held to its camera, an account picked in a provider's sheet. */
-export type Signal = 'link' | 'scan' | 'identity';
+export type Signal = 'link' | 'scan' | 'identity' | 'receipt';
 
 /** Something a stand-in did where a phone would have left the app. */
 export interface Deed {

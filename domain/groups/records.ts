@@ -9,6 +9,8 @@ export type GroupType = (typeof groupTypes)[number];
 
 export interface Member extends Face {
   joinedAt: number;
+  /** A copy of the account's, since one member's Premium opens the group's insights. */
+  premiumUntil?: number | null;
 }
 
 export interface Group {

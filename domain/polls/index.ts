@@ -1,2 +1,4 @@
+export * from './followUp';
 export * from './records';
 export * from './requests';
+export * from './results';

@@ -1,2 +1,4 @@
+export * from './access';
+export * from './entitlements';
 export * from './records';
 export * from './requests';

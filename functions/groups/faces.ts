@@ -16,7 +16,7 @@ export async function newMember(
   if (!user) {
     throw new Refusal('signedOut');
   }
-  return { ...faceOf(user), joinedAt: now() };
+  return { ...faceOf(user), premiumUntil: user.premiumUntil, joinedAt: now() };
 }
 
 /** Profiles are private, so each group holds its own copy of its members' names and photos. */
