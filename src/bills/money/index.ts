@@ -1,0 +1,3 @@
+export * from './AmountField';
+export * from './CurrencyPicker';
+export * from './localCurrency';
