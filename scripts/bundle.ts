@@ -17,23 +17,24 @@ const hermesc = inProject(
   'hermesc',
 );
 
+const runQuietly = (tool: string, args: string[]) =>
+  execa(tool, args, { preferLocal: true }).catch(({ stderr, message }) => {
+    throw new Obstacle(stderr || message);
+  });
+
 async function bundleApp(platform: string): Built {
   const script = inRelease(`${platform}.js`);
   const file = inRelease(`${platform}.hbc`);
-  await execa(
-    'react-native',
-    [
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--minify=false',
-      '--entry-file=index.js',
-      `--bundle-output=${script}`,
-      `--sourcemap-output=${script}.map`,
-    ],
-    { preferLocal: true },
-  );
-  await execa(hermesc, ['-O', '-w', '-emit-binary', '-out', file, script]);
+  await runQuietly('react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${script}`,
+    `--sourcemap-output=${script}.map`,
+  ]);
+  await runQuietly(hermesc, ['-O', '-w', '-emit-binary', '-out', file, script]);
   const { sources } = JSON.parse(await readFile(`${script}.map`, 'utf8'));
   return {
     runsOn: 'phone',
