@@ -1,7 +1,7 @@
 import { relative } from 'node:path';
 import { PROJECT_ID } from '../dev/addresses';
 import { STAND_IN_KEY } from '../dev/google/world';
-import { logins } from '../dev/seed/logins';
+import { TEST_DOMAIN } from '../dev/seed/logins';
 import { inProject } from '../dev/stack/folders';
 
 export interface Bundle {
@@ -20,7 +20,7 @@ export function findLeaks(
 ) {
   const folders = runsOn === 'phone' ? [...tooling, 'functions/'] : tooling;
   const texts = {
-    'a test login': Object.values(logins).map(({ email }) => email),
+    'a test login': [TEST_DOMAIN],
     'the emulators’ project': [PROJECT_ID],
     'a Google key': [STAND_IN_KEY, googleKey],
   };

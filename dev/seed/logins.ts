@@ -1,9 +1,11 @@
 import type { Tastes } from '../../domain';
 
+export const TEST_DOMAIN = 'tallyfork.test';
+
 const login = (uid: string, name: string, tastes: Partial<Tastes>) => ({
   uid,
   name,
-  email: `${uid}@tallyfork.test`,
+  email: `${uid}@${TEST_DOMAIN}`,
   tastes,
 });
 

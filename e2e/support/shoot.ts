@@ -27,13 +27,13 @@ const settle = (page: Page) =>
 
 /** Saves the screen in each look to build/screens, and checks access in light and dark. */
 export async function shoot({ page }: Phone, name: string) {
+  await page.evaluate(() => document.body.classList.remove('bare'));
   for (const { suffix, colorScheme, size } of looks) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(size);
     await settle(page);
     await page.screenshot({
       path: inProject('build/screens', `${name}.${suffix}.png`),
-      style: '.system-bar { display: block !important }',
       animations: 'disabled',
     });
     if (size === phoneSizes.usual) {
