@@ -1,6 +1,8 @@
+import { OpenBills } from '../../bills/OpenBills';
 import { Loaded, Screen, SkeletonCard } from '../../components';
 import { useInviteLinks } from '../../groups/join/useInviteLinks';
 import { useLostGroups } from '../../groups/useLostGroups';
+import { AfterDinnerCard } from '../../visits/AfterDinnerCard';
 import { Greeting } from '../components/Greeting';
 import { GroupList } from '../components/GroupList';
 import { Hero } from '../components/Hero';
@@ -25,6 +27,8 @@ export default function HomeScreen() {
     <Screen hero={<Greeting overlap={hero !== undefined} />}>
       {hero}
       <QuickActions />
+      <AfterDinnerCard />
+      <OpenBills />
       <Loaded source={groups} empty={<HowItWorks />}>
         {loaded => <GroupList groups={loaded} />}
       </Loaded>
