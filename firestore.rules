@@ -82,6 +82,10 @@ service cloud.firestore {
         && incoming().defaultPrice in [1, 2, 3, 4];
     }
 
+    match /entitlements/{entitlementId} {
+      allow read: if isSelf(resource.data.userId);
+    }
+
     // Home finds a person's open votes in all their groups with one query.
     match /{parent=**}/votes/{voteId} {
       allow list: if isSignedIn()
@@ -128,6 +132,26 @@ service cloud.firestore {
             && incoming().castAt is number
             && (resource == null || incoming().castAt > resource.data.castAt)
             && fits(stored(/groups/$(groupId)/votes/$(voteId)));
+        }
+      }
+
+      match /polls/{pollId} {
+        allow get: if isMember(groupId);
+
+        match /answers/{userId} {
+          function isAnswerTo(poll) {
+            return poll.status == 'open'
+              && request.time.toMillis() < poll.deadline
+              && incoming().option is int
+              && incoming().option >= 0
+              && incoming().option < poll.options.size();
+          }
+
+          allow read: if isMember(groupId);
+          allow create, update: if request.auth.uid == userId && isMember(groupId)
+            && hasExactly(['userId', 'option'])
+            && incoming().userId == userId
+            && isAnswerTo(stored(/groups/$(groupId)/polls/$(pollId)));
         }
       }
 

@@ -1,3 +1,4 @@
+import { acceptNoReceipt } from './premium/services';
 import { initializeApp } from 'firebase-admin/app';
 import { logger, setGlobalOptions } from 'firebase-functions';
 import { defineSecret, defineString } from 'firebase-functions/params';
@@ -26,6 +27,7 @@ setGlobalOptions({ secrets: [googleKey, smtpUrl] });
 
 module.exports = createFunctions(() => ({
   firebase: initializeApp(),
+  verifyReceipt: acceptNoReceipt,
   now: Date.now,
   linkOrigin: `https://${linkHost.value()}`,
   apps: {

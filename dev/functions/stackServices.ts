@@ -1,3 +1,4 @@
+import { verifyFakeReceipt } from '../standIns/receipts';
 import { smtpMailer } from '../../functions/accounts/smtpMailer';
 import {
   createGoogleClient,
@@ -9,6 +10,7 @@ import { sampleApps } from './sampleApps';
 /** The production Google client and mailer, pointed at the stack. */
 export const stackServices = (google: GoogleSettings) => ({
   apps: sampleApps,
+  verifyReceipt: verifyFakeReceipt,
   linkOrigin: origins.links,
   google: createGoogleClient(google),
   sendMail: smtpMailer({

@@ -1,3 +1,4 @@
+import { createBilling } from '../standIns/billing';
 import { AppRegistry, DevSettings } from 'react-native';
 import App from '../../App';
 import { name } from '../../app.json';
@@ -13,10 +14,14 @@ import { createControls } from '../standIns/controls';
 import { createIdentity } from '../standIns/identity';
 import { DrawnRadiusMap } from '../standIns/RadiusMap';
 
+const controls = createControls();
+const device = deviceServices(stackAddress.linkOrigin);
+
 const services: Services = {
-  ...deviceServices(stackAddress.linkOrigin),
+  ...device,
   backend: emulatedBackend('phone', stackAddress, keychainPersistence),
-  identity: createIdentity(createControls()),
+  identity: createIdentity(controls),
+  billing: createBilling(controls, device.storage),
   RadiusMap: mapboxPublicToken
     ? createRadiusMap(mapboxPublicToken)
     : DrawnRadiusMap,

@@ -1,3 +1,4 @@
+import { verifyFakeReceipt } from '../standIns/receipts';
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -34,6 +35,7 @@ export function openServer(
       now: clock.now,
       linkOrigin: address.linkOrigin,
       apps: sampleApps,
+      verifyReceipt: verifyFakeReceipt,
       ...services,
     }),
     auth: getAuth(signIns),

@@ -1,3 +1,4 @@
+import type { PremiumServices } from '../premium/services';
 import type { App } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -8,7 +9,7 @@ import { type Database, openDatabase } from './database';
 
 /** What an entry point hands in. */
 export interface ServerServices
-  extends AccountServices, GroupServices, PlaceServices {
+  extends AccountServices, GroupServices, PlaceServices, PremiumServices {
   firebase: App;
   now(): number;
   /** Where invite and sign-in links lead, with no slash at the end. */

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
@@ -44,6 +45,7 @@ export interface Services {
   connection: Connection;
   links: Links;
   identity: Identity;
+  billing: Billing;
   locator: Locator;
   RadiusMap: RadiusMap;
   scanner: QrScanner;

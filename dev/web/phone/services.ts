@@ -1,3 +1,4 @@
+import { createBilling } from '../../standIns/billing';
 import { browserSessionPersistence } from 'firebase/auth';
 import type { Services } from '../../../src/services';
 import { emulatedBackend } from '../../emulatedBackend';
@@ -22,5 +23,6 @@ export const browserServices = (
   identity: createIdentity(controls),
   locator: createLocator(controls, position),
   RadiusMap: DrawnRadiusMap,
+  billing: createBilling(controls, createStorage(name)),
   scanner: createScanner(controls),
 });

@@ -1,3 +1,4 @@
+import { billing } from './billing';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '..';
 import { connectBackend } from './backend';
@@ -34,5 +35,6 @@ export const nativeServices = (settings: Settings): Services => ({
       redirectUri: settings.appleReturnUrl,
     },
   }),
+  billing,
   RadiusMap: createRadiusMap(settings.mapboxPublicToken),
 });

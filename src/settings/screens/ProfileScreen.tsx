@@ -1,3 +1,6 @@
+import { PaymentNamesRow } from '../../bills/PaymentNamesRow';
+import { SubscriptionRow } from '../../premium/SubscriptionRow';
+import { BlockedPeopleRow } from '../../safety/BlockedPeopleRow';
 import { ListRow, Loaded, Screen } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AppearanceRow } from '../components/AppearanceRow';
@@ -27,6 +30,11 @@ export default function ProfileScreen() {
                 chevron
                 onPress={() => navigation.navigate('Preferences')}
               />
+              <PaymentNamesRow />
+            </SettingsGroup>
+            <SettingsGroup title="Account">
+              <SubscriptionRow />
+              <BlockedPeopleRow />
             </SettingsGroup>
           </>
         )}
