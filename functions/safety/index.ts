@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { report } from './report';
 
-export const safety: Feature = {};
+export const safety: Feature = { actions: [report] };

@@ -1,3 +1,14 @@
+import { ListRow } from '../components';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+
 export function BlockedPeopleRow() {
-  return null;
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon="ban-outline"
+      title="Blocked people"
+      chevron
+      onPress={() => navigation.navigate('BlockedPeople')}
+    />
+  );
 }

@@ -1,5 +1,8 @@
 import type { Screens } from '../types/navigation';
+import BlockedPeopleScreen from './screens/BlockedPeopleScreen';
 
-export type SafetyRoutes = {};
+export type SafetyRoutes = { BlockedPeople: undefined };
 
-export const safetyScreens: Screens<SafetyRoutes> = {};
+export const safetyScreens: Screens<SafetyRoutes> = {
+  BlockedPeople: { component: BlockedPeopleScreen },
+};

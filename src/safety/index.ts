@@ -1,0 +1,2 @@
+export { useBlockedIds, useBlocks } from './useBlocks';
+export { useSafetyMenu } from './useSafetyMenu';
