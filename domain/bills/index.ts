@@ -7,3 +7,6 @@ export * from './paymentNames';
 export * from './records';
 export * from './requests';
 export * from './shares';
+export * from './likelySharers';
+export * from './settling';
+export * from './terms';

@@ -60,3 +60,5 @@ export const paymentNamesSchema = z.object({
 });
 
 export type PaymentNames = z.output<typeof paymentNamesSchema>;
+
+export const noPaymentNames: PaymentNames = { venmo: '', paypal: '' };
