@@ -1,5 +1,15 @@
-export const visitRequests = {};
+import { z } from 'zod';
+import { idSchema } from '../core';
 
-export interface VisitReplies {}
+export const visitRequests = {
+  /** "I went". */
+  claimVisit: z.object({ groupId: idSchema, dinnerId: idSchema }),
+};
 
-export const visitRefusals = {};
+export interface VisitReplies {
+  claimVisit: { isQuestionDue: boolean };
+}
+
+export const visitRefusals = {
+  dinnerNotHeld: 'That dinner hasn’t happened.',
+};
