@@ -1,2 +1,6 @@
+export * from './calendarEntries';
+export * from './dates';
+export * from './editing';
+export * from './occurrences';
 export * from './records';
 export * from './requests';

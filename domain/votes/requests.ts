@@ -4,15 +4,23 @@ import { type FilterName, filterSchema } from '../ballot/filters';
 import type { NeedCounts } from '../ballot/needs';
 import { type Done, idSchema, timeSchema } from '../core';
 import { pointSchema } from '../places/records';
+import { planDayOf, planDaySchema } from '../plans/records';
 import { voteKeySchema, voteModes } from './records';
 
 export const VOTE_MINUTES = { min: 10, max: 48 * 60 };
 export const MAX_OWN_PLACES = 3;
 
 export const voteRequests = {
-  readGroupNeeds: z.object({ groupId: idSchema }),
+  readGroupNeeds: z.object({
+    groupId: idSchema,
+    date: planDaySchema.optional(),
+  }),
   /** The phone makes the vote's id, so a repeated request starts no second vote. */
   startVote: voteKeySchema.extend({
+    // An unplanned dinner takes its vote's id, which must not be a planned one's.
+    voteId: idSchema.refine(id => !planDayOf(id)),
+    /** The date of a plan that the vote is for. Its time replaces `mealAt`. */
+    date: planDaySchema.optional(),
     mode: z.enum(voteModes),
     filters: filterSchema,
     center: pointSchema,
@@ -67,5 +75,6 @@ export const voteRefusals = {
   noRunnerUp: 'There’s no other place left on this ballot. Start a new vote.',
   winnerChanged: 'The winner has just changed. Take a look before you switch.',
   noPlaceYet: 'This dinner doesn’t have a place yet.',
+  tooEarlyToSetOff: 'It’s a bit early to set off. Say so nearer the time.',
   dinnerOver: 'This dinner is over.',
 };

@@ -1,5 +1,17 @@
+import type { GroupKey, PlanKey } from '../../domain';
 import type { Screens } from '../types/navigation';
 
-export type PlanRoutes = {};
+export type PlanRoutes = {
+  /** A new plan, under `eventId` if given. If that plan exists already, it opens instead. */
+  PlanEditor: GroupKey & {
+    eventId?: string;
+    title?: string;
+    placeId?: string;
+    /** Changes the plan that exists. */
+    isEditing?: boolean;
+  };
+  /** One date of a plan: with no day, its next. */
+  Plan: PlanKey & { day?: string };
+};
 
 export const planScreens: Screens<PlanRoutes> = {};
