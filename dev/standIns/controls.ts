@@ -4,6 +4,7 @@ export const switchLabels = {
   locationDenied: 'Location denied',
   locationUnavailable: 'No GPS fix',
   cameraDenied: 'Camera denied',
+  calendarDenied: 'Calendar denied',
   signInFails: 'Provider sign-in fails',
   storeFails: 'Purchases fail',
   noStore: 'No store',
