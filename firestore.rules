@@ -48,6 +48,25 @@ service cloud.firestore {
         && (resource == null || request.auth.token.auth_time >= resource.data.validAfter);
       allow update: if isSelf(userId) && changesOnly(['displayName']) && isText(incoming().displayName, 40);
 
+      // The server makes a visit. Its owner answers it, removes it and puts it back.
+      match /visits/{visitId} {
+        function hasSoundCost(visit) {
+          return (visit.costPerPerson == null && visit.currency == null)
+            || (visit.costPerPerson is int && visit.costPerPerson > 0 && visit.costPerPerson <= 1000000000000
+              && visit.currency.matches('[A-Z]{3}'));
+        }
+
+        allow read: if isSelf(userId);
+        allow update: if isSelf(userId)
+          && changesOnly(['status', 'askAt', 'busy', 'noise', 'costPerPerson', 'currency'])
+          && resource.data.status != 'calledOff'
+          && incoming().status in ['went', 'removed']
+          && incoming().askAt == null
+          && incoming().busy in [null, 'quiet', 'moderate', 'packed']
+          && incoming().noise in [null, 1, 2, 3]
+          && hasSoundCost(incoming());
+      }
+
       match /drafts/{voteId} {
         function isDraftOf(vote) {
           return request.auth.uid in vote.memberIds
@@ -84,6 +103,19 @@ service cloud.firestore {
 
     match /entitlements/{entitlementId} {
       allow read: if isSelf(resource.data.userId);
+    }
+
+    match /paymentNames/{userId} {
+      allow get: if isSelf(userId);
+    }
+
+    match /placeTotals/{placeId} {
+      allow get: if isSignedIn();
+    }
+
+    // Home finds a person's unsettled bills with one query. A leaver goes from `openFor` as they go from the group.
+    match /{parent=**}/splits/{splitId} {
+      allow list: if isSignedIn() && request.auth.uid in resource.data.openFor;
     }
 
     // Home finds a person's open votes in all their groups with one query.
@@ -152,6 +184,20 @@ service cloud.firestore {
             && hasExactly(['userId', 'option'])
             && incoming().userId == userId
             && isAnswerTo(stored(/groups/$(groupId)/polls/$(pollId)));
+        }
+      }
+
+      match /splits/{splitId} {
+        allow read: if isMember(groupId);
+
+        match /payments/{userId} {
+          allow read: if isMember(groupId);
+          allow create, update: if request.auth.uid == userId && isMember(groupId)
+            && hasExactly(['userId', 'paid', 'markedBy'])
+            && incoming().userId == userId
+            && incoming().markedBy == userId
+            && incoming().paid is bool
+            && userId in stored(/groups/$(groupId)/splits/$(splitId)).debtorIds;
         }
       }
 
