@@ -18,6 +18,11 @@ export const isDinnerOver = ({ mealAt }: Pick<Dinner, 'mealAt'>, now: number) =>
 export const hasBegun = ({ mealAt }: Pick<Dinner, 'mealAt'>, now: number) =>
   now >= mealAt;
 
+export const isSameMeal = (
+  a: Pick<Dinner, 'mealAt'>,
+  b: Pick<Dinner, 'mealAt'>,
+) => Math.abs(a.mealAt - b.mealAt) < DINNER_LASTS;
+
 /** A planned dinner may have its place days ahead, when "On my way" would make a visit of nothing. */
 export const isTooEarlyToSetOff = (
   { eventId, mealAt }: Pick<Dinner, 'eventId' | 'mealAt'>,

@@ -19,6 +19,7 @@ export interface PlanReplies {
 
 export const planRefusals = {
   dateCalledOff: 'This date was skipped or is no longer planned.',
+  dateMoved: 'This dinner’s time has just changed. Start the vote again.',
   dateIsVoting: 'This date has a vote running, which will pick its place.',
   nobodyGoing: 'Everyone has said they’re not going, so nobody could vote.',
   notPlanner: 'Only whoever made this plan, or the group’s owner, can do that.',

@@ -52,6 +52,15 @@ export const runnerUpOf = ({ result, winnerPlaceId, passedOver }: Vote) =>
     ({ placeId }) => placeId !== winnerPlaceId && !passedOver.includes(placeId),
   )?.placeId;
 
+/** A planned dinner moves on from its vote when it is called off, or is given another place. */
+export const isSuperseded = ({ vote, dinner }: VoteState) =>
+  Boolean(
+    vote.eventId &&
+    vote.winnerPlaceId &&
+    dinner &&
+    (dinner.isSkipped || dinner.voteId !== vote.id),
+  );
+
 export const canClose = (state: VoteState, userId: string) =>
   deciderOf(state) === userId && state.vote.status === 'open';
 
@@ -59,9 +68,11 @@ export const canSettle = (state: VoteState, userId: string) =>
   canClose(state, userId) ||
   (deciderOf(state) === userId &&
     settleOfferEndsAt(state.vote) !== undefined &&
+    !isSuperseded(state) &&
     !obstacleToSettling(state));
 
 export const canSwitch = (state: VoteState, userId: string) =>
   deciderOf(state) === userId &&
   runnerUpOf(state.vote) !== undefined &&
+  !isSuperseded(state) &&
   !(state.dinner && isDinnerOver(state.dinner, state.now));

@@ -74,6 +74,7 @@ export const voteRefusals = {
   someoneOnTheWay: 'Someone’s already on their way, so this result stands.',
   noRunnerUp: 'There’s no other place left on this ballot. Start a new vote.',
   winnerChanged: 'The winner has just changed. Take a look before you switch.',
+  voteSuperseded: 'The plan has changed since this vote.',
   noPlaceYet: 'This dinner doesn’t have a place yet.',
   tooEarlyToSetOff: 'It’s a bit early to set off. Say so nearer the time.',
   dinnerOver: 'This dinner is over.',

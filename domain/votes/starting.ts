@@ -26,6 +26,16 @@ export function scheduleVote({ minutes, mealAt }: Timing, now: number) {
   };
 }
 
+/** A planned dinner's time is fixed, so its vote is cut short rather than run into it. */
+export const scheduleVoteFor = (
+  { mealAt }: Pick<Vote, 'mealAt'>,
+  minutes: number,
+  now: number,
+) => ({
+  mealAt,
+  deadline: Math.min(mealAt, scheduleVote({ minutes }, now).deadline),
+});
+
 export function mealTimeProblem(
   { minutes, mealAt }: Timing,
   now: number,

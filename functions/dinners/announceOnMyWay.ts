@@ -1,4 +1,9 @@
-import { isDinnerOver, Refusal, whoIsComing } from '../../domain';
+import {
+  isDinnerOver,
+  isTooEarlyToSetOff,
+  Refusal,
+  whoIsComing,
+} from '../../domain';
 import { postNews } from '../chat/postNews';
 import { defineAction } from '../core/feature';
 import { readGroupAs } from '../groups/readGroupAs';
@@ -18,6 +23,9 @@ export const announceOnMyWay = defineAction('announceOnMyWay', {
       const now = server.now();
       if (isDinnerOver(dinner, now)) {
         throw new Refusal('dinnerOver');
+      }
+      if (isTooEarlyToSetOff(dinner, now)) {
+        throw new Refusal('tooEarlyToSetOff');
       }
 
       tx.update(ref, { onTheWay: { ...dinner.onTheWay, [uid]: now } });

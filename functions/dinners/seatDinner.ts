@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { VoteState } from '../../domain';
+import { newDinner, type VoteState } from '../../domain';
 import type { Server } from '../core/server';
 
 /** Gives a vote's dinner its place. Those already on the way stay with the dinner when it moves. */
@@ -10,21 +10,16 @@ export function seatDinner(
   placeId: string,
 ) {
   const ref = db.dinners(vote.groupId).doc(vote.dinnerId);
+  const { id: voteId, groupId, eventId } = vote;
+  const seating = { voteId, placeId, ...(eventId && { ownPlaceId: placeId }) };
   if (dinner) {
-    tx.update(ref, { voteId: vote.id, placeId });
+    tx.update(ref, seating);
     return;
   }
+  // A meal that was "now" when the vote began cannot start before it ends.
+  const mealAt = Math.max(vote.mealAt, now);
   tx.set(ref, {
-    id: ref.id,
-    groupId: vote.groupId,
-    // A meal that was "now" when the vote began cannot start before it ends.
-    mealAt: Math.max(vote.mealAt, now),
-    eventId: vote.eventId,
-    voteId: vote.id,
-    placeId,
-    onTheWay: {},
-    rsvps: {},
-    isSkipped: false,
-    diners: {},
+    ...newDinner({ id: ref.id, groupId, eventId, mealAt }),
+    ...seating,
   });
 }

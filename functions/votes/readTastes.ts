@@ -1,9 +1,22 @@
 import { compact } from 'es-toolkit';
-import type { Group, Preferences } from '../../domain';
+import {
+  type Dinner,
+  type Group,
+  type Preferences,
+  whoMayCome,
+} from '../../domain';
 import type { Server } from '../core/server';
 
-/** The preferences of those members who have given any. */
-export async function readTastes({ db }: Server, { memberIds }: Group) {
+/** The preferences of those members who have given any, and have not said that they will miss the dinner. */
+export async function readTastes(
+  { db }: Server,
+  group: Group,
+  dinner?: Dinner,
+) {
+  const memberIds = whoMayCome(group, dinner);
+  if (memberIds.length === 0) {
+    return [];
+  }
   const stored = await db.firestore.getAll(
     ...memberIds.map(id => db.preferences().doc(id)),
   );

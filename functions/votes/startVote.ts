@@ -2,6 +2,7 @@ import {
   type BallotFailure,
   type CheckedRequest,
   DAY,
+  type Dinner,
   isTakingBallots,
   mealTimeProblem,
   PLACE_LIFETIME,
@@ -9,13 +10,17 @@ import {
   Refusal,
   roundCenter,
   scheduleVote,
+  scheduleVoteFor,
   type Vote,
   type VoteStart,
+  whoMayCome,
 } from '../../domain';
 import { buildBallot, type BuiltBallot } from '../ballot/buildBallot';
 import { defineAction } from '../core/feature';
 import { type RateLimit, spendAllowance } from '../core/rateLimit';
 import type { Server } from '../core/server';
+import { readGroupAs } from '../groups/readGroupAs';
+import { readPlannedDinner } from '../plans/plannedDinner';
 import { closeIfDue } from './closeIfDue';
 import { readTastes } from './readTastes';
 import { checkStart, sendTo, storeVote } from './storeVote';
@@ -31,16 +36,19 @@ const voteFrom = (
   request: CheckedRequest<'startVote'>,
   starterId: string,
   now: number,
+  dinner: Dinner | undefined,
 ): Vote => ({
   id: request.voteId,
   groupId: request.groupId,
-  dinnerId: request.voteId,
-  eventId: null,
+  dinnerId: dinner?.id ?? request.voteId,
+  eventId: dinner?.eventId ?? null,
   starterId,
   memberIds: [],
   mode: request.mode,
   filters: request.filters,
-  ...scheduleVote(request, now),
+  ...(dinner
+    ? scheduleVoteFor(dinner, request.minutes, now)
+    : scheduleVote(request, now)),
   status: 'building',
   placeIds: [],
   widenedToKm: null,
@@ -101,9 +109,26 @@ async function openOrFail(
   }
 }
 
+async function readDinnerToDecide(
+  server: Server,
+  { groupId, date }: CheckedRequest<'startVote'>,
+  uid: string,
+) {
+  if (!date) {
+    return undefined;
+  }
+  const group = await readGroupAs(server, groupId, uid);
+  const { dinner } = await readPlannedDinner(server, groupId, date);
+  if (whoMayCome(group, dinner).length === 0) {
+    throw new Refusal('nobodyGoing');
+  }
+  return dinner;
+}
+
 export const startVote = defineAction('startVote', {
   async run(server, request, { uid }) {
-    const vote = voteFrom(request, uid, server.now());
+    const dinner = await readDinnerToDecide(server, request, uid);
+    const vote = voteFrom(request, uid, server.now(), dinner);
     const { group, earlier } = await checkStart(server, vote);
     if (earlier) {
       if (earlier.id === vote.id || isTakingBallots(earlier, vote.createdAt)) {
@@ -112,13 +137,16 @@ export const startVote = defineAction('startVote', {
       // Its time is up, and the sweep has not come round yet.
       await closeIfDue(server, { groupId: group.id, voteId: earlier.id });
     }
-    const problem = mealTimeProblem(request, vote.createdAt);
+    const problem = mealTimeProblem(
+      { ...request, mealAt: dinner?.mealAt ?? request.mealAt },
+      vote.createdAt,
+    );
     if (problem) {
       throw new Refusal(problem);
     }
     // Spent here, so that a repeated request and a second starter cost nothing.
     const [members] = await Promise.all([
-      readTastes(server, group),
+      readTastes(server, group, dinner),
       spendAllowance(server, `startVote/${uid}`, BUILDS),
     ]);
 

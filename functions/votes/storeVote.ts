@@ -5,13 +5,18 @@ import {
   type Deck,
   type Group,
   hasOpened,
+  planDayOf,
+  Refusal,
   type Vote,
   type VoteStart,
+  whoAnswered,
 } from '../../domain';
 import { postNews } from '../chat/postNews';
 import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
+import { readPlannedDinner } from '../plans/plannedDinner';
+import { sitOut } from './followRsvp';
 import { openVotesOf } from './voteState';
 
 /** The starter's group, and this vote or a rival if one has opened already. */
@@ -37,6 +42,34 @@ export const sendTo = (earlier: Vote, wanted: Vote): VoteStart => ({
   outcome: earlier.id === wanted.id ? 'started' : 'alreadyOpen',
   voteId: earlier.id,
 });
+
+/** A planned dinner may have changed while its ballot was built. This reads it again, and then writes. */
+async function joinDinner(
+  server: Server,
+  tx: Transaction,
+  group: Group,
+  vote: Vote,
+) {
+  const date = planDayOf(vote.dinnerId);
+  if (!date) {
+    return;
+  }
+  const { dinner, isStored, change } = await readPlannedDinner(
+    server,
+    group.id,
+    date,
+    tx,
+  );
+  if (dinner.mealAt !== vote.mealAt) {
+    throw new Refusal('dateMoved');
+  }
+  if (!isStored) {
+    change(tx, {});
+  }
+  for (const userId of whoAnswered(group, dinner, 'notGoing')) {
+    sitOut(server, tx, vote, userId);
+  }
+}
 
 function dealCards(
   server: Server,
@@ -72,6 +105,9 @@ export const storeVote = (server: Server, vote: Vote, deck?: Deck) =>
       return sendTo(earlier, vote);
     }
 
+    if (deck) {
+      await joinDinner(server, tx, group, vote);
+    }
     tx.set(ref, { ...vote, memberIds: group.memberIds });
     if (deck) {
       dealCards(server, tx, group, vote, deck);

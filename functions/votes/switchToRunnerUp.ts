@@ -1,4 +1,4 @@
-import { canSwitch, Refusal, runnerUpOf } from '../../domain';
+import { canSwitch, isSuperseded, Refusal, runnerUpOf } from '../../domain';
 import { defineAction } from '../core/feature';
 import { setWinner } from './setWinner';
 import { readVoteAsDecider } from './voteState';
@@ -19,7 +19,9 @@ export const switchToRunnerUp = defineAction('switchToRunnerUp', {
         throw new Refusal('noRunnerUp');
       }
       if (!canSwitch(state, uid)) {
-        throw new Refusal('dinnerOver');
+        throw new Refusal(
+          isSuperseded(state) ? 'voteSuperseded' : 'dinnerOver',
+        );
       }
 
       setWinner(server, tx, state, {

@@ -1,0 +1,71 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import {
+  cautionsFor,
+  countNeeds,
+  type Dinner,
+  type Group,
+  type Vote,
+} from '../../domain';
+import { recordsOf } from '../core/database';
+import type { Server } from '../core/server';
+import { readTastes } from './readTastes';
+import { openVotesOf } from './voteState';
+
+/** The `castAt` of a ballot that stands for "Not going" alone, which any real one replaces. */
+const NEVER_CAST = 0;
+
+export function sitOut(
+  { db }: Server,
+  tx: Transaction,
+  { id: voteId, groupId }: Vote,
+  userId: string,
+  castAt = NEVER_CAST,
+) {
+  tx.set(db.ballots({ groupId, voteId }).doc(userId), {
+    voteId,
+    userId,
+    castAt,
+    satOut: true,
+    submittedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+/**
+ * For a member who has just said "Not going", or taken it back: their date's open vote follows, and so
+ * do the warnings on its cards. It reads and then writes.
+ */
+export async function followRsvp(
+  server: Server,
+  tx: Transaction,
+  group: Group,
+  dinner: Dinner,
+  userId: string,
+) {
+  const { db } = server;
+  const vote = recordsOf(await tx.get(openVotesOf(server, group.id))).find(
+    ({ dinnerId }) => dinnerId === dinner.id,
+  );
+  if (!vote) {
+    return;
+  }
+  const [ballot, deck, tastes] = await Promise.all([
+    tx.get(db.ballots({ groupId: group.id, voteId: vote.id }).doc(userId)),
+    tx.get(db.decks(group.id).doc(vote.id)),
+    readTastes(server, group, dinner),
+  ]);
+
+  const castAt = ballot.data()?.castAt;
+  if (dinner.rsvps[userId] === 'notGoing') {
+    sitOut(server, tx, vote, userId, castAt && castAt + 1);
+  } else if (castAt === NEVER_CAST) {
+    tx.delete(ballot.ref);
+  }
+
+  const needs = countNeeds(tastes);
+  const cards = deck
+    .data()
+    ?.cards.map(card => ({ ...card, cautions: cautionsFor(card, needs) }));
+  if (cards) {
+    tx.update(deck.ref, { cards });
+  }
+}

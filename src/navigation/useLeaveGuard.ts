@@ -1,0 +1,32 @@
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useAppNavigation } from './useAppNavigation';
+
+/** Asks before a screen with unsaved changes is left. Spread `dialog` on a Dialog, and `release` once saved. */
+export function useLeaveGuard(hasChanges: boolean) {
+  const navigation = useAppNavigation();
+  const isReleased = useRef(false);
+  const [heldExit, holdExit] = useState<NavigationAction>();
+
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    isReleased.current ? navigation.dispatch(action) : holdExit(action),
+  );
+
+  return {
+    release() {
+      isReleased.current = true;
+    },
+    dialog: {
+      visible: heldExit !== undefined,
+      title: 'Leave without saving?',
+      confirmLabel: 'Discard changes',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+      onConfirm: () => heldExit && navigation.dispatch(heldExit),
+      onClose: () => holdExit(undefined),
+    },
+  };
+}
