@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../core';
+import { type Done, idSchema } from '../core';
 
 export const visitRequests = {
   /** "I went". */
@@ -7,7 +7,7 @@ export const visitRequests = {
 };
 
 export interface VisitReplies {
-  claimVisit: { isQuestionDue: boolean };
+  claimVisit: Done;
 }
 
 export const visitRefusals = {
