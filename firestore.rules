@@ -67,6 +67,24 @@ service cloud.firestore {
           && hasSoundCost(incoming());
       }
 
+      match /blocks/{blockedId} {
+        allow read, delete: if isSelf(userId);
+        allow create: if isSelf(userId)
+          && hasExactly(['blockedId', 'name', 'blockedAt'])
+          && incoming().blockedId == blockedId
+          && blockedId != userId
+          && isText(incoming().name, 40)
+          && incoming().blockedAt == request.time;
+      }
+
+      match /readMarks/{groupId} {
+        allow read: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['readUpTo'])
+          && incoming().readUpTo is number
+          && (resource == null || incoming().readUpTo >= resource.data.readUpTo);
+      }
+
       match /drafts/{voteId} {
         function isDraftOf(vote) {
           return request.auth.uid in vote.memberIds
@@ -201,6 +219,55 @@ service cloud.firestore {
         }
       }
 
+      match /events/{eventId} {
+        function isSoundPlan() {
+          let plan = incoming();
+          return isText(plan.title, 60)
+            && plan.startsAt is int
+            && plan.startsAt > 0
+            && plan.startsAt < (request.time + duration.value(733, 'd')).toMillis()
+            && plan.nextAt is int
+            && plan.nextAt >= plan.startsAt
+            && plan.repeat in ['none', 'weekly', 'biweekly', 'monthly']
+            && (plan.placeId == null || plan.placeId.matches('[\\w-]{1,512}'))
+            && plan.skippedDays is list
+            && plan.skippedDays.size() <= 104
+            && plan.skippedDays.join('').matches('(\\d{4}-\\d\\d-\\d\\d)*');
+        }
+
+        allow read: if isMember(groupId);
+        allow create: if isMember(groupId)
+          && eventId.matches('[\\w-]{1,128}')
+          && hasExactly(['groupId', 'authorId', 'title', 'startsAt', 'timeZone', 'repeat', 'placeId',
+            'skippedDays', 'nextAt', 'isAnnounced'])
+          && incoming().groupId == groupId
+          && incoming().authorId == request.auth.uid
+          && isText(incoming().timeZone, 64)
+          && incoming().isAnnounced == false
+          && isSoundPlan()
+          && incoming().startsAt > (request.time - duration.value(5, 'm')).toMillis();
+        allow update: if isMember(groupId)
+          && resource.data.authorId == request.auth.uid
+          && changesOnly(['title', 'startsAt', 'repeat', 'placeId', 'skippedDays', 'nextAt'])
+          && isSoundPlan();
+      }
+
+      match /rsvps/{rsvpId} {
+        function isOwnAnswer() {
+          return isMember(groupId)
+            && incoming().userId == request.auth.uid
+            && incoming().answer in ['going', 'maybe', 'notGoing'];
+        }
+
+        allow read: if isMember(groupId);
+        allow create: if isOwnAnswer()
+          && hasExactly(['userId', 'eventId', 'day', 'answer'])
+          && incoming().day.matches('\\d{4}-\\d\\d-\\d\\d')
+          && rsvpId == incoming().eventId + '_' + incoming().day + '_' + request.auth.uid
+          && stored(/groups/$(groupId)/events/$(incoming().eventId)).groupId == groupId;
+        allow update: if isOwnAnswer() && changesOnly(['answer']);
+      }
+
       match /decks/{voteId} {
         allow get: if isMember(groupId);
       }
@@ -210,7 +277,18 @@ service cloud.firestore {
       }
 
       match /messages/{messageId} {
+        function isMyText(message) {
+          return message.senderId == request.auth.uid && message.kind == 'text';
+        }
+
         allow read: if isMember(groupId);
+        allow create: if isMember(groupId)
+          && hasExactly(['groupId', 'senderId', 'kind', 'body', 'createdAt'])
+          && isMyText(incoming())
+          && incoming().groupId == groupId
+          && isText(incoming().body, 2000)
+          && incoming().createdAt == request.time;
+        allow delete: if isMember(groupId) && isMyText(resource.data);
       }
     }
   }

@@ -9,7 +9,12 @@ export const createLinks = (
   origin,
   initial: async () => launchedBy,
   subscribe: listener => controls.on('link', listener),
-  open: async url => controls.record('opened', url),
+  open: async url => {
+    if (controls.isOn('appsMissing') && !url.startsWith('http')) {
+      throw new Error('No app takes this link.');
+    }
+    controls.record('opened', url);
+  },
   share: async message => controls.record('shared', message),
   openSettings: async () => controls.record('opened', 'Settings'),
 });

@@ -1,3 +1,4 @@
+import { createCalendar } from '../standIns/calendar';
 import type { Backend, KeyValueStorage, Services } from '../../src/services';
 import { stackAddress } from '../addresses';
 import { createConnection } from '../standIns/connection';
@@ -22,6 +23,7 @@ export function headlessPhone(backend: Backend) {
     backend,
     storage,
     connection: createConnection(controls),
+    calendar: createCalendar(controls),
     links: createLinks(controls, stackAddress.linkOrigin),
   } as Services;
   return { services, controls, stored };

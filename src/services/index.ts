@@ -1,3 +1,4 @@
+import type { Calendar } from './calendar';
 import type { Billing } from './billing';
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
@@ -45,6 +46,7 @@ export interface Services {
   connection: Connection;
   links: Links;
   identity: Identity;
+  calendar: Calendar;
   billing: Billing;
   locator: Locator;
   RadiusMap: RadiusMap;

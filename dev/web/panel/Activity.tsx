@@ -18,6 +18,7 @@ export function Activity({ phones }: Table) {
       {deeds.map(({ by, kind, detail }, index) => (
         <PerPhone key={index} label={`The ${by} phone ${kind}`} note={detail}>
           {side =>
+            detail.includes('://') &&
             (['link', 'scan'] as const).map(signal => (
               <LinkButton
                 key={signal}

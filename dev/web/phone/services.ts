@@ -1,3 +1,4 @@
+import { createCalendar } from '../../standIns/calendar';
 import { createBilling } from '../../standIns/billing';
 import { browserSessionPersistence } from 'firebase/auth';
 import type { Services } from '../../../src/services';
@@ -24,5 +25,6 @@ export const browserServices = (
   locator: createLocator(controls, position),
   RadiusMap: DrawnRadiusMap,
   billing: createBilling(controls, createStorage(name)),
+  calendar: createCalendar(controls),
   scanner: createScanner(controls),
 });

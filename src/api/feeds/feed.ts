@@ -11,6 +11,8 @@ export interface ListOptions<
   Field extends string = string,
 > extends FeedOptions {
   where?: [Field, WhereFilterOp, unknown][];
+  /** Only records in which this field, one that Firestore stamped, is later than this time. */
+  stampedAfter?: [Field, number];
   orderBy?: [Field, OrderByDirection];
   /** How many to read at first, and at each `loadMore`. */
   pageSize?: number;

@@ -12,6 +12,7 @@ import {
   query,
   type QueryConstraint,
   startAfter,
+  Timestamp,
   where,
 } from 'firebase/firestore';
 import { recordFrom } from '../../../domain';
@@ -33,6 +34,15 @@ function queryFor(db: Firestore, feed: Feed): Query {
   return query(
     feed.everywhere ? collectionGroup(db, source.id) : source,
     ...(feed.where ?? []).map(clause => where(...clause)),
+    ...(feed.stampedAfter
+      ? [
+          where(
+            feed.stampedAfter[0],
+            '>',
+            Timestamp.fromMillis(feed.stampedAfter[1]),
+          ),
+        ]
+      : []),
     ...(feed.orderBy ? [orderBy(...feed.orderBy)] : []),
   );
 }

@@ -1,3 +1,4 @@
+import { calendar } from './calendar';
 import { billing } from './billing';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '..';
@@ -15,6 +16,7 @@ export const deviceServices = (linkOrigin: string) => ({
   storage: createAsyncStorage('tallyfork'),
   connection,
   links: createLinks(linkOrigin),
+  calendar,
   locator,
   scanner,
 });
