@@ -9,13 +9,7 @@ import {
   tap,
 } from '../steps/groups';
 import { shoot, test } from '../support';
-
-/** Waits until those words are on screen and have stopped moving. */
-async function shootAt(phone, words, name) {
-  const shown = phone.page.getByText(words).filter({ visible: true }).last();
-  await (await shown.elementHandle()).waitForElementState('stable');
-  await shoot(phone, name);
-}
+import { shootAt } from '../support/shootAt';
 
 test('Home', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');
@@ -46,7 +40,7 @@ test('Home', async ({ server, openPhone }) => {
   await shootAt(phone, 'Your turn', 'home');
   await phone.setOffline(true);
   await tap(page, 'Family');
-  await shootAt(phone, 'You already own', 'home-offline-at-limit');
+  await shootAt(phone, 'You already own', 'paywall-offline');
 });
 
 test('Join', async ({ server, openPhone }) => {

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Group } from '../../domain';
+import { prepareSplitsFor } from '../bills/prepareSplitsFor';
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { closeFinishedVotes } from '../votes/closeFinishedVotes';
@@ -17,7 +18,14 @@ async function writeMembers(
   groupId: string,
   changes: Changes & Pick<Group, 'memberIds' | 'members'>,
 ) {
+  const updateSplits = await prepareSplitsFor(
+    server,
+    tx,
+    groupId,
+    changes.memberIds,
+  );
   await followMembership(server, tx, groupId, changes.memberIds);
+  updateSplits();
   tx.update(server.db.groups().doc(groupId), changes);
 }
 

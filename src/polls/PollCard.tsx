@@ -1,5 +1,64 @@
-import type { Group } from '../../domain';
+import { StyleSheet } from 'react-native';
+import { type Group, personIn, type Poll } from '../../domain';
+import { pollFeed } from '../api/polls';
+import { Card, Icon, Loaded, Row, Skeleton, Stack, Text } from '../components';
+import { useFeed } from '../store';
+import { radii, touchSize } from '../theme';
+import { ClosedPoll } from './card/ClosedPoll';
+import { OpenPoll } from './card/OpenPoll';
 
-export function PollCard(_props: { group: Group; pollId: string }) {
-  return null;
+const skeleton = (
+  <>
+    <Skeleton width="30%" />
+    <Skeleton width="70%" height={20} />
+    <Skeleton height={touchSize} radius={radii.control} />
+    <Skeleton height={touchSize} radius={radii.control} />
+  </>
+);
+
+export function PollCard({ group, pollId }: { group: Group; pollId: string }) {
+  const source = useFeed(pollFeed({ groupId: group.id, pollId }));
+  return (
+    <Card gap="sm">
+      <Loaded
+        source={source}
+        compact
+        skeleton={skeleton}
+        empty={<Text tone="muted">This poll is no longer here.</Text>}
+      >
+        {poll => <Contents group={group} poll={poll} />}
+      </Loaded>
+    </Card>
+  );
 }
+
+function Contents({ group, poll }: { group: Group; poll: Poll }) {
+  const isOpen = poll.status === 'open';
+  return (
+    <>
+      <Stack gap="xs" style={styles.top}>
+        <Row gap="xs">
+          <Icon
+            name="stats-chart"
+            size={14}
+            tone={isOpen ? 'action' : 'muted'}
+          />
+          <Text variant="caption" tone="muted">
+            {personIn(group, poll.creatorId).name}’s poll
+            {!isOpen && ' · closed'}
+          </Text>
+        </Row>
+        <Text variant="title" heading>
+          {poll.question}
+        </Text>
+      </Stack>
+      {isOpen ? (
+        <OpenPoll group={group} poll={poll} />
+      ) : (
+        <ClosedPoll group={group} poll={poll} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ top: { marginBottom: 2 } });

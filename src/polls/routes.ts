@@ -1,5 +1,12 @@
+import type { GroupKey } from '../../domain';
 import type { Screens } from '../types/navigation';
+import PollEditorScreen from './screens/PollEditorScreen';
 
-export type PollRoutes = {};
+export type PollRoutes = { PollEditor: GroupKey };
 
-export const pollScreens: Screens<PollRoutes> = {};
+export const pollScreens: Screens<PollRoutes> = {
+  PollEditor: {
+    component: PollEditorScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+};

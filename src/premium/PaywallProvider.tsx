@@ -1,5 +1,16 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
+import { Paywall } from './paywall/Paywall';
+import { PaywallContext, type Wish } from './PaywallContext';
+import { useStoreNews } from './useStoreNews';
 
 export function PaywallProvider({ children }: PropsWithChildren) {
-  return children;
+  const [wish, setWish] = useState<Wish>();
+  useStoreNews();
+
+  return (
+    <PaywallContext value={setWish}>
+      {children}
+      {wish && <Paywall wish={wish} onGone={() => setWish(undefined)} />}
+    </PaywallContext>
+  );
 }

@@ -7,7 +7,7 @@ import { useFeed, useNow, useUserId } from '../store';
 export function useAccess(groupId?: string) {
   const myGroups = useMyGroups().data ?? [];
   return {
-    user: useFeed(profileFeed(useUserId())).data ?? {},
+    user: useFeed(profileFeed(useUserId())).data ?? { premiumUntil: null },
     group: myGroups.find(({ id }) => id === groupId),
     myGroups,
     now: useNow(),

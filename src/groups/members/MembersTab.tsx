@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Group } from '../../../domain';
 import { Button, Screen } from '../../components';
+import { GroupPremiumCard } from '../../premium/GroupPremiumCard';
 import { LeaveDialog } from '../manage/LeaveDialog';
 import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
@@ -11,6 +12,7 @@ export function MembersTab({ group }: { group: Group }) {
     <Screen>
       <InviteCard group={group} />
       <MemberList group={group} />
+      <GroupPremiumCard group={group} />
       <Button
         label="Leave group"
         variant="link"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type GroupType, refusals } from '../../../domain';
+import type { GroupType } from '../../../domain';
 import { isPassing } from '../../api/problems';
 import { Row, toast } from '../../components';
 import { GroupNameSheet } from '../../groups/components/GroupNameSheet';
@@ -8,6 +8,7 @@ import {
   useHasRoomForGroup,
 } from '../../groups/useCreateGroup';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { usePaidFeature } from '../../premium/usePaidFeature';
 import { RoundAction } from './RoundAction';
 
 const NAME_IDEAS = ['Friends', 'Work lunch', 'Flatmates'];
@@ -17,10 +18,11 @@ export function QuickActions() {
   const navigation = useAppNavigation();
   const create = useCreateGroup();
   const hasRoom = useHasRoomForGroup();
+  const { unlockThen } = usePaidFeature('moreGroups');
   const [isNaming, setNaming] = useState(false);
 
   const withinLimit = (start: () => unknown) => () =>
-    hasRoom ? start() : toast(refusals.groupLimit, { tone: 'error' });
+    hasRoom ? start() : unlockThen(start);
 
   async function createAtOnce(type: GroupType) {
     const problem = await create(type);

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+import { groupRow, tap } from './groups';
+
+export const paywall = (page: Page) =>
+  page.getByRole('group', { name: 'Tallyfork Premium' });
+
+export const choose = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+export async function subscribe(page: Page) {
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  await expect(paywall(page)).toBeHidden();
+}
+
+export async function openChat(page: Page) {
+  await groupRow(page).click();
+  await page.getByRole('tab', { name: 'Chat' }).click();
+}
+
+export async function startPoll(page: Page) {
+  await tap(page, 'Add a poll, bill or plan');
+  await page.getByRole('button', { name: 'Start a poll' }).click();
+}
+
+export const pollField = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });

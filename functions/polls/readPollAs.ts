@@ -1,0 +1,19 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { type PollKey, pollKeeperId, Refusal } from '../../domain';
+import type { Server } from '../core/server';
+import { readGroupAs } from '../groups/readGroupAs';
+
+export async function readPollAs(
+  server: Server,
+  { groupId, pollId }: PollKey,
+  uid: string,
+  tx?: Transaction,
+) {
+  const group = await readGroupAs(server, groupId, uid, tx);
+  const ref = server.db.polls(groupId).doc(pollId);
+  const poll = (await (tx ? tx.get(ref) : ref.get())).data();
+  if (!poll) {
+    throw new Refusal('notFound');
+  }
+  return { ref, poll, isKeeper: pollKeeperId(poll, group) === uid };
+}
