@@ -85,6 +85,10 @@ service cloud.firestore {
           && (resource == null || incoming().readUpTo >= resource.data.readUpTo);
       }
 
+      match /devices/{deviceId} {
+        allow read: if isSelf(userId);
+      }
+
       match /drafts/{voteId} {
         function isDraftOf(vote) {
           return request.auth.uid in vote.memberIds
