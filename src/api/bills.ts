@@ -7,7 +7,7 @@ export const splitFeed = ({ groupId, splitId }: SplitKey) =>
   recordFeed(collections.splits(groupId), splitId, { keep: true });
 
 export const paymentsFeed = (key: SplitKey) =>
-  listFeed(collections.payments(key), { keep: true, confirmedOnly: true });
+  listFeed(collections.payments(key), { confirmedOnly: true });
 
 export const myOpenSplitsFeed = (userId: string) =>
   listFeed(collections.splits('*'), {

@@ -1,0 +1,31 @@
+import {
+  formatAmount,
+  personIn,
+  stakeIn,
+  type Group,
+  type Split,
+} from '../../domain';
+
+/** What a split means for this person: "You owe Jonas" and "$36.66". */
+export function stakeWords(split: Split, group: Group, userId: string) {
+  const { kind, amount } = stakeIn(split, userId);
+  const payee = personIn(group, split.creatorId).name;
+  const headlines = {
+    owes: `You owe ${payee}`,
+    hasPaid: `You paid ${payee}`,
+    isOwed: 'You are owed',
+    settled: 'All settled',
+    onlooker: `${payee} paid`,
+  };
+  return {
+    kind,
+    headline: headlines[kind],
+    figure: formatAmount(amount, split.currency),
+  };
+}
+
+export const paidCount = ({ shares }: Split) =>
+  shares.filter(share => share.paid).length;
+
+export const progressWords = (split: Split) =>
+  `${paidCount(split)} of ${split.shares.length} settled`;

@@ -1,0 +1,33 @@
+import { personIn, type Group } from '../../../domain';
+import { dinnerSplitsFeed } from '../../api/bills';
+import { Notice } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useFeed } from '../../store';
+
+/** Warns before the same dinner is charged twice. */
+export function AlreadySplit({
+  group,
+  dinnerId,
+}: {
+  group: Group;
+  dinnerId: string;
+}) {
+  const navigation = useAppNavigation();
+  const split = useFeed(dinnerSplitsFeed(group.id, dinnerId)).data?.[0];
+  return (
+    split && (
+      <Notice
+        tone="warning"
+        message={`${personIn(group, split.creatorId).name} has already split a bill for this meal.`}
+        action={{
+          label: 'See that split',
+          onPress: () =>
+            navigation.navigate('Bill', {
+              groupId: group.id,
+              splitId: split.id,
+            }),
+        }}
+      />
+    )
+  );
+}

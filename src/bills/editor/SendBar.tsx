@@ -1,0 +1,34 @@
+import { sumBy } from 'es-toolkit';
+import { useFormState } from 'react-hook-form';
+import { Button, FieldError, Notice } from '../../components';
+import { ReceiptLine } from '../ReceiptLine';
+import { usePreview } from './splitForm';
+
+type Props = { isSending: boolean; failure?: string; onSend: () => void };
+
+export function SendBar({ isSending, failure, onSend }: Props) {
+  const preview = usePreview();
+  const { errors, isSubmitted } = useFormState();
+  return (
+    <>
+      {failure && <Notice tone="error" message={failure} />}
+      {isSubmitted && Object.keys(errors).length > 0 && (
+        <FieldError message="Not sent yet. Check what’s marked above." />
+      )}
+      {preview && (
+        <ReceiptLine
+          isSum
+          label={preview.terms.tipPct > 0 ? 'Total with tip' : 'Total'}
+          amount={sumBy(preview.portions, portion => portion.amount)}
+          currency={preview.terms.currency}
+        />
+      )}
+      <Button
+        label="Send to the group"
+        icon="paper-plane"
+        busy={isSending}
+        onPress={onSend}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { FormProvider, useController } from 'react-hook-form';
+import type { Dinner, Group } from '../../../domain';
+import { Dialog, Header, Screen, Segmented } from '../../components';
+import { PaymentNamesSheet } from '../names/PaymentNamesSheet';
+import { useBillTitle } from '../useBillTitle';
+import { AlreadySplit } from './AlreadySplit';
+import { ItemsCard } from './ItemsCard';
+import { SendBar } from './SendBar';
+import { SharersCard } from './SharersCard';
+import { TotalCard } from './TotalCard';
+import { useSplitEditor } from './useSplitEditor';
+
+const modes = [
+  { value: 'equal', label: 'Equally' },
+  { value: 'itemised', label: 'By item' },
+] as const;
+
+export function SplitEditor({
+  group,
+  dinner,
+}: {
+  group: Group;
+  dinner?: Dinner;
+}) {
+  const { form, guard, isSending, problem, submit, namesSheet } =
+    useSplitEditor(group, dinner);
+  const mode = useController({ control: form.control, name: 'mode' }).field;
+  const placeName = useBillTitle(dinner);
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <Header
+            title="Split the bill"
+            subtitle={placeName ?? group.name}
+            leave="close"
+          />
+        }
+        footer={
+          <SendBar
+            isSending={isSending}
+            failure={problem?.message}
+            onSend={submit}
+          />
+        }
+      >
+        {dinner && !isSending && (
+          <AlreadySplit group={group} dinnerId={dinner.id} />
+        )}
+        <TotalCard asksForTitle={!dinner?.placeId} />
+        <Segmented
+          label="How to split"
+          options={modes}
+          value={mode.value}
+          onChange={mode.onChange}
+        />
+        {mode.value === 'itemised' && <ItemsCard group={group} />}
+        <SharersCard group={group} />
+      </Screen>
+      <PaymentNamesSheet {...namesSheet} saveLabel="Save and send" />
+      <Dialog {...guard.dialog} />
+    </FormProvider>
+  );
+}
