@@ -20,7 +20,7 @@ export interface SplitForm {
 }
 
 const schemaFor = ({ currency }: SplitForm) =>
-  typedTermsSchema(currency) as z.ZodType<SplitTerms, SplitForm>;
+  z.preprocess((typed: SplitForm) => typed, typedTermsSchema(currency));
 
 export const resolver: Resolver<SplitForm, unknown, SplitTerms> = (
   typed,
