@@ -3,7 +3,9 @@ import type { Plan, Schedule } from './records';
 
 const SHORTEST_MONTH = 28;
 const SINGLE_ENTRIES = 12;
-const DATES_SEARCHED_FOR_SKIPS = 104;
+
+/** How far into a series people can look, and so skip. */
+export const MAX_DATES_AHEAD = 52;
 
 /** It names no place: Google's content may not be copied into a calendar. */
 export interface CalendarEntry extends Schedule {
@@ -37,7 +39,7 @@ export function calendarEntries(plan: CalendarPlan, now: number) {
 
   const entries: CalendarEntry[] = [];
   let run: Required<CalendarEntry> | undefined;
-  for (const startsAt of occurrencesFrom(plan, now, DATES_SEARCHED_FOR_SKIPS)) {
+  for (const startsAt of occurrencesFrom(plan, now, MAX_DATES_AHEAD + 1)) {
     if (!isSkipped(startsAt)) {
       run ??= { title, timeZone, repeat, startsAt, count: 0 };
       run.count += 1;

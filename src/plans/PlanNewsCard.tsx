@@ -1,5 +1,47 @@
-import type { Group } from '../../domain';
+import { type Group, nextMeetingAt, personIn } from '../../domain';
+import { Card, ListRow } from '../components';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useNow, useUserId } from '../store';
+import { dayAndTimeWords } from '../time';
+import { DateTile } from './components/DateTile';
+import { repeatWords } from './planWords';
+import { usePlan } from './usePlan';
 
-export function PlanNewsCard(_props: { group: Group; eventId: string }) {
-  return null;
+/** A new plan in the chat. It shows the plan as it is today, and opens its next date. */
+export function PlanNewsCard({ group, eventId }: { group: Group; eventId: string }) {
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const now = useNow();
+  const key = { groupId: group.id, eventId };
+  const plan = usePlan(key).data;
+  const open = () => navigation.navigate('Plan', key);
+
+  if (!plan) {
+    return (
+      <Card tone="tint" padding="md">
+        <ListRow
+          icon="calendar"
+          title={plan === null ? 'A plan that was deleted' : 'A new plan'}
+          chevron
+          onPress={open}
+        />
+      </Card>
+    );
+  }
+
+  const at = nextMeetingAt(plan, now) ?? plan.startsAt;
+  const when = dayAndTimeWords(at, now);
+  const author = plan.authorId === userId ? 'You' : personIn(group, plan.authorId).name;
+  return (
+    <Card tone="tint" padding="md">
+      <ListRow
+        leading={<DateTile at={at} ground="card" />}
+        overline={`${author} made a plan`}
+        title={plan.title}
+        subtitle={plan.repeat === 'none' ? when : `${when} · ${repeatWords[plan.repeat]}`}
+        chevron
+        onPress={open}
+      />
+    </Card>
+  );
 }

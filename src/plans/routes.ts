@@ -1,5 +1,7 @@
 import type { GroupKey, PlanKey } from '../../domain';
 import type { Screens } from '../types/navigation';
+import PlanEditorScreen from './screens/PlanEditorScreen';
+import PlanScreen from './screens/PlanScreen';
 
 export type PlanRoutes = {
   /** A new plan, under `eventId` if given. If that plan exists already, it opens instead. */
@@ -9,9 +11,14 @@ export type PlanRoutes = {
     placeId?: string;
     /** Changes the plan that exists. */
     isEditing?: boolean;
+    /** Set by the place search. */
+    ownPlaceIds?: string[];
   };
   /** One date of a plan: with no day, its next. */
   Plan: PlanKey & { day?: string };
 };
 
-export const planScreens: Screens<PlanRoutes> = {};
+export const planScreens: Screens<PlanRoutes> = {
+  PlanEditor: { component: PlanEditorScreen, options: { animation: 'slide_from_bottom' } },
+  Plan: { component: PlanScreen },
+};

@@ -5,7 +5,7 @@ const counted = (count: number, unit: string) =>
   `${count} ${unit}${count === 1 ? '' : 's'}`;
 
 /** "7 PM", "7:30 PM" */
-export function timeWords(at: number) {
+export function timeWords(at: number | moment.Moment) {
   const time = moment(at);
   return time.format(time.minutes() === 0 ? 'h A' : 'h:mm A');
 }

@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit, PlacePhoto } from '../../places';
 import { makeStyles, radii, spacing } from '../../theme';
 import { CountdownText } from '../../time';
+import { useMealWords } from '../useMealWords';
 import { useOpenVote } from './useOpenVote';
 
 const PHOTO_COUNT = 3;
@@ -32,6 +33,7 @@ export function OpenVoteCard({ group, vote, title = group.name }: Props) {
   const navigation = useAppNavigation();
   const { key, cards, words, isMyTurn, isTimeUp } = useOpenVote(vote);
   const open = () => navigation.navigate('Vote', key);
+  const meal = useMealWords(vote);
   const action = isMyTurn ? 'Vote' : 'Results';
 
   return (
@@ -72,6 +74,7 @@ export function OpenVoteCard({ group, vote, title = group.name }: Props) {
           <Text variant="title" numberOfLines={1}>
             {title}
           </Text>
+          {meal && <Text variant="label" tone="action">{meal}</Text>}
           <Text tone="muted">{words}</Text>
         </Stack>
         <Button

@@ -1,9 +1,9 @@
-import { describeNeeds } from '../../../domain';
+import { describeNeeds, type PlanDay } from '../../../domain';
 import { useAnswer } from '../../store';
 
 /** "Looking out for 1 vegan and a shellfish allergy". The server does so whether or not the counts have loaded. */
-export function useNeedsWords(groupId: string) {
-  const { data } = useAnswer('readGroupNeeds', { groupId });
+export function useNeedsWords(groupId: string, date?: PlanDay) {
+  const { data } = useAnswer('readGroupNeeds', { groupId, date });
   const needs = data
     ? describeNeeds(data.needs)
     : 'everyone’s diets and allergies';

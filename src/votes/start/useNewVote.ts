@@ -2,17 +2,21 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import {
+  areRivalVotes,
   type Filter,
   type Group,
+  hasOpened,
   MAX_OWN_PLACES,
+  plannedDinnerId,
   roundCenter,
   type VoteStart,
 } from '../../../domain';
+import { voteFeed } from '../../api/votes';
 import { toast } from '../../components';
 import { useSearchCenter } from '../../location';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOwnPlaces } from '../../places';
-import { useAction } from '../../store';
+import { useAction, useFeed } from '../../store';
 import { useMyOpenVotes } from '../overview';
 import type { HeadStart } from './routes';
 import { useVoteChoices } from './useVoteChoices';
@@ -30,14 +34,16 @@ export function useNewVote(group: Group, headStart: HeadStart) {
   const ownPlaces = useOwnPlaces(MAX_OWN_PLACES);
   const starting = useAction('startVote');
   // One id for every try, so that a try whose reply was lost starts no second vote.
-  const [voteId] = useState(() => nanoid());
+  const [voteId] = useState(() => headStart.voteId ?? nanoid());
   const [setback, setSetback] = useState<Setback>();
   const groupId = group.id;
+  const { date } = headStart;
+  const occasion = { eventId: date?.eventId ?? null, dinnerId: date ? plannedDinnerId(date) : voteId };
 
   // The vote is heard of sooner than the reply, which waits for its photos and may be lost.
-  const isListed = useMyOpenVotes(groupId).data?.some(
-    ({ id }) => id === voteId,
-  );
+  const openVotes = useMyOpenVotes(groupId).data ?? [];
+  const earlier = useFeed(headStart.voteId ? voteFeed({ groupId, voteId }) : undefined).data;
+  const isListed = openVotes.some(({ id }) => id === voteId) || (earlier && hasOpened(earlier));
   const [repliedId, setRepliedId] = useState<string>();
   const openedId = isListed ? voteId : repliedId;
   const isFocused = useIsFocused();
@@ -65,6 +71,7 @@ export function useNewVote(group: Group, headStart: HeadStart) {
       ...form.choices,
       groupId,
       voteId,
+      date,
       filters,
       ownPlaceIds,
       center: roundCenter(center),
@@ -86,6 +93,8 @@ export function useNewVote(group: Group, headStart: HeadStart) {
     where,
     ownPlaces,
     setback,
+    /** The vote that stands in this one's way. */
+    rival: openVotes.find(open => areRivalVotes(occasion, open)),
     isBuilding: starting.isBusy || openedId !== undefined,
     problem: starting.problem,
     start,

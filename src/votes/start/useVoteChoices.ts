@@ -10,6 +10,7 @@ import {
 import { useNow } from '../../store';
 import { mealTimeWarning, suggestMealTime } from './mealTime';
 import type { HeadStart } from './routes';
+import { LENGTHS, lengthsWithin, suggestLength } from './voteLengths';
 
 const USUAL_MINUTES = 30;
 
@@ -24,13 +25,16 @@ export interface Choices {
 /** What the starter has chosen so far. It opens with the group's last choices. */
 export function useVoteChoices(group: Group, headStart: HeadStart) {
   const now = useNow();
-  const timing = { minutes: USUAL_MINUTES, mealAt: headStart.mealAt };
+  const isPlanned = headStart.date !== undefined;
+  const timeLeft = (headStart.mealAt ?? now) - now;
+  const timing = { minutes: isPlanned ? suggestLength(timeLeft) : USUAL_MINUTES, mealAt: headStart.mealAt };
   const [choices, setChoices] = useState<Choices>({
     ...timing,
     mode: group.lastMode,
     filters: {
       ...group.lastFilters,
       cuisines: headStart.cuisines ?? group.lastFilters.cuisines,
+      openNow: isPlanned || group.lastFilters.openNow,
     },
   });
 
@@ -52,6 +56,9 @@ export function useVoteChoices(group: Group, headStart: HeadStart) {
 
   return {
     choices,
+    /** A plan's date fixes the meal's time. */
+    isPlanned,
+    lengths: isPlanned ? lengthsWithin(timeLeft) : LENGTHS,
     change,
     changeFilters: (changes: Partial<Filter>) =>
       setChoices(before => ({

@@ -1,6 +1,8 @@
 import { type Group, MAX_OWN_PLACES } from '../../../../domain';
 import { Button, Card, Header, ListRow, Screen } from '../../../components';
 import { SearchCenterSheet } from '../../../location';
+import { useNow } from '../../../store';
+import { dayAndTimeWords } from '../../../time';
 import type { NewVote } from '../useNewVote';
 import { FiltersCard } from './FiltersCard';
 import { StartBar } from './StartBar';
@@ -12,12 +14,14 @@ type Props = { vote: NewVote; group: Group; needs: string };
 export function NewVoteForm({ vote, group, needs }: Props) {
   const { form, where, ownPlaces } = vote;
   const { filters, mealAt } = form.choices;
+  const now = useNow();
   const ownCount = ownPlaces.ids.length;
   return (
     <Screen
       header={
         <Header
           title="New vote"
+          subtitle={form.isPlanned && mealAt ? dayAndTimeWords(mealAt, now) : undefined}
           leave="close"
           right={<Button variant="link" label="Reset" onPress={vote.reset} />}
         />

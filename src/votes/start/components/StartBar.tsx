@@ -5,7 +5,6 @@ import { isPassing } from '../../../api/problems';
 import { Button, Icon, Notice, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsOnline, useUserId } from '../../../store';
-import { useRunningVote } from '../../overview';
 import type { NewVote } from '../useNewVote';
 
 const DOUBLE_TAP_MS = 350;
@@ -13,11 +12,11 @@ const DOUBLE_TAP_MS = 350;
 type Props = { vote: NewVote; group: Group; needs: string };
 
 /** The main action, under whatever stands in its way. */
-export function StartBar({ vote: { problem, start }, group, needs }: Props) {
+export function StartBar({ vote, group, needs }: Props) {
+  const { form, problem, rival: running, start } = vote;
   const navigation = useAppNavigation();
   const userId = useUserId();
   const isOnline = useIsOnline();
-  const running = useRunningVote(group.id);
   // Start appears right under the button that led here, so a double tap on that would start a vote unseen.
   const [isSettledIn, setSettledIn] = useState(false);
   useEffect(() => {
@@ -34,7 +33,7 @@ export function StartBar({ vote: { problem, start }, group, needs }: Props) {
       <>
         <Notice
           title={`${who} a vote running.`}
-          message="A group has one at a time."
+          message={`A ${form.isPlanned ? 'date' : 'group'} has one at a time.`}
         />
         <Button
           label="Go to the vote"

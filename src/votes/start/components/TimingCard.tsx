@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { MINUTE, needsMealTime, VOTE_MINUTES } from '../../../../domain';
+import { MINUTE, needsMealTime } from '../../../../domain';
 import {
   Card,
   Chip,
@@ -17,20 +17,6 @@ import { useNow } from '../../../store';
 import { dayAndTimeWords, lengthWords } from '../../../time';
 import { DateTimeSheet } from '../../../time/DateTimeSheet';
 import type { VoteForm } from '../useVoteChoices';
-
-const LENGTHS = [
-  VOTE_MINUTES.min,
-  15,
-  30,
-  45,
-  60,
-  120,
-  180,
-  360,
-  720,
-  1440,
-  VOTE_MINUTES.max,
-];
 
 const modeOptions = [
   { value: 'swipe', label: 'Swipe' },
@@ -51,7 +37,7 @@ export function TimingCard({ form }: { form: VoteForm }) {
 
   function chooseLength(length: number) {
     form.changeMinutes(length);
-    setSheet(needsMealTime(length) ? 'mealNext' : undefined);
+    setSheet(needsMealTime(length) && !form.isPlanned ? 'mealNext' : undefined);
   }
 
   return (
@@ -79,8 +65,8 @@ export function TimingCard({ form }: { form: VoteForm }) {
             icon="calendar"
             overline="We eat"
             title={dayAndTimeWords(mealAt, now)}
-            chevron
-            onPress={() => setSheet('meal')}
+            chevron={!form.isPlanned}
+            onPress={form.isPlanned ? undefined : () => setSheet('meal')}
           />
           {mealProblem && <FieldError message={mealProblem} />}
           <DateTimeSheet
@@ -101,7 +87,7 @@ export function TimingCard({ form }: { form: VoteForm }) {
       >
         <Text tone="muted">It ends sooner once everyone has voted.</Text>
         <ChipGroup>
-          {LENGTHS.map(length => (
+          {form.lengths.map(length => (
             <Chip
               key={length}
               role="radio"

@@ -28,7 +28,7 @@ export default function NewVoteScreen({ route }: ScreenProps<'NewVote'>) {
 
 function Steps({ group, headStart }: { group: Group; headStart: HeadStart }) {
   const vote = useNewVote(group, headStart);
-  const needs = useNeedsWords(group.id);
+  const needs = useNeedsWords(group.id, headStart.date);
 
   if (vote.isBuilding) {
     return <BuildingBallot filters={vote.form.choices.filters} needs={needs} />;

@@ -1,0 +1,56 @@
+import type { Vote } from '../../../domain';
+import { EmptyState, Loaded, Notice, SkeletonRows, Text } from '../../components';
+import { GoogleCredit } from '../../places';
+import { useAction } from '../../store';
+import { dateKeyOf, type PlanDate, useComingDates } from '../useDates';
+import { DateRow } from './DateRow';
+
+const DATES_PER_PLAN = 3;
+
+type Props = { vote: Vote; placeId: string; onAdded(date: PlanDate): void };
+
+/** The coming dates, any one of which can be given a vote's winner. */
+export function DatesToFill({ vote, placeId, onAdded }: Props) {
+  const coming = useComingDates(vote.groupId, DATES_PER_PLAN);
+  const adding = useAction('setDatePlace');
+
+  async function addTo(date: PlanDate) {
+    const { problem } = await adding.run({ ...dateKeyOf(date), placeId, voteId: vote.id });
+    if (!problem) {
+      onAdded(date);
+    }
+  }
+
+  return (
+    <Loaded
+      compact
+      source={{ ...coming, data: coming.data?.filter(({ dinner }) => !dinner.isSkipped) }}
+      empty={
+        <EmptyState
+          compact
+          dish="calendar"
+          title="Nothing planned yet"
+          hint="Pick a date, and everyone can say whether they’re going."
+        />
+      }
+    >
+      {dates =>
+        adding.isBusy ? (
+          <SkeletonRows count={dates.length} />
+        ) : (
+          <>
+            {adding.problem ? (
+              <Notice tone="error" message={adding.problem.message} />
+            ) : (
+              <Text tone="muted">It becomes the place for that date alone.</Text>
+            )}
+            {dates.map(date => (
+              <DateRow key={date.dinner.id} date={date} onPress={() => addTo(date)} />
+            ))}
+            {dates.some(({ dinner }) => dinner.placeId) && <GoogleCredit />}
+          </>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,42 @@
+import { CommonActions } from '@react-navigation/native';
+import { setSkipped } from '../../api/plans';
+import { Dialog } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useNow, useRequest } from '../../store';
+import { dateWords } from '../planWords';
+import type { PlanDate } from '../useDates';
+import { useDateVote } from '../useDateVote';
+
+type Props = { date: PlanDate; visible: boolean; onClose(): void };
+
+export function SkipDialog({ date: { plan, day, dinner }, ...dialog }: Props) {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const vote = useDateVote(dinner);
+  const skipping = useRequest(setSkipped);
+
+  async function skip() {
+    // A screen that shows the plan's next date would otherwise jump to the one after.
+    navigation.dispatch(CommonActions.setParams({ day }));
+    if (!(await skipping.run(plan, day, true)).problem) {
+      dialog.onClose();
+    }
+  }
+
+  return (
+    <Dialog
+      {...dialog}
+      icon="play-skip-forward"
+      title={`Skip ${dateWords(dinner.mealAt, now)}?`}
+      message={
+        vote
+          ? 'It’s off for everyone, and its vote ends with no winner. The other dates stay.'
+          : 'It’s off for everyone until you bring it back. The other dates stay.'
+      }
+      confirmLabel="Skip it"
+      error={skipping.problem?.message}
+      onConfirm={skip}
+      onHidden={skipping.clearProblem}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { isDinnerOver } from '../../../domain';
+import { Screen } from '../../components';
+import { useGroup } from '../../groups/useGroup';
+import { gather, useNow } from '../../store';
+import type { ScreenProps } from '../../types/navigation';
+import { CalendarCard } from '../calendar/CalendarCard';
+import { AbsentPlan } from '../components/AbsentPlan';
+import { CalledOff } from '../date/CalledOff';
+import { DateHero } from '../date/DateHero';
+import { GuestsCard } from '../date/GuestsCard';
+import { NextStep } from '../date/NextStep';
+import { PlaceCard } from '../date/PlaceCard';
+import { useDate } from '../useDates';
+
+export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
+  const now = useNow();
+  const source = gather({ group: useGroup(params.groupId), date: useDate(params) });
+  if (!source.data) {
+    return <AbsentPlan source={source} planKey={params} />;
+  }
+
+  const { group, date } = source.data;
+  const hero = <DateHero group={group} date={date} />;
+  return date.dinner.isSkipped ? (
+    <Screen hero={hero}>
+      <CalledOff group={group} date={date} />
+      <CalendarCard planKey={params} plan={date.plan} />
+    </Screen>
+  ) : (
+    <Screen hero={hero} footer={<NextStep group={group} date={date} />}>
+      <PlaceCard date={date} />
+      <GuestsCard group={group} date={date} />
+      {!isDinnerOver(date.dinner, now) && <CalendarCard planKey={params} plan={date.plan} />}
+    </Screen>
+  );
+}
