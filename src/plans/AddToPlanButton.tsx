@@ -6,7 +6,13 @@ import { DatesToFill } from './components/DatesToFill';
 import { dateKeyOf } from './useDates';
 
 /** Puts a vote's winner on one date of a plan, or starts a plan there. */
-export function AddToPlanButton({ vote, placeId }: { vote: Vote; placeId: string }) {
+export function AddToPlanButton({
+  vote,
+  placeId,
+}: {
+  vote: Vote;
+  placeId: string;
+}) {
   const navigation = useAppNavigation();
   const [isChoosing, setChoosing] = useState(false);
   const { groupId } = vote;
@@ -21,7 +27,11 @@ export function AddToPlanButton({ vote, placeId }: { vote: Vote; placeId: string
         label={planned ? 'See the plan' : 'Add to plan'}
         onPress={() =>
           planned
-            ? navigation.navigate('Plan', { groupId, ...planned }, { pop: true })
+            ? navigation.navigate(
+                'Plan',
+                { groupId, ...planned },
+                { pop: true },
+              )
             : setChoosing(true)
         }
       />
@@ -46,7 +56,10 @@ export function AddToPlanButton({ vote, placeId }: { vote: Vote; placeId: string
           onAdded={date => {
             setChoosing(false);
             toast(`Added to ${date.plan.title}`, {
-              action: { label: 'View', onPress: () => navigation.navigate('Plan', dateKeyOf(date)) },
+              action: {
+                label: 'View',
+                onPress: () => navigation.navigate('Plan', dateKeyOf(date)),
+              },
             });
           }}
         />

@@ -8,7 +8,13 @@ import { repeatWords } from './planWords';
 import { usePlan } from './usePlan';
 
 /** A new plan in the chat. It shows the plan as it is today, and opens its next date. */
-export function PlanNewsCard({ group, eventId }: { group: Group; eventId: string }) {
+export function PlanNewsCard({
+  group,
+  eventId,
+}: {
+  group: Group;
+  eventId: string;
+}) {
   const navigation = useAppNavigation();
   const userId = useUserId();
   const now = useNow();
@@ -31,14 +37,19 @@ export function PlanNewsCard({ group, eventId }: { group: Group; eventId: string
 
   const at = nextMeetingAt(plan, now) ?? plan.startsAt;
   const when = dayAndTimeWords(at, now);
-  const author = plan.authorId === userId ? 'You' : personIn(group, plan.authorId).name;
+  const author =
+    plan.authorId === userId ? 'You' : personIn(group, plan.authorId).name;
   return (
     <Card tone="tint" padding="md">
       <ListRow
         leading={<DateTile at={at} ground="card" />}
         overline={`${author} made a plan`}
         title={plan.title}
-        subtitle={plan.repeat === 'none' ? when : `${when} · ${repeatWords[plan.repeat]}`}
+        subtitle={
+          plan.repeat === 'none'
+            ? when
+            : `${when} · ${repeatWords[plan.repeat]}`
+        }
         chevron
         onPress={open}
       />

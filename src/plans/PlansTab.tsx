@@ -22,7 +22,9 @@ export function PlansTab({ group }: { group: Group }) {
         <Button
           label="Plan a dinner"
           icon="calendar"
-          onPress={() => navigation.navigate('PlanEditor', { groupId: group.id })}
+          onPress={() =>
+            navigation.navigate('PlanEditor', { groupId: group.id })
+          }
         />
       }
     >
@@ -39,15 +41,21 @@ export function PlansTab({ group }: { group: Group }) {
         {dates => (
           <>
             {dates.map(date => (
-              <DateCard key={date.dinner.id} group={group} date={date} isNext={date === next} />
-            ))}
-            {perPlan < MAX_DATES_AHEAD && dates.some(({ plan }) => plan.repeat !== 'none') && (
-              <Button
-                variant="link"
-                label="Show later dates"
-                onPress={() => setPerPlan(perPlan + DATES_AT_A_TIME)}
+              <DateCard
+                key={date.dinner.id}
+                group={group}
+                date={date}
+                isNext={date === next}
               />
-            )}
+            ))}
+            {perPlan < MAX_DATES_AHEAD &&
+              dates.some(({ plan }) => plan.repeat !== 'none') && (
+                <Button
+                  variant="link"
+                  label="Show later dates"
+                  onPress={() => setPerPlan(perPlan + DATES_AT_A_TIME)}
+                />
+              )}
             {dates.some(({ dinner }) => dinner.placeId) && (
               <GoogleCredit place={pictured} align="center" />
             )}

@@ -19,6 +19,9 @@ export type PlanRoutes = {
 };
 
 export const planScreens: Screens<PlanRoutes> = {
-  PlanEditor: { component: PlanEditorScreen, options: { animation: 'slide_from_bottom' } },
+  PlanEditor: {
+    component: PlanEditorScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
   Plan: { component: PlanScreen },
 };

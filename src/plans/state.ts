@@ -26,7 +26,9 @@ const calendarCopiesSlice = createSlice({
   reducers: {
     calendarChanged(
       { byPlan },
-      { payload: { eventId, ...copy } }: PayloadAction<CalendarCopy & { eventId: string }>,
+      {
+        payload: { eventId, ...copy },
+      }: PayloadAction<CalendarCopy & { eventId: string }>,
     ) {
       if (copy.entryIds.length > 0) {
         byPlan[eventId] = copy;

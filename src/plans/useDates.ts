@@ -44,7 +44,10 @@ function useAgenda(groupId: string) {
   const times = compact(plans.data?.map(({ nextAt }) => nextAt) ?? []);
   const from =
     times.length > 0
-      ? moment.utc(Math.min(...times)).subtract(DAYS_OF_SLACK, 'days').startOf('day')
+      ? moment
+          .utc(Math.min(...times))
+          .subtract(DAYS_OF_SLACK, 'days')
+          .startOf('day')
       : undefined;
   const fromDay = from?.format('YYYY-MM-DD');
   const dinners = useFeed(from && dinnersFromFeed(groupId, from.valueOf()));
@@ -68,12 +71,18 @@ function dateIn(
   if (!dinner) {
     return null;
   }
-  const rsvps = { ...dinner.rsvps, ...(mine && { [mine.userId]: mine.answer }) };
+  const rsvps = {
+    ...dinner.rsvps,
+    ...(mine && { [mine.userId]: mine.answer }),
+  };
   return { plan, day, dinner: { ...dinner, rsvps } };
 }
 
 /** The next few dates of each of a group's plans, soonest first. */
-export function useComingDates(groupId: string, perPlan: number): Source<PlanDate[]> {
+export function useComingDates(
+  groupId: string,
+  perPlan: number,
+): Source<PlanDate[]> {
   const now = useNow();
   const { plans, agenda } = useAgenda(groupId);
   const known = agenda.data;
@@ -92,17 +101,22 @@ export function useComingDates(groupId: string, perPlan: number): Source<PlanDat
 }
 
 /** One date, or with no day the plan's next. Null when the plan or the date is gone. */
-export function useDate(key: PlanKey & { day?: string }): Source<PlanDate | null> {
+export function useDate(
+  key: PlanKey & { day?: string },
+): Source<PlanDate | null> {
   const { groupId, eventId } = key;
   const now = useNow();
   const source = usePlan({ groupId, eventId });
   const { agenda, fromDay } = useAgenda(groupId);
   const plan = source.data;
   const day =
-    key.day ?? (plan && planDayAt(plan, nextMeetingAt(plan, now) ?? plan.startsAt));
+    key.day ??
+    (plan && planDayAt(plan, nextMeetingAt(plan, now) ?? plan.startsAt));
   const isPast = plan && day && !(fromDay && day > fromDay);
   const past = useFeed(
-    isPast ? dinnerFeed({ groupId, dinnerId: plannedDinnerId({ eventId, day }) }) : undefined,
+    isPast
+      ? dinnerFeed({ groupId, dinnerId: plannedDinnerId({ eventId, day }) })
+      : undefined,
   );
 
   if (!plan || !day) {
@@ -110,7 +124,13 @@ export function useDate(key: PlanKey & { day?: string }): Source<PlanDate | null
   }
   if (isPast) {
     const known = { dinners: compact([past.data]), myRsvps: [] };
-    return { ...past, data: past.data === undefined ? undefined : dateIn(known, plan, day, now) };
+    return {
+      ...past,
+      data: past.data === undefined ? undefined : dateIn(known, plan, day, now),
+    };
   }
-  return { ...agenda, data: agenda.data && dateIn(agenda.data, plan, day, now) };
+  return {
+    ...agenda,
+    data: agenda.data && dateIn(agenda.data, plan, day, now),
+  };
 }

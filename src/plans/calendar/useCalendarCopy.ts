@@ -13,7 +13,9 @@ export function useCalendarCopy({ eventId }: PlanKey, plan: Plan | null) {
   const dispatch = useAppDispatch();
   const now = useNow();
   const copy = useAppSelector(state => state.calendarCopies.byPlan[eventId]);
-  const [obstacle, setObstacle] = useState<'denied' | 'noCalendar' | 'failed'>();
+  const [obstacle, setObstacle] = useState<
+    'denied' | 'noCalendar' | 'failed'
+  >();
   const entries = plan ? calendarEntries(plan, now) : [];
 
   const remember = (entryIds: string[], copied: CalendarCopy['plan'] = null) =>
@@ -27,7 +29,8 @@ export function useCalendarCopy({ eventId }: PlanKey, plan: Plan | null) {
     setObstacle(undefined);
     remember(
       await replaceEntries(calendar, copy?.entryIds ?? [], entries, remember),
-      plan && pick(plan, ['title', 'startsAt', 'timeZone', 'repeat', 'skippedDays']),
+      plan &&
+        pick(plan, ['title', 'startsAt', 'timeZone', 'repeat', 'skippedDays']),
     );
     toast(copy ? 'Your calendar is up to date' : 'Added to your calendar');
   }
@@ -35,7 +38,9 @@ export function useCalendarCopy({ eventId }: PlanKey, plan: Plan | null) {
   return {
     entries,
     isAdded: copy !== undefined,
-    isCurrent: Boolean(copy?.plan && isEqual(calendarEntries(copy.plan, now), entries)),
+    isCurrent: Boolean(
+      copy?.plan && isEqual(calendarEntries(copy.plan, now), entries),
+    ),
     obstacle,
     sync: () => sync().catch(() => setObstacle('failed')),
     openSettings: links.openSettings,

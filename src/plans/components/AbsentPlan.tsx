@@ -1,11 +1,24 @@
 import type { PlanKey } from '../../../domain';
-import { EmptyState, Header, type Loadable, Loaded, Screen, SkeletonCard } from '../../components';
+import {
+  EmptyState,
+  Header,
+  type Loadable,
+  Loaded,
+  Screen,
+  SkeletonCard,
+} from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CalendarCard } from '../calendar/CalendarCard';
 import { usePlan } from '../usePlan';
 
 /** The screen of a plan that is not there: not yet, or not any more. */
-export function AbsentPlan({ source, planKey }: { source: Loadable<unknown>; planKey: PlanKey }) {
+export function AbsentPlan({
+  source,
+  planKey,
+}: {
+  source: Loadable<unknown>;
+  planKey: PlanKey;
+}) {
   const navigation = useAppNavigation();
   const isDeleted = usePlan(planKey).data === null;
   return (
@@ -17,7 +30,11 @@ export function AbsentPlan({ source, planKey }: { source: Loadable<unknown>; pla
           <>
             <EmptyState
               dish="calendar"
-              title={isDeleted ? 'This plan was deleted' : 'This date is no longer planned'}
+              title={
+                isDeleted
+                  ? 'This plan was deleted'
+                  : 'This date is no longer planned'
+              }
               hint="Dinners you’ve already had stay in Memory."
               action={{ label: 'Go back', onPress: navigation.goBack }}
             />

@@ -28,7 +28,15 @@ export function DatePlace({ dinner }: { dinner: Dinner }) {
   if (vote) {
     return (
       <Row>
-        <Pill dot tone="action" label={<>{words} · <CountdownText deadline={vote.deadline} /></>} />
+        <Pill
+          dot
+          tone="action"
+          label={
+            <>
+              {words} · <CountdownText deadline={vote.deadline} />
+            </>
+          }
+        />
       </Row>
     );
   }

@@ -20,8 +20,11 @@ export function DateRow({ date: { plan, dinner }, group, onPress }: Props) {
   const now = useNow();
   const { mealAt, isSkipped } = dinner;
   const planTime = planTimeWords(plan, mealAt);
-  const weekday = moment(mealAt).isSame(now, 'day') ? 'Today' : moment(mealAt).format('dddd');
-  const hasAnswers = !isSkipped && group?.memberIds.some(id => dinner.rsvps[id]);
+  const weekday = moment(mealAt).isSame(now, 'day')
+    ? 'Today'
+    : moment(mealAt).format('dddd');
+  const hasAnswers =
+    !isSkipped && group?.memberIds.some(id => dinner.rsvps[id]);
   const label = compact([
     plan.title,
     whenWords(mealAt, now),
@@ -35,14 +38,24 @@ export function DateRow({ date: { plan, dinner }, group, onPress }: Props) {
       <Row gap="md">
         <DateTile at={mealAt} isOff={isSkipped} />
         <Stack gap="xxs" grow>
-          <Text variant="title" tone={isSkipped ? 'muted' : 'ink'} numberOfLines={2}>
+          <Text
+            variant="title"
+            tone={isSkipped ? 'muted' : 'ink'}
+            numberOfLines={2}
+          >
             {plan.title}
           </Text>
           <Text tone="muted">
             {weekday} at {timeWords(mealAt)}{' '}
-            {plan.repeat !== 'none' && <Icon name="repeat" size={14} tone="muted" />}
+            {plan.repeat !== 'none' && (
+              <Icon name="repeat" size={14} tone="muted" />
+            )}
           </Text>
-          {planTime && <Text variant="caption" tone="muted">{planTime}</Text>}
+          {planTime && (
+            <Text variant="caption" tone="muted">
+              {planTime}
+            </Text>
+          )}
           <DatePlace dinner={dinner} />
           {group && hasAnswers && <Turnout group={group} dinner={dinner} />}
         </Stack>
@@ -52,8 +65,13 @@ export function DateRow({ date: { plan, dinner }, group, onPress }: Props) {
   );
 }
 
-function Turnout({ group, dinner }: { group: Group } & Pick<PlanDate, 'dinner'>) {
-  const going = whoAnswered(group, dinner, 'going').map(id => personIn(group, id));
+function Turnout({
+  group,
+  dinner,
+}: { group: Group } & Pick<PlanDate, 'dinner'>) {
+  const going = whoAnswered(group, dinner, 'going').map(id =>
+    personIn(group, id),
+  );
   return (
     <Row>
       {going.length > 0 && <Faces people={going} max={3} size={24} />}

@@ -9,7 +9,10 @@ type Props = { at: number; isOff?: boolean; ground?: 'tint' | 'card' };
 export function DateTile({ at, isOff, ground = 'tint' }: Props) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.leaf, styles[ground], isOff && styles.leafOff]}>
+    <View
+      aria-hidden
+      style={[styles.leaf, styles[ground], isOff && styles.leafOff]}
+    >
       <Text
         variant="tag"
         tone="onAction"
@@ -18,7 +21,12 @@ export function DateTile({ at, isOff, ground = 'tint' }: Props) {
       >
         {moment(at).format('MMM').toUpperCase()}
       </Text>
-      <Text variant="hero" tone={isOff ? 'muted' : 'ink'} align="center" style={styles.day}>
+      <Text
+        variant="hero"
+        tone={isOff ? 'muted' : 'ink'}
+        align="center"
+        style={styles.day}
+      >
         {moment(at).date()}
       </Text>
     </View>

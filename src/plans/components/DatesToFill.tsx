@@ -1,5 +1,11 @@
 import type { Vote } from '../../../domain';
-import { EmptyState, Loaded, Notice, SkeletonRows, Text } from '../../components';
+import {
+  EmptyState,
+  Loaded,
+  Notice,
+  SkeletonRows,
+  Text,
+} from '../../components';
 import { GoogleCredit } from '../../places';
 import { useAction } from '../../store';
 import { dateKeyOf, type PlanDate, useComingDates } from '../useDates';
@@ -15,7 +21,11 @@ export function DatesToFill({ vote, placeId, onAdded }: Props) {
   const adding = useAction('setDatePlace');
 
   async function addTo(date: PlanDate) {
-    const { problem } = await adding.run({ ...dateKeyOf(date), placeId, voteId: vote.id });
+    const { problem } = await adding.run({
+      ...dateKeyOf(date),
+      placeId,
+      voteId: vote.id,
+    });
     if (!problem) {
       onAdded(date);
     }
@@ -24,7 +34,10 @@ export function DatesToFill({ vote, placeId, onAdded }: Props) {
   return (
     <Loaded
       compact
-      source={{ ...coming, data: coming.data?.filter(({ dinner }) => !dinner.isSkipped) }}
+      source={{
+        ...coming,
+        data: coming.data?.filter(({ dinner }) => !dinner.isSkipped),
+      }}
       empty={
         <EmptyState
           compact
@@ -42,10 +55,16 @@ export function DatesToFill({ vote, placeId, onAdded }: Props) {
             {adding.problem ? (
               <Notice tone="error" message={adding.problem.message} />
             ) : (
-              <Text tone="muted">It becomes the place for that date alone.</Text>
+              <Text tone="muted">
+                It becomes the place for that date alone.
+              </Text>
             )}
             {dates.map(date => (
-              <DateRow key={date.dinner.id} date={date} onPress={() => addTo(date)} />
+              <DateRow
+                key={date.dinner.id}
+                date={date}
+                onPress={() => addTo(date)}
+              />
             ))}
             {dates.some(({ dinner }) => dinner.placeId) && <GoogleCredit />}
           </>

@@ -21,7 +21,9 @@ export function RsvpPicker({ date }: { date: PlanDate }) {
         label="Are you going?"
         options={options}
         value={date.dinner.rsvps[userId]}
-        onChange={(answer: RsvpAnswer) => sending.run(groupId, { ...day, userId, answer })}
+        onChange={(answer: RsvpAnswer) =>
+          sending.run(groupId, { ...day, userId, answer })
+        }
       />
       {sending.problem && <FieldError message={sending.problem.message} />}
     </>

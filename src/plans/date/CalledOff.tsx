@@ -6,7 +6,13 @@ import { useRequest, useUserId } from '../../store';
 import type { PlanDate } from '../useDates';
 
 /** A date that was skipped, or that its plan has moved away from. */
-export function CalledOff({ group, date: { plan, day } }: { group: Group; date: PlanDate }) {
+export function CalledOff({
+  group,
+  date: { plan, day },
+}: {
+  group: Group;
+  date: PlanDate;
+}) {
   const navigation = useAppNavigation();
   const isAuthor = useUserId() === plan.authorId;
   const restoring = useRequest(setSkipped);
@@ -19,16 +25,28 @@ export function CalledOff({ group, date: { plan, day } }: { group: Group; date: 
         compact
         dish="wave"
         title={isSkipped ? 'This date is skipped' : 'This date is off'}
-        hint={isSkipped ? `${author} called this one off. The other dates stay.` : 'The plan has changed since.'}
+        hint={
+          isSkipped
+            ? `${author} called this one off. The other dates stay.`
+            : 'The plan has changed since.'
+        }
       />
-      {restoring.problem && <Notice tone="error" message={restoring.problem.message} />}
+      {restoring.problem && (
+        <Notice tone="error" message={restoring.problem.message} />
+      )}
       {isSkipped && isAuthor && (
-        <Button icon="arrow-undo" label="Bring it back" onPress={() => restoring.run(plan, day, false)} />
+        <Button
+          icon="arrow-undo"
+          label="Bring it back"
+          onPress={() => restoring.run(plan, day, false)}
+        />
       )}
       <Button
         variant="tinted"
         label="See the next date"
-        onPress={() => navigation.replace('Plan', { groupId: group.id, eventId: plan.id })}
+        onPress={() =>
+          navigation.replace('Plan', { groupId: group.id, eventId: plan.id })
+        }
       />
     </Card>
   );

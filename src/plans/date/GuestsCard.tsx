@@ -22,11 +22,17 @@ export function GuestsCard({ group, date }: { group: Group; date: PlanDate }) {
   const isOver = isDinnerOver(dinner, now);
   const comingIds = whoIsComing(dinner);
   const canSetOff =
-    dinner.placeId !== null && !isOver && !isTooEarlyToSetOff(dinner, now) && !comingIds.includes(userId);
+    dinner.placeId !== null &&
+    !isOver &&
+    !isTooEarlyToSetOff(dinner, now) &&
+    !comingIds.includes(userId);
 
   return (
     <Card>
-      <SectionHeader small title={isOver ? 'What everyone said' : 'Are you going?'} />
+      <SectionHeader
+        small
+        title={isOver ? 'What everyone said' : 'Are you going?'}
+      />
       {!isOver && <RsvpPicker date={date} />}
       {canSetOff && (
         <Button
@@ -34,11 +40,20 @@ export function GuestsCard({ group, date }: { group: Group; date: PlanDate }) {
           variant="tinted"
           icon="walk"
           label="On my way"
-          onPress={() => announcing.run({ groupId: group.id, dinnerId: dinner.id })}
+          onPress={() =>
+            announcing.run({ groupId: group.id, dinnerId: dinner.id })
+          }
         />
       )}
-      {canSetOff && announcing.problem && <Notice tone="error" message={announcing.problem.message} />}
-      <GuestList group={group} title={isOver ? 'Went' : 'On the way'} userIds={comingIds} isPresent />
+      {canSetOff && announcing.problem && (
+        <Notice tone="error" message={announcing.problem.message} />
+      )}
+      <GuestList
+        group={group}
+        title={isOver ? 'Went' : 'On the way'}
+        userIds={comingIds}
+        isPresent
+      />
       {answers.map(answer => (
         <GuestList
           key={answer ?? 'none'}

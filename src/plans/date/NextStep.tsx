@@ -20,7 +20,13 @@ export function NextStep({ group, date }: { group: Group; date: PlanDate }) {
     return <Button label="Go to the vote" onPress={() => open(running.id)} />;
   }
   if (hasBegun(dinner, now)) {
-    return <Button icon="receipt" label="Split the bill" onPress={() => newSplit(dinner.id)} />;
+    return (
+      <Button
+        icon="receipt"
+        label="Split the bill"
+        onPress={() => newSplit(dinner.id)}
+      />
+    );
   }
   if (dinner.placeId) {
     return (
@@ -32,5 +38,12 @@ export function NextStep({ group, date }: { group: Group; date: PlanDate }) {
       />
     );
   }
-  return <Button icon="restaurant" label="Start place vote" disabled={!canStart} onPress={start} />;
+  return (
+    <Button
+      icon="restaurant"
+      label="Start place vote"
+      disabled={!canStart}
+      onPress={start}
+    />
+  );
 }

@@ -1,5 +1,12 @@
 import { isDinnerOver } from '../../../domain';
-import { Button, Card, IconCircle, ListRow, Notice, Row } from '../../components';
+import {
+  Button,
+  Card,
+  IconCircle,
+  ListRow,
+  Notice,
+  Row,
+} from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit, PlaceRow } from '../../places';
 import { useNow } from '../../store';
@@ -46,14 +53,33 @@ export function PlaceCard({ date }: { date: PlanDate }) {
         <ListRow
           leading={<IconCircle dish="pin" size={56} />}
           title={isOver ? 'No place was picked' : 'No place yet'}
-          subtitle={!isOver && (canStart ? 'Vote on what’s open then, or name one.' : 'A vote can start from a year to 10 minutes ahead.')}
+          subtitle={
+            !isOver &&
+            (canStart
+              ? 'Vote on what’s open then, or name one.'
+              : 'A vote can start from a year to 10 minutes ahead.')
+          }
         />
       )}
-      {picker.problem && <Notice tone="error" message={picker.problem.message} />}
+      {picker.problem && (
+        <Notice tone="error" message={picker.problem.message} />
+      )}
       <Row wrap justify={placeId ? 'between' : 'center'} gap="none">
-        {voteId && <Button small variant="link" label="Results" onPress={() => open(voteId)} />}
+        {voteId && (
+          <Button
+            small
+            variant="link"
+            label="Results"
+            onPress={() => open(voteId)}
+          />
+        )}
         {placeId && canStart && (
-          <Button small variant="link" label={voteId ? 'Vote again' : 'Start place vote'} onPress={start} />
+          <Button
+            small
+            variant="link"
+            label={voteId ? 'Vote again' : 'Start place vote'}
+            onPress={start}
+          />
         )}
         {!isOver && (
           <Button

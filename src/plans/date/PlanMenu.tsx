@@ -18,7 +18,8 @@ export function PlanMenu({ group, date }: { group: Group; date: PlanDate }) {
   const { plan, dinner } = date;
   const isSeries = plan.repeat !== 'none';
   const canEdit = plan.authorId === userId && plan.nextAt !== null;
-  const canSkip = canEdit && isSeries && !dinner.isSkipped && !hasBegun(dinner, now);
+  const canSkip =
+    canEdit && isSeries && !dinner.isSkipped && !hasBegun(dinner, now);
 
   if (!canDeletePlan(plan, group, userId)) {
     return null;
@@ -37,16 +38,39 @@ export function PlanMenu({ group, date }: { group: Group; date: PlanDate }) {
           placeId: (!isSeries && dinner.placeId) || undefined,
         }),
     },
-    canSkip && { label: 'Skip this date', icon: 'play-skip-forward', onPress: () => setOpen('skip') },
-    { label: 'Delete plan', icon: 'trash-outline', destructive: true, onPress: () => setOpen('delete') },
+    canSkip && {
+      label: 'Skip this date',
+      icon: 'play-skip-forward',
+      onPress: () => setOpen('skip'),
+    },
+    {
+      label: 'Delete plan',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => setOpen('delete'),
+    },
   ]);
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" tone="white" label="Plan options" onPress={() => setOpen('menu')} />
-      <MenuSheet visible={open === 'menu'} title={plan.title} actions={actions} onClose={close} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        tone="white"
+        label="Plan options"
+        onPress={() => setOpen('menu')}
+      />
+      <MenuSheet
+        visible={open === 'menu'}
+        title={plan.title}
+        actions={actions}
+        onClose={close}
+      />
       <SkipDialog date={date} visible={open === 'skip'} onClose={close} />
-      <DeletePlanDialog plan={plan} visible={open === 'delete'} onClose={close} />
+      <DeletePlanDialog
+        plan={plan}
+        visible={open === 'delete'}
+        onClose={close}
+      />
     </>
   );
 }

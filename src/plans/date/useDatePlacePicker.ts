@@ -5,7 +5,11 @@ import { dateKeyOf, type PlanDate } from '../useDates';
 
 /** Finds a place by name, and gives it to this date alone. */
 export function useDatePlacePicker(date: PlanDate) {
-  const { ids: [pickedId], pick, set } = useOwnPlaces(1);
+  const {
+    ids: [pickedId],
+    pick,
+    set,
+  } = useOwnPlaces(1);
   const placing = useAction('setDatePlace');
 
   const save = useEffectEvent((placeId: string) => {

@@ -12,7 +12,8 @@ export function usePlaceVote(date: PlanDate) {
   const { mealAt } = date.dinner;
   return {
     running,
-    canStart: !running && !mealTimeProblem({ minutes: VOTE_MINUTES.min, mealAt }, now),
+    canStart:
+      !running && !mealTimeProblem({ minutes: VOTE_MINUTES.min, mealAt }, now),
     start: () => navigation.navigate('NewVote', { groupId, date: day, mealAt }),
     open: (voteId: string) => navigation.navigate('Vote', { groupId, voteId }),
   };

@@ -12,7 +12,13 @@ export function PlaceField({ placeId }: { placeId: string | null }) {
             overline="Place"
             photoSize={52}
             onPress={pick}
-            accessory={<IconButton icon="close" label="Remove the place" onPress={() => set([])} />}
+            accessory={
+              <IconButton
+                icon="close"
+                label="Remove the place"
+                onPress={() => set([])}
+              />
+            }
           />
           <GoogleCredit />
         </>

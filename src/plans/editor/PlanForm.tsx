@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { MAX_PLAN_TITLE, type Plan } from '../../../domain';
-import { Button, Card, Dialog, FormField, Header, Notice, Screen, Text } from '../../components';
+import {
+  Button,
+  Card,
+  Dialog,
+  FormField,
+  Header,
+  Notice,
+  Screen,
+  Text,
+} from '../../components';
 import type { PlanRoutes } from '../routes';
 import { PlaceField } from './PlaceField';
 import { usePlanForm } from './usePlanForm';
@@ -15,7 +24,8 @@ type Props = {
 };
 
 export function PlanForm({ params, plan, obstacle }: Props) {
-  const { control, timeZone, placeId, leaveDialog, problem, save } = usePlanForm(params, plan);
+  const { control, timeZone, placeId, leaveDialog, problem, save } =
+    usePlanForm(params, plan);
 
   return (
     <Screen
@@ -45,11 +55,15 @@ export function PlanForm({ params, plan, obstacle }: Props) {
       <PlaceField placeId={placeId} />
       {plan && (
         <Text variant="caption" tone="muted" align="center">
-          {plan.repeat !== 'none' && 'Changes apply to every coming date. '}
-          A new time keeps everyone’s answers. A new day asks again, and ends any vote for the old one.
+          {plan.repeat !== 'none' && 'Changes apply to every coming date. '}A
+          new time keeps everyone’s answers. A new day asks again, and ends any
+          vote for the old one.
         </Text>
       )}
-      <Dialog {...leaveDialog} message="Your changes to this plan will be lost." />
+      <Dialog
+        {...leaveDialog}
+        message="Your changes to this plan will be lost."
+      />
     </Screen>
   );
 }

@@ -33,11 +33,18 @@ type Props = { control: Control<PlanFields>; timeZone: string; plan?: Plan };
 export function WhenFields({ control, timeZone, plan }: Props) {
   const now = useNow();
   const [isPicking, setPicking] = useState(false);
-  const { field: time, fieldState } = useController({ control, name: 'startsAt' });
+  const { field: time, fieldState } = useController({
+    control,
+    name: 'startsAt',
+  });
   const { field: repeat } = useController({ control, name: 'repeat' });
   const chosen = { startsAt: time.value, repeat: repeat.value, timeZone };
   const startsAt = plan ? firstDateAfterEdit(plan, chosen) : time.value;
-  const later = occurrencesFrom({ ...chosen, startsAt }, time.value + 1, REPEATS_SHOWN);
+  const later = occurrencesFrom(
+    { ...chosen, startsAt },
+    time.value + 1,
+    REPEATS_SHOWN,
+  );
   const planTime = planTimeWords(chosen, time.value);
 
   return (
@@ -45,7 +52,11 @@ export function WhenFields({ control, timeZone, plan }: Props) {
       <ListRow
         leading={<DateTile at={time.value} />}
         title={dateWords(time.value, now)}
-        subtitle={planTime ? `${timeWords(time.value)} here · ${planTime}` : timeWords(time.value)}
+        subtitle={
+          planTime
+            ? `${timeWords(time.value)} here · ${planTime}`
+            : timeWords(time.value)
+        }
         label={`Date and time: ${whenWords(time.value, now)}`}
         chevron
         onPress={() => {
@@ -53,7 +64,9 @@ export function WhenFields({ control, timeZone, plan }: Props) {
           setPicking(true);
         }}
       />
-      {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
+      {fieldState.error?.message && (
+        <FieldError message={fieldState.error.message} />
+      )}
       <Divider />
       <SectionHeader small title="Repeat" />
       <ChipGroup>
@@ -69,14 +82,18 @@ export function WhenFields({ control, timeZone, plan }: Props) {
       </ChipGroup>
       {later.length > 0 && (
         <Text tone="muted">
-          Then {later.map(at => moment(at).format('D MMM')).join(', ')} and so on.
+          Then {later.map(at => moment(at).format('D MMM')).join(', ')} and so
+          on.
         </Text>
       )}
       <DateTimeSheet
         title="When do you eat?"
         visible={isPicking}
         value={time.value}
-        problemWith={at => planFormSchema(now).shape.startsAt.safeParse(at).error?.issues[0]?.message}
+        problemWith={at =>
+          planFormSchema(now).shape.startsAt.safeParse(at).error?.issues[0]
+            ?.message
+        }
         onChange={time.onChange}
         onClose={() => setPicking(false)}
       />

@@ -36,7 +36,7 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
   const placing = useAction('setDatePlace');
   const [eventId] = useState(() => params.eventId ?? nanoid());
   const [timeZone] = useState(() => plan?.timeZone ?? moment.tz.guess(true));
-  const form = useForm({
+  const form = useForm<PlanFields>({
     resolver: zodResolver(planFormSchema(now)),
     defaultValues: plan
       ? fieldsOf(plan, now)
@@ -50,7 +50,14 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
   const guard = useLeaveGuard(isDirty || hasNewPlace);
 
   async function create(fields: PlanFields) {
-    const made = { ...fields, id: eventId, groupId, authorId, timeZone, placeId };
+    const made = {
+      ...fields,
+      id: eventId,
+      groupId,
+      authorId,
+      timeZone,
+      placeId,
+    };
     if (!(await creating.run(made)).problem) {
       guard.release();
       navigation.replace('Plan', { groupId, eventId });
@@ -64,7 +71,10 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
     }
     // A single dinner has one place, so a new one also replaces its vote's winner.
     const isReplacing = edited.repeat === 'none' && hasNewPlace;
-    if (isReplacing && (await placing.run({ ...date, placeId: null })).problem) {
+    if (
+      isReplacing &&
+      (await placing.run({ ...date, placeId: null })).problem
+    ) {
       return;
     }
     guard.release();
@@ -76,7 +86,9 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
     }
   }
 
-  const save = form.handleSubmit(fields => (plan ? edit(plan, fields) : create(fields)));
+  const save = form.handleSubmit(fields =>
+    plan ? edit(plan, fields) : create(fields),
+  );
 
   return {
     control: form.control,

@@ -10,7 +10,9 @@ import { usePlan } from '../usePlan';
 
 type Named = { params: PlanRoutes['PlanEditor']; eventId: string };
 
-export default function PlanEditorScreen({ route: { params } }: ScreenProps<'PlanEditor'>) {
+export default function PlanEditorScreen({
+  route: { params },
+}: ScreenProps<'PlanEditor'>) {
   const Editor = params.isEditing ? EditPlan : CreateOrOpenPlan;
   return params.eventId ? (
     <Editor params={params} eventId={params.eventId} />
@@ -54,10 +56,14 @@ function CreateOrOpenPlan({ params, eventId }: Named) {
     <PlanForm
       params={params}
       obstacle={
-        plan.data && plan.data.authorId !== userId && (
+        plan.data &&
+        plan.data.authorId !== userId && (
           <Notice
             message="Someone has just made this plan."
-            action={{ label: 'Open it', onPress: () => navigation.replace('Plan', { groupId, eventId }) }}
+            action={{
+              label: 'Open it',
+              onPress: () => navigation.replace('Plan', { groupId, eventId }),
+            }}
           />
         )
       }

@@ -14,7 +14,10 @@ import { useDate } from '../useDates';
 
 export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
   const now = useNow();
-  const source = gather({ group: useGroup(params.groupId), date: useDate(params) });
+  const source = gather({
+    group: useGroup(params.groupId),
+    date: useDate(params),
+  });
   if (!source.data) {
     return <AbsentPlan source={source} planKey={params} />;
   }
@@ -30,7 +33,9 @@ export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
     <Screen hero={hero} footer={<NextStep group={group} date={date} />}>
       <PlaceCard date={date} />
       <GuestsCard group={group} date={date} />
-      {!isDinnerOver(date.dinner, now) && <CalendarCard planKey={params} plan={date.plan} />}
+      {!isDinnerOver(date.dinner, now) && (
+        <CalendarCard planKey={params} plan={date.plan} />
+      )}
     </Screen>
   );
 }

@@ -74,7 +74,11 @@ export function OpenVoteCard({ group, vote, title = group.name }: Props) {
           <Text variant="title" numberOfLines={1}>
             {title}
           </Text>
-          {meal && <Text variant="label" tone="action">{meal}</Text>}
+          {meal && (
+            <Text variant="label" tone="action">
+              {meal}
+            </Text>
+          )}
           <Text tone="muted">{words}</Text>
         </Stack>
         <Button

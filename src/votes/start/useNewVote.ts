@@ -38,12 +38,19 @@ export function useNewVote(group: Group, headStart: HeadStart) {
   const [setback, setSetback] = useState<Setback>();
   const groupId = group.id;
   const { date } = headStart;
-  const occasion = { eventId: date?.eventId ?? null, dinnerId: date ? plannedDinnerId(date) : voteId };
+  const occasion = {
+    eventId: date?.eventId ?? null,
+    dinnerId: date ? plannedDinnerId(date) : voteId,
+  };
 
   // The vote is heard of sooner than the reply, which waits for its photos and may be lost.
   const openVotes = useMyOpenVotes(groupId).data ?? [];
-  const earlier = useFeed(headStart.voteId ? voteFeed({ groupId, voteId }) : undefined).data;
-  const isListed = openVotes.some(({ id }) => id === voteId) || (earlier && hasOpened(earlier));
+  const earlier = useFeed(
+    headStart.voteId ? voteFeed({ groupId, voteId }) : undefined,
+  ).data;
+  const isListed =
+    openVotes.some(({ id }) => id === voteId) ||
+    (earlier && hasOpened(earlier));
   const [repliedId, setRepliedId] = useState<string>();
   const openedId = isListed ? voteId : repliedId;
   const isFocused = useIsFocused();

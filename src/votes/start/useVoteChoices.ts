@@ -27,7 +27,10 @@ export function useVoteChoices(group: Group, headStart: HeadStart) {
   const now = useNow();
   const isPlanned = headStart.date !== undefined;
   const timeLeft = (headStart.mealAt ?? now) - now;
-  const timing = { minutes: isPlanned ? suggestLength(timeLeft) : USUAL_MINUTES, mealAt: headStart.mealAt };
+  const timing = {
+    minutes: isPlanned ? suggestLength(timeLeft) : USUAL_MINUTES,
+    mealAt: headStart.mealAt,
+  };
   const [choices, setChoices] = useState<Choices>({
     ...timing,
     mode: group.lastMode,

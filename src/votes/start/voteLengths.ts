@@ -18,7 +18,9 @@ const LONGEST_SUGGESTED = 1440;
 
 /** The lengths that fit in the time before a planned meal. */
 export const lengthsWithin = (timeLeft: number) =>
-  LENGTHS.filter(minutes => minutes === VOTE_MINUTES.min || minutes * MINUTE <= timeLeft);
+  LENGTHS.filter(
+    minutes => minutes === VOTE_MINUTES.min || minutes * MINUTE <= timeLeft,
+  );
 
 /** Long enough for everyone to see it, and leaving at least as long again to get there. */
 export const suggestLength = (timeLeft: number) =>

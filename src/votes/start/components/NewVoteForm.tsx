@@ -21,7 +21,9 @@ export function NewVoteForm({ vote, group, needs }: Props) {
       header={
         <Header
           title="New vote"
-          subtitle={form.isPlanned && mealAt ? dayAndTimeWords(mealAt, now) : undefined}
+          subtitle={
+            form.isPlanned && mealAt ? dayAndTimeWords(mealAt, now) : undefined
+          }
           leave="close"
           right={<Button variant="link" label="Reset" onPress={vote.reset} />}
         />

@@ -1,0 +1,44 @@
+import moment from 'moment-timezone';
+import { makePlan } from '../../functions/plans/testing/makePlan';
+import type { Cast } from './cast';
+
+/** The first such weekday after today. */
+function coming(weekday: string, hour: number) {
+  const time = moment().day(weekday).hour(hour).startOf('hour');
+  return time.add(time.isAfter(moment(), 'day') ? 0 : 1, 'week').valueOf();
+}
+
+/** Comes after the votes, whose winners it plans to go back to. */
+export async function seedPlans({ server, people, groups }: Cast) {
+  const { maya, priya, sam, alex } = people;
+  const timeZone = moment.tz.guess();
+  const lastWinnerIn = async (groupId: string) =>
+    (await server.db.groups().doc(groupId).get()).data()?.recentWinners[0]
+      ?.placeId ?? null;
+
+  const weekly = await makePlan(server, groups.crew.id, maya, {
+    title: 'Thursday dinner',
+    startsAt: coming('Thursday', 19),
+    timeZone,
+  });
+  const next = weekly.dateAt(0);
+  await maya.call('setDatePlace', {
+    ...weekly.key,
+    ...next.date,
+    placeId: await lastWinnerIn(groups.crew.id),
+  });
+  await next.answer(priya, 'going');
+  await next.answer(sam, 'going');
+  await next.answer(alex, 'maybe');
+  await weekly.dateAt(1).answer(alex, 'notGoing');
+  await weekly.edit({ skippedDays: [weekly.dateAt(2).date.day] });
+
+  const lunch = await makePlan(server, groups.family.id, sam, {
+    title: 'Sunday lunch',
+    startsAt: coming('Sunday', 13),
+    timeZone,
+    repeat: 'biweekly',
+    placeId: await lastWinnerIn(groups.family.id),
+  });
+  await lunch.dateAt(0).answer(sam, 'going');
+}
