@@ -1,2 +1,4 @@
+export * from './messageBody';
 export * from './records';
 export * from './requests';
+export * from './unread';

@@ -32,7 +32,15 @@ export interface Message {
   createdAt: number;
 }
 
+/** How far somebody has read a group's chat. It has the group's id. */
+export interface ReadMark {
+  id: string;
+  readUpTo: number;
+}
+
 export const chatCollections = {
+  readMarks: (userId: string) =>
+    collectionAt<ReadMark>('users', userId, 'readMarks'),
   messages: (groupId: string) =>
     collectionAt<Message>('groups', groupId, 'messages'),
 };

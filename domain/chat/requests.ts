@@ -2,4 +2,4 @@ export const chatRequests = {};
 
 export interface ChatReplies {}
 
-export const chatRefusals = {};
+export const chatRefusals = { messageRefused: 'This didn’t send.' };

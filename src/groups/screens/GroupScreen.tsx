@@ -1,5 +1,13 @@
-import { refusals } from '../../../domain';
-import { EmptyState, Header, Loaded, Screen, TopTabs } from '../../components';
+import { peopleIn, refusals } from '../../../domain';
+import { useUnreadCount } from '../../chat/unread/useUnreadCount';
+import {
+  EmptyState,
+  Faces,
+  Header,
+  Loaded,
+  Screen,
+  TopTabs,
+} from '../../components';
 import type { ScreenProps } from '../../types/navigation';
 import { GroupMenu } from '../manage/GroupMenu';
 import { groupTabs } from '../tabs';
@@ -13,6 +21,11 @@ export default function GroupScreen({
   const group = source.data;
   const { value, Content } =
     groupTabs.find(tab => tab.value === params.tab) ?? groupTabs[0];
+  const isChatting = value === 'chat';
+  const unread = useUnreadCount(group);
+  const tabs = groupTabs.map(tab =>
+    tab.value === 'chat' && !isChatting ? { ...tab, count: unread } : tab,
+  );
 
   return (
     <Screen
@@ -21,11 +34,18 @@ export default function GroupScreen({
       header={
         <Header
           title={group?.name}
-          right={group && <GroupMenu group={group} />}
+          right={
+            group &&
+            (isChatting ? (
+              <Faces people={peopleIn(group)} max={4} size={26} />
+            ) : (
+              <GroupMenu group={group} />
+            ))
+          }
         >
           {group !== null && (
             <TopTabs
-              tabs={groupTabs}
+              tabs={tabs}
               value={value}
               onChange={tab => navigation.setParams({ tab })}
             />

@@ -1,9 +1,23 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { compact } from 'es-toolkit';
 import { type Group, peopleIn } from '../../../domain';
-import { Card, Faces, IconCircle, ListRow, Pill, Text } from '../../components';
+import { useUnreadCount } from '../../chat/unread/useUnreadCount';
+import {
+  Badge,
+  Card,
+  Faces,
+  IconCircle,
+  ListRow,
+  Pill,
+  Text,
+} from '../../components';
 import { groupDish } from '../../groups/groupDish';
 import { sizeWords } from '../../groups/groupWords';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useNextPlanAt } from '../../plans/useNextPlanAt';
+import { useNow } from '../../store';
+import { spacing } from '../../theme';
+import { dayAndTimeWords } from '../../time';
 
 type Props = { group: Group; isVoting: boolean; lastWinner?: string };
 
@@ -14,11 +28,20 @@ export function GroupRow({ group, isVoting, lastWinner }: Props) {
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const showsFaces = width / fontScale >= WIDTH_FOR_FACES;
-  const detail = lastWinner ? `Last time: ${lastWinner}` : sizeWords(group);
+  const now = useNow();
+  const unread = useUnreadCount(group);
+  const nextPlanAt = useNextPlanAt(group.id);
+  const unplanned = lastWinner ? `Last time: ${lastWinner}` : sizeWords(group);
+  const detail = nextPlanAt ? dayAndTimeWords(nextPlanAt, now) : unplanned;
   return (
     <Card
       padding="md"
-      label={`${group.name}, ${detail}${isVoting ? ', vote open' : ''}`}
+      label={compact([
+        group.name,
+        detail,
+        isVoting && 'vote open',
+        unread > 0 && `${unread} unread`,
+      ]).join(', ')}
       onPress={() => navigation.navigate('Group', { groupId: group.id })}
     >
       <ListRow
@@ -28,7 +51,12 @@ export function GroupRow({ group, isVoting, lastWinner }: Props) {
             {detail}
           </Text>
         }
-        leading={<IconCircle dish={groupDish(group)} size={48} />}
+        leading={
+          <View>
+            <IconCircle dish={groupDish(group)} size={48} />
+            <Badge count={unread} style={styles.badge} />
+          </View>
+        }
         trailing={
           isVoting ? (
             <Pill dot label="Vote open" />
@@ -40,3 +68,7 @@ export function GroupRow({ group, isVoting, lastWinner }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: -spacing.xxs, right: -spacing.xs },
+});

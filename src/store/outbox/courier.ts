@@ -2,7 +2,7 @@ import { SECOND } from '../../../domain';
 import { isPassing, problemFrom } from '../../api/problems';
 import type { Backend } from '../../services';
 import type { AppStore } from '../createStore';
-import { parcelRefused, parcelRemoved } from './outboxSlice';
+import { parcelDelivered, parcelRefused } from './outboxSlice';
 import { deliver } from './parcels';
 
 const PAUSE_AFTER_FAULT = 3 * SECOND;
@@ -44,7 +44,7 @@ export function startCourier(store: AppStore, backend: Backend) {
       store.dispatch(
         problem
           ? parcelRefused({ id: item.id, problem })
-          : parcelRemoved(item.id),
+          : parcelDelivered(item),
       );
     }
     carryOn();

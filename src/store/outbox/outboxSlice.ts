@@ -54,6 +54,9 @@ export const outboxSlice = createSlice({
         item.id === id ? { id, parcel: item.parcel } : item,
       );
     },
+    parcelDelivered(state, { payload: { id } }: PayloadAction<OutboxItem>) {
+      state.items = state.items.filter(item => item.id !== id);
+    },
     parcelRemoved(state, { payload: id }: PayloadAction<string>) {
       state.items = state.items.filter(item => item.id !== id);
     },
@@ -66,5 +69,10 @@ export const outboxSlice = createSlice({
     }),
 });
 
-export const { parcelQueued, parcelRefused, parcelRetried, parcelRemoved } =
-  outboxSlice.actions;
+export const {
+  parcelQueued,
+  parcelRefused,
+  parcelRetried,
+  parcelDelivered,
+  parcelRemoved,
+} = outboxSlice.actions;

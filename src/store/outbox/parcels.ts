@@ -1,7 +1,22 @@
 import { z } from 'zod';
-import { choiceSchema, voteKeySchema } from '../../../domain';
+import {
+  choiceSchema,
+  groupKeySchema,
+  idSchema,
+  voteKeySchema,
+} from '../../../domain';
 import { sendBallot } from '../../api/ballots';
+import { sendMessage } from '../../api/chat';
 import type { Backend } from '../../services';
+
+export const messageParcelSchema = groupKeySchema.extend({
+  kind: z.literal('message'),
+  messageId: idSchema,
+  body: z.string(),
+  writtenAt: z.number(),
+});
+
+export type MessageParcel = z.infer<typeof messageParcelSchema>;
 
 export const parcelSchema = z.discriminatedUnion('kind', [
   voteKeySchema.extend({
@@ -9,6 +24,7 @@ export const parcelSchema = z.discriminatedUnion('kind', [
     choice: choiceSchema,
     castAt: z.number(),
   }),
+  messageParcelSchema,
 ]);
 
 export type Parcel = z.infer<typeof parcelSchema>;
@@ -22,5 +38,7 @@ export function deliver(
   switch (parcel.kind) {
     case 'ballot':
       return sendBallot(backend, userId, parcel);
+    case 'message':
+      return sendMessage(backend, userId, parcel);
   }
 }

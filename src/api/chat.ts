@@ -1,0 +1,74 @@
+import { serverTimestamp } from 'firebase/firestore';
+import { collections, type ReadMark, Refusal } from '../../domain';
+import type { Backend } from '../services';
+import { listFeed } from './feeds';
+import { problemFrom } from './problems';
+import { deleteRecord, readRecord, writeRecord } from './records';
+
+export const CHAT_PAGE_SIZE = 50;
+
+/** A badge reads "99+" from here on. */
+const MOST_UNREAD_COUNTED = 100;
+
+/** Newest first. */
+export const messagesFeed = (groupId: string) =>
+  listFeed(collections.messages(groupId), {
+    orderBy: ['createdAt', 'desc'],
+    pageSize: CHAT_PAGE_SIZE,
+    keep: true,
+  });
+
+/** Home holds this for every group, so it leaves out news: hearing that would cost each member reads in every vote. */
+export const unreadFeed = (groupId: string, readUpTo: number) =>
+  listFeed(collections.messages(groupId), {
+    where: [['kind', '==', 'text']],
+    stampedAfter: ['createdAt', readUpTo],
+    orderBy: ['createdAt', 'desc'],
+    pageSize: MOST_UNREAD_COUNTED,
+  });
+
+export const readMarksFeed = (userId: string) =>
+  listFeed(collections.readMarks(userId), { keep: true });
+
+export const saveReadMark = (
+  backend: Backend,
+  userId: string,
+  mark: ReadMark,
+) => writeRecord(backend, collections.readMarks(userId), mark.id, mark);
+
+interface MessageKey {
+  groupId: string;
+  messageId: string;
+}
+
+/** Safe to repeat. Resolves once the server holds the message. */
+export async function sendMessage(
+  backend: Backend,
+  userId: string,
+  { groupId, messageId, body }: MessageKey & { body: string },
+) {
+  const messages = collections.messages(groupId);
+  try {
+    await writeRecord(backend, messages, messageId, {
+      id: messageId,
+      groupId,
+      senderId: userId,
+      kind: 'text',
+      body,
+      createdAt: serverTimestamp(),
+    });
+  } catch (error) {
+    if (problemFrom(error).reason !== 'notAllowed') {
+      throw error;
+    }
+    // A message cannot be changed, so the rules also refuse one that arrived while its reply was lost.
+    if (!(await readRecord(backend, messages, messageId))) {
+      throw new Refusal('messageRefused');
+    }
+  }
+}
+
+export const deleteMessage = (
+  backend: Backend,
+  { groupId, messageId }: MessageKey,
+) => deleteRecord(backend, collections.messages(groupId), messageId);

@@ -1,0 +1,52 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
+import { useCallback } from 'react';
+import type { Message } from '../../../domain';
+import { readMarksFeed, saveReadMark } from '../../api/chat';
+import {
+  type AppThunk,
+  selectFeed,
+  selectUserId,
+  useAppDispatch,
+  useUserId,
+} from '../../store';
+import { chatRead } from './readMarks';
+
+const shareReadMark =
+  (groupId: string): AppThunk =>
+  (_dispatch, getState, { backend }) => {
+    const state = getState();
+    const userId = selectUserId(state);
+    const readUpTo = state.readMarks.readUpTo[groupId] ?? 0;
+    const shared = selectFeed(state, readMarksFeed(userId))?.find(
+      ({ id }) => id === groupId,
+    );
+    if (readUpTo > (shared?.readUpTo ?? 0)) {
+      // The rules refuse it when another of my phones has read further.
+      saveReadMark(backend, userId, { id: groupId, readUpTo }).catch(noop);
+    }
+  };
+
+/** Marks the messages read while their screen is in front, and tells my other phones on leaving it. */
+export function useMarkRead(groupId: string, newestFirst: Message[] = []) {
+  const dispatch = useAppDispatch();
+  const userId = useUserId();
+  // My own may still carry this phone's guess at the time.
+  const upTo = newestFirst.find(
+    ({ kind, senderId }) => kind !== 'text' || senderId !== userId,
+  )?.createdAt;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (upTo) {
+        dispatch(chatRead({ groupId, upTo }));
+      }
+    }, [dispatch, groupId, upTo]),
+  );
+  useFocusEffect(
+    useCallback(
+      () => () => dispatch(shareReadMark(groupId)),
+      [dispatch, groupId],
+    ),
+  );
+}
