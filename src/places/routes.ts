@@ -1,7 +1,10 @@
+import type { VoteKey } from '../../domain';
 import type { Screens } from '../types/navigation';
 import PickPlacesScreen from './screens/PickPlacesScreen';
 
 export type PlaceRoutes = {
+  /** Opened from a vote, the page also says what that vote knows of the place. */
+  Place: { placeId: string; vote?: VoteKey };
   /** Opened by `useOwnPlaces`. */
   PickPlaces: { openerKey: string; ownPlaceIds: string[]; max: number };
 };

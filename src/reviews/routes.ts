@@ -1,5 +1,5 @@
 import type { Screens } from '../types/navigation';
 
-export type ReviewRoutes = {};
+export type ReviewRoutes = { ReviewEditor: { placeId: string } };
 
 export const reviewScreens: Screens<ReviewRoutes> = {};
