@@ -1,3 +1,8 @@
+import { seedPremium } from './premium';
+import { seedPlans } from './plans';
+import { seedBills } from './bills';
+import { seedPolls } from './polls';
+import { seedChat } from './chat';
 import type { Point } from '../../domain';
 import type { GoogleSettings } from '../../functions/google/client';
 import { origins, stackAddress } from '../addresses';
@@ -6,7 +11,14 @@ import { openServer } from '../testing/openServer';
 import { type Cast, seedCast } from './cast';
 import { seedVotes } from './votes';
 
-const parts: ((cast: Cast) => Promise<void>)[] = [seedVotes];
+const parts: ((cast: Cast) => Promise<void>)[] = [
+  seedPremium,
+  seedVotes,
+  seedPlans,
+  seedBills,
+  seedPolls,
+  seedChat,
+];
 
 /** A lived-in start, made through the real actions. */
 export async function seed(...where: Parameters<typeof seedCast>) {

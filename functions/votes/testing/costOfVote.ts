@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import { isEqual, sum, sumBy, uniqBy, xorWith } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 import {
   eventually,
   type TestPerson,
@@ -8,7 +8,6 @@ import {
 import { meterFirestore } from '../../../dev/testing/meterFirestore';
 import type { VoteKey } from '../../../domain';
 import { dinnerFeed } from '../../../src/api/dinners';
-import { type Feed, listenTo } from '../../../src/api/feeds';
 import { myGroupsFeed } from '../../../src/api/groups';
 import {
   ballotsFeed,
@@ -17,31 +16,8 @@ import {
   pastVotesFeed,
   voteFeed,
 } from '../../../src/api/votes';
-import type { Backend } from '../../../src/services';
+import { meterFeed } from '../../../dev/testing/meterFeed';
 import { crowdOf, openVote } from './openVote';
-
-const recordsIn = (data: unknown) => [data ?? []].flat() as { id: string }[];
-
-/** Counts each record that arrives in a feed, changes in it or leaves it. */
-function meterFeed<Data>(backend: Backend, feed: Feed<Data>) {
-  const meter = {
-    reads: 0,
-    data: undefined as Data | undefined,
-    ...listenTo(backend, feed, {
-      deliver(data) {
-        const changed = xorWith(
-          recordsIn(meter.data),
-          recordsIn(data),
-          isEqual,
-        );
-        meter.reads += uniqBy(changed, ({ id }) => id).length;
-        meter.data = data as Data;
-      },
-      fail: ({ message }) => assert.fail(message),
-    }),
-  };
-  return meter;
-}
 
 /** The listeners of a phone on the vote's screen, with the Votes tab and Home still open beneath it. */
 async function openScreens({ uid, backend }: TestPerson, key: VoteKey) {
