@@ -24,6 +24,10 @@ service cloud.firestore {
       return value is string && value.size() <= max && value.trim().size() > 0;
     }
 
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9_-]{1,512}');
+    }
+
     function isSetOf(value, allowed) {
       return value is list && value.hasOnly(allowed) && value.size() == value.toSet().size();
     }
@@ -89,6 +93,16 @@ service cloud.firestore {
         allow read: if isSelf(userId);
       }
 
+      match /favourites/{placeId} {
+        allow read, delete: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['userId', 'placeId', 'addedAt'])
+          && incoming().userId == userId
+          && incoming().placeId == placeId
+          && isId(placeId)
+          && incoming().addedAt is number;
+      }
+
       match /drafts/{voteId} {
         function isDraftOf(vote) {
           return request.auth.uid in vote.memberIds
@@ -133,6 +147,27 @@ service cloud.firestore {
 
     match /placeTotals/{placeId} {
       allow get: if isSignedIn();
+    }
+
+    match /reviews/{reviewId} {
+      function isFreshVerdict() {
+        return incoming().stars in [1, 2, 3, 4, 5]
+          && (incoming().text == '' || isText(incoming().text, 1000))
+          && incoming().updatedAt == request.time;
+      }
+
+      allow read: if isSignedIn();
+      allow create: if isSelf(incoming().userId)
+        && hasExactly(['userId', 'placeId', 'authorName', 'stars', 'text', 'createdAt', 'updatedAt'])
+        && isId(incoming().placeId)
+        && reviewId == incoming().userId + '_' + incoming().placeId
+        && incoming().authorName == stored(/users/$(request.auth.uid)).displayName
+        && incoming().createdAt == request.time
+        && isFreshVerdict();
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['stars', 'text', 'updatedAt'])
+        && isFreshVerdict();
+      allow delete: if isSelf(resource.data.userId);
     }
 
     // Home finds a person's unsettled bills with one query. A leaver goes from `openFor` as they go from the group.
@@ -233,7 +268,7 @@ service cloud.firestore {
             && plan.nextAt is int
             && plan.nextAt >= plan.startsAt
             && plan.repeat in ['none', 'weekly', 'biweekly', 'monthly']
-            && (plan.placeId == null || plan.placeId.matches('[\\w-]{1,512}'))
+            && (plan.placeId == null || isId(plan.placeId))
             && plan.skippedDays is list
             && plan.skippedDays.size() <= 104
             && plan.skippedDays.join('').matches('(\\d{4}-\\d\\d-\\d\\d)*');
