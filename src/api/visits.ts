@@ -40,6 +40,14 @@ export const memoryFeed = (groupId: string) =>
     keep: true,
   });
 
+export const membersReviewsFeed = (placeId: string, userIds: string[]) =>
+  listFeed(collections.reviews(), {
+    where: [
+      ['placeId', '==', placeId],
+      ['userId', 'in', userIds],
+    ],
+  });
+
 type OwnVisit = Pick<Visit, 'id' | 'userId'>;
 
 /** Whatever its owner does to a visit, its question is not asked again. */

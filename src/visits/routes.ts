@@ -1,5 +1,13 @@
 import type { Screens } from '../types/navigation';
+import AfterDinnerScreen from './screens/AfterDinnerScreen';
 
-export type VisitRoutes = {};
+export type VisitRoutes = {
+  AfterDinner: { visitId: string };
+};
 
-export const visitScreens: Screens<VisitRoutes> = {};
+export const visitScreens: Screens<VisitRoutes> = {
+  AfterDinner: {
+    component: AfterDinnerScreen,
+    options: { presentation: 'containedTransparentModal', animation: 'none' },
+  },
+};

@@ -1,1 +1,4 @@
-export const visitState = {};
+import { statePart } from '../store/statePart';
+import { unsentAnswersSlice } from './question/unsentAnswers';
+
+export const visitState = { unsentAnswers: statePart(unsentAnswersSlice) };

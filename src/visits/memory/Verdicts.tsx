@@ -1,0 +1,58 @@
+import { sortBy, union } from 'es-toolkit';
+import { useState } from 'react';
+import { type Dinner, type Group, personIn } from '../../../domain';
+import { Avatar, Button, Row, Stack, Stars, Text } from '../../components';
+import { useUserId } from '../../store';
+import { answerWords } from '../answerWords';
+
+const SHOWN_AT_FIRST = 3;
+
+type Props = { group: Group; dinner: Dinner; stars: Record<string, number> };
+
+/** Each member who answered or rated, my own line first. */
+export function Verdicts({ group, dinner: { diners }, stars }: Props) {
+  const userId = useUserId();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const verdicts = union(Object.keys(diners), Object.keys(stars))
+    .map(id => ({
+      person: personIn(group, id),
+      said: diners[id] && answerWords(diners[id]),
+      rating: stars[id],
+    }))
+    .filter(({ said, rating }) => said || rating);
+  const shown = sortBy(verdicts, [
+    ({ person }) => Number(person.id !== userId),
+    ({ person }) => person.name,
+  ]).slice(0, isUnfolded ? undefined : SHOWN_AT_FIRST);
+
+  return (
+    <>
+      {shown.map(({ person, said, rating }) => (
+        <Row key={person.id}>
+          <Avatar {...person} size={28} />
+          <Stack gap="none" grow>
+            <Row>
+              <Text variant="label" grow numberOfLines={1}>
+                {person.id === userId ? 'You' : person.name}
+              </Text>
+              {rating !== undefined && <Stars value={rating} />}
+            </Row>
+            {said ? (
+              <Text variant="caption" tone="muted">
+                {said}
+              </Text>
+            ) : null}
+          </Stack>
+        </Row>
+      ))}
+      {shown.length < verdicts.length && (
+        <Button
+          variant="link"
+          small
+          label={`Show ${verdicts.length - shown.length} more`}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { Controller } from 'react-hook-form';
+import { busyLevels, noiseLevels } from '../../../domain';
+import { AmountField, CurrencyPicker } from '../../bills/money';
+import { Button, Notice, Row } from '../../components';
+import { busyWords, noiseWords } from '../answerWords';
+import { LevelField } from './LevelField';
+import { type AnswerFormProps, useAnswerForm } from './useAnswerForm';
+
+const busyIcons = {
+  quiet: 'person',
+  moderate: 'people',
+  packed: 'flame',
+} as const;
+const noiseIcons = {
+  1: 'volume-low',
+  2: 'volume-medium',
+  3: 'volume-high',
+} as const;
+
+export function Questions(props: AnswerFormProps) {
+  const { control, currency, isEdit, isSending, problem, send, skip, deny } =
+    useAnswerForm(props);
+  return (
+    <>
+      <LevelField
+        control={control}
+        name="busy"
+        question="How busy was it?"
+        levels={busyLevels.map(value => ({
+          value,
+          label: busyWords[value],
+          icon: busyIcons[value],
+        }))}
+      />
+      <LevelField
+        control={control}
+        name="noise"
+        question="How loud?"
+        levels={noiseLevels.map(value => ({
+          value,
+          label: noiseWords[value],
+          icon: noiseIcons[value],
+        }))}
+      />
+      <AmountField
+        control={control}
+        name="cost"
+        label="Cost per person, roughly"
+        hint="Answer as many as you like."
+        currency={currency}
+        returnKeyType="done"
+        onSubmitEditing={() => send()}
+        trailing={
+          <Controller
+            control={control}
+            name="currency"
+            render={({ field }) => (
+              <CurrencyPicker value={field.value} onChange={field.onChange} />
+            )}
+          />
+        }
+      />
+      {problem && <Notice tone="error" message={problem.message} />}
+      <Button
+        label={isEdit ? 'Save' : 'Send'}
+        busy={isSending}
+        onPress={send}
+      />
+      {!isEdit && (
+        <Row justify="around">
+          <Button variant="link" label="I didn’t go" onPress={deny} />
+          <Button variant="link" label="Skip" onPress={skip} />
+        </Row>
+      )}
+    </>
+  );
+}
