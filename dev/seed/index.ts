@@ -1,3 +1,4 @@
+import { seedVisits } from './visits';
 import { seedPremium } from './premium';
 import { seedPlans } from './plans';
 import { seedBills } from './bills';
@@ -15,6 +16,7 @@ const parts: ((cast: Cast) => Promise<void>)[] = [
   seedPremium,
   seedVotes,
   seedPlans,
+  seedVisits,
   seedBills,
   seedPolls,
   seedChat,
