@@ -13,8 +13,7 @@ import { PriceField } from './PriceField';
 import { useTastesForm } from './useTastesForm';
 
 export function TastesForm({ saved }: { saved: Tastes }) {
-  const { form, save, problem, isAskingToLeave, stay, leave } =
-    useTastesForm(saved);
+  const { form, save, problem, leaveDialog } = useTastesForm(saved);
 
   return (
     <Screen
@@ -34,14 +33,8 @@ export function TastesForm({ saved }: { saved: Tastes }) {
         <PriceField />
       </FormProvider>
       <Dialog
-        visible={isAskingToLeave}
-        title="Leave without saving?"
+        {...leaveDialog}
         message="Your changes won’t count until you save them."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={leave}
-        onClose={stay}
       />
     </Screen>
   );
