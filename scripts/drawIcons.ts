@@ -3,12 +3,18 @@
  * Run from the project's root: npx tsx scripts/drawIcons.ts <path to Chromium>
  */
 import { chromium, type Page } from '@playwright/test';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
 import { markShape } from '../src/components/art/markShape';
 import { darkColors, lightColors, type Colors } from '../src/theme/colors';
+import {
+  appIcon,
+  LAUNCH_MARK_POINTS,
+  mark,
+  svg,
+  write,
+  writePng,
+} from './icons/drawing';
+import { drawIos } from './icons/drawIos';
 
-const IOS = 'ios/Tallyfork/Images.xcassets';
 const ANDROID = 'android/app/src/main/res';
 const ANDROID_XMLNS =
   'xmlns:android="http://schemas.android.com/apk/res/android"';
@@ -19,100 +25,9 @@ const LAUNCHER_PIXELS = {
   xxhdpi: 144,
   xxxhdpi: 192,
 };
-const LAUNCH_MARK_POINTS = 120;
 
 const { side, path, strokeWidth } = markShape;
-const { brand, accent, white } = lightColors;
-
-function write(file: string, content: string | Buffer) {
-  mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, content);
-}
-
-function svg(content: string) {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${side} ${side}">${content}</svg>\n`;
-}
-
-function mark(color: string) {
-  return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/>`;
-}
-
-function appIcon(cornerRadius: number) {
-  const scale = 0.7;
-  const margin = (side * (1 - scale)) / 2;
-  return svg(`
-  <linearGradient id="ground" x2="1" y2="1"><stop stop-color="${brand}"/><stop offset="1" stop-color="${accent}"/></linearGradient>
-  <rect width="${side}" height="${side}" rx="${cornerRadius}" fill="url(#ground)"/>
-  <g transform="translate(${margin} ${margin + 1}) scale(${scale})">${mark(white)}</g>
-`);
-}
-
-async function writePng(
-  page: Page,
-  file: string,
-  drawing: string,
-  pixels: number,
-) {
-  await page.setViewportSize({ width: pixels, height: pixels });
-  await page.setContent(
-    `<body style="margin:0;display:grid">${drawing}</body>`,
-  );
-  write(file, await page.screenshot({ omitBackground: true }));
-}
-
-function writeCatalogue(folder: string, entries: object) {
-  const contents = { ...entries, info: { author: 'xcode', version: 1 } };
-  write(
-    `${IOS}/${folder}/Contents.json`,
-    `${JSON.stringify(contents, null, 2)}\n`,
-  );
-}
-
-function catalogueColor(hex: string) {
-  const [red, green, blue] = [1, 3, 5].map(at => `0x${hex.slice(at, at + 2)}`);
-  return {
-    idiom: 'universal',
-    color: {
-      'color-space': 'srgb',
-      components: { red, green, blue, alpha: '1.000' },
-    },
-  };
-}
-
-async function drawIos(page: Page) {
-  await writePng(page, `${IOS}/AppIcon.appiconset/icon.png`, appIcon(0), 1024);
-  writeCatalogue('AppIcon.appiconset', {
-    images: [
-      {
-        filename: 'icon.png',
-        idiom: 'universal',
-        platform: 'ios',
-        size: '1024x1024',
-      },
-    ],
-  });
-
-  const images = [];
-  for (const scale of [1, 2, 3]) {
-    const filename = `mark@${scale}x.png`;
-    await writePng(
-      page,
-      `${IOS}/LaunchMark.imageset/${filename}`,
-      svg(mark(brand)),
-      LAUNCH_MARK_POINTS * scale,
-    );
-    images.push({ filename, idiom: 'universal', scale: `${scale}x` });
-  }
-  writeCatalogue('LaunchMark.imageset', { images });
-
-  const appearances = [{ appearance: 'luminosity', value: 'dark' }];
-  writeCatalogue('Page.colorset', {
-    colors: [
-      catalogueColor(lightColors.page),
-      { appearances, ...catalogueColor(darkColors.page) },
-    ],
-  });
-}
+const { brand, white } = lightColors;
 
 function vectorMark(color: string, canvasDp: number, markDp: number) {
   const scale = (markDp / canvasDp).toFixed(3);

@@ -5,6 +5,7 @@ import { name } from '../../app.json';
 import { mapboxPublicToken } from '../../settings.json';
 import type { Services } from '../../src/services';
 import { deviceServices } from '../../src/services/native';
+import { registerBackgroundTasks } from '../../src/services/native/backgroundTasks';
 import { keychainPersistence } from '../../src/services/native/keychain';
 import { createRadiusMap } from '../../src/services/native/RadiusMap';
 import { stackAddress } from '../addresses';
@@ -13,6 +14,8 @@ import { logins } from '../seed/logins';
 import { createControls } from '../standIns/controls';
 import { createIdentity } from '../standIns/identity';
 import { DrawnRadiusMap } from '../standIns/RadiusMap';
+
+registerBackgroundTasks();
 
 const controls = createControls();
 const device = deviceServices(stackAddress.linkOrigin);

@@ -1,5 +1,21 @@
-export const glanceRequests = {};
+import { z } from 'zod';
+import { type Done, idSchema, textSchema } from '../core';
+import { devicePlatforms } from './records';
 
-export interface GlanceReplies {}
+export const glanceRequests = {
+  registerDevice: z.object({
+    deviceId: idSchema,
+    model: textSchema(100),
+    platform: z.enum(devicePlatforms),
+    /** The one that the phone holds. It is kept while it is good, since a watch may not hear of a new one for hours. */
+    glanceToken: z.string().max(2000).optional(),
+  }),
+  forgetDevice: z.object({ deviceId: idSchema }),
+};
+
+export interface GlanceReplies {
+  registerDevice: { glanceToken: string };
+  forgetDevice: Done;
+}
 
 export const glanceRefusals = {};

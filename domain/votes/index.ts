@@ -4,6 +4,7 @@ export * from './powers';
 export * from './recentWinners';
 export * from './records';
 export * from './requests';
+export * from './resultWords';
 export * from './scoring';
 export * from './starting';
 export * from './ties';

@@ -1,3 +1,9 @@
 import type { Feature } from '../core/feature';
+import { forgetDevice, registerDevice } from './devices';
+import { endpoint } from './endpoint';
+import { votePage } from './votePage';
 
-export const glance: Feature = {};
+export const glance: Feature = {
+  actions: [registerDevice, forgetDevice],
+  pages: [...endpoint, votePage],
+};

@@ -1,14 +1,16 @@
 import { problemFrom } from '../api/problems';
 import { endSignIn, signInWithToken } from '../api/signIn';
+import { forgetThisDevice } from '../glance/registration';
 import type { AppThunk } from '../store/createStore';
 import { act, type Outcome } from '../store/server/serverApi';
 import { signOutChosen, tokenAwaited } from './state';
 
 export const signOut =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { backend }) => {
+  async (dispatch, _getState, { backend }) => {
+    await dispatch(forgetThisDevice());
     dispatch(signOutChosen());
-    return endSignIn(backend);
+    await endSignIn(backend);
   };
 
 /**

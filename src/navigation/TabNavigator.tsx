@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import SavedScreen from '../favourites/screens/SavedScreen';
 import ForYouScreen from '../picks/screens/ForYouScreen';
+import { useAppLinks } from '../glance/useAppLinks';
 import HomeScreen from '../home/screens/HomeScreen';
 import ProfileScreen from '../settings/screens/ProfileScreen';
 import type { TabRoutes } from '../types/navigation';
@@ -17,6 +18,7 @@ const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export function TabNavigator() {
   // The tabs lie beneath every other screen, so they keep watch for all of them.
   useRefusedBallotNews();
+  useAppLinks();
 
   return (
     <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>

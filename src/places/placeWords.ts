@@ -1,13 +1,11 @@
 import { compact } from 'es-toolkit';
-import { kindOf, type Place } from '../../domain';
+import { kindOf, type Place, priceSigns } from '../../domain';
 import { formatDistance } from '../location/distance';
 
 /** A place, with its distance when it was found around a centre. */
 export type ShownPlace = Place & { distanceKm?: number };
 
 const PRICE_NAMES = ['Cheap', 'Moderate', 'Pricey', 'A splurge'];
-
-export const priceSigns = (level: number) => '$'.repeat(level);
 
 /** A screen reader would say "dollar dollar". */
 export const priceName = (level: number) =>

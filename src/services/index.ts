@@ -6,6 +6,7 @@ import type { Functions } from 'firebase/functions';
 import type { Identity } from './identity';
 import type { Locator, RadiusMap } from './location';
 import type { QrScanner } from './scanner';
+import type { Surfaces, ThisDevice } from './surfaces';
 
 export type Unsubscribe = () => void;
 
@@ -51,4 +52,6 @@ export interface Services {
   locator: Locator;
   RadiusMap: RadiusMap;
   scanner: QrScanner;
+  device: ThisDevice;
+  surfaces: Surfaces;
 }

@@ -1,8 +1,7 @@
 import { upperFirst } from 'es-toolkit';
-import { cuisineLabel, type Tastes } from '../../domain';
+import { cuisineLabel, priceSigns, type Tastes } from '../../domain';
 import { preferencesFeed, profileFeed } from '../api/accounts';
 import { myGroupsFeed } from '../api/groups';
-import { priceSigns } from '../places/placeWords';
 import { useFeed, useUserId } from '../store';
 
 const TASTES_NAMED = 2;

@@ -2,6 +2,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
+import { tendSurfaces } from '../glance/tendSurfaces';
 import { copyDraftsToServer } from '../votes/ballot/copyDrafts';
 import { followSignIn } from './followSignIn';
 import type { Session } from './openSession';
@@ -11,6 +12,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const [session, setSession] = useState<Session>();
 
   useEffect(() => followSignIn(services, setSession), [services]);
+
+  useEffect(
+    () => session && tendSurfaces(session.store, services),
+    [services, session],
+  );
 
   useEffect(() => {
     let wasAway = false;

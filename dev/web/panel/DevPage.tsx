@@ -12,8 +12,9 @@ import { Masthead } from './Masthead';
 import { Server } from './Server';
 import { Switches } from './Switches';
 import { type Side, sides } from './table';
+import { Widgets } from './Widgets';
 
-const sections = [Logins, Inbox, Activity, Switches, Server];
+const sections = [Logins, Widgets, Inbox, Activity, Switches, Server];
 
 const holders = { left: logins.maya, right: logins.jonas };
 

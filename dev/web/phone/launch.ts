@@ -2,6 +2,7 @@ import type { Point } from '../../../domain';
 import type { Backend } from '../../../src/services';
 import type { ServerAddress } from '../../addresses';
 import type { Controls, Switch } from '../../standIns/controls';
+import type { WatchedSurfaces } from '../../standIns/surfaces';
 
 export interface Launch {
   /** Phones with different names share no storage. */
@@ -23,6 +24,7 @@ export const readLaunch = (): Launch =>
 /** What a phone's page offers to whoever holds it. */
 export interface PhoneHandle {
   controls: Controls;
+  surfaces: WatchedSurfaces;
   signInAs(uid: string | null): Promise<unknown>;
   auth: Backend['auth'];
 }

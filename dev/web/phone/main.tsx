@@ -35,6 +35,7 @@ const services = browserServices(launch, controls);
 const { backend } = services;
 window.phone = {
   controls,
+  surfaces: services.surfaces,
   auth: backend.auth,
   signInAs: uid => (uid ? signInAs(backend, uid) : backend.auth.signOut()),
 };

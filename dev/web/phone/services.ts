@@ -11,12 +11,17 @@ import { createLocator } from '../../standIns/locator';
 import { DrawnRadiusMap } from '../../standIns/RadiusMap';
 import { createScanner } from '../../standIns/scanner';
 import { createStorage } from '../../standIns/storage';
+import {
+  createDevice,
+  createSurfaces,
+  type WatchedSurfaces,
+} from '../../standIns/surfaces';
 import type { Launch } from './launch';
 
 export const browserServices = (
   { name, server, position, link }: Launch,
   controls: Controls,
-): Services => ({
+): Services & { surfaces: WatchedSurfaces } => ({
   backend: emulatedBackend(name, server, browserSessionPersistence),
   storage: createStorage(name),
   connection: createConnection(controls),
@@ -27,4 +32,6 @@ export const browserServices = (
   billing: createBilling(controls, createStorage(name)),
   calendar: createCalendar(controls),
   scanner: createScanner(controls),
+  device: createDevice(createStorage(name)),
+  surfaces: createSurfaces(createStorage(name)),
 });

@@ -5,9 +5,10 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import type { KeyValueStorage } from '..';
 
-/** Keeps the sign-in in the keychain, where no backup carries it to another phone. */
-export const keychainPersistence = getReactNativePersistence({
+/** For secrets: no backup carries them to another phone. */
+export const keychainStorage: KeyValueStorage = {
   async getItem(service) {
     const entry = await getGenericPassword({ service });
     return entry ? entry.password : null;
@@ -21,4 +22,6 @@ export const keychainPersistence = getReactNativePersistence({
   async removeItem(service) {
     await resetGenericPassword({ service });
   },
-});
+};
+
+export const keychainPersistence = getReactNativePersistence(keychainStorage);

@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
-import type { Tastes } from '../../../domain';
+import { priceSigns, type Tastes } from '../../../domain';
 import { Dish, Icon, Stack, Text, Touchable } from '../../components';
-import { priceSigns } from '../../places/placeWords';
 import { makeStyles, radii, spacing } from '../../theme';
 
 const prices = [

@@ -1,7 +1,6 @@
-import { type Group, personIn } from '../../../domain';
+import { type Group, namesOf, personIn } from '../../../domain';
 import { Faces, Row, Text } from '../../components';
 import { useUserId } from '../../store';
-import { namesOf } from '../results/resultWords';
 
 interface Props {
   group: Group;

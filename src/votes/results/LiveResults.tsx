@@ -6,6 +6,7 @@ import {
   type Group,
   stillToVote,
   tieAtTop,
+  tieBreakWords,
   type Vote,
 } from '../../../domain';
 import { Card, Divider, Header, Notice, Screen } from '../../components';
@@ -16,7 +17,6 @@ import { TooLateNotice } from '../components/TooLateNotice';
 import type { MyBallot } from '../useMyBallot';
 import { useVotePlace } from '../useVotePlace';
 import { MyBallotRow } from './MyBallotRow';
-import { tieBreakWords } from './resultWords';
 import { Standings } from './Standings';
 import { StarterButtons } from './StarterButtons';
 import { Turnout } from './Turnout';

@@ -1,5 +1,10 @@
 import { StyleSheet } from 'react-native';
-import type { Standing, Vote } from '../../../domain';
+import {
+  barLength,
+  scoreWords,
+  type Standing,
+  type Vote,
+} from '../../../domain';
 import {
   Icon,
   ProgressBar,
@@ -12,7 +17,6 @@ import {
 import { placeName, PlacePhoto } from '../../places';
 import { spacing } from '../../theme';
 import { useVotePlace } from '../useVotePlace';
-import { barLength, scoreWords } from './resultWords';
 
 interface Props extends Standing {
   vote: Vote;

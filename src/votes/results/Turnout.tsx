@@ -1,8 +1,7 @@
 import { difference } from 'es-toolkit';
-import { type Group, personIn, type Vote } from '../../../domain';
+import { type Group, namesOf, personIn, type Vote } from '../../../domain';
 import { Faces, ListRow } from '../../components';
 import { useUserId } from '../../store';
-import { namesOf } from './resultWords';
 
 interface Props {
   vote: Vote;

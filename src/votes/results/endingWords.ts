@@ -1,5 +1,4 @@
-import type { Count } from '../../../domain';
-import { tieBreakWords } from './resultWords';
+import { type Count, tieBreakWords } from '../../../domain';
 
 /** What Close now would lead to. */
 export function closingWords({ ballotCount, tieBreak }: Count, leader: string) {

@@ -1,5 +1,10 @@
 import { StyleSheet } from 'react-native';
-import type { Person, Vote, VoteResult } from '../../../domain';
+import {
+  type Person,
+  type Vote,
+  type VoteResult,
+  whyItWon,
+} from '../../../domain';
 import {
   Appear,
   Button,
@@ -18,7 +23,6 @@ import {
   type PlaceSource,
 } from '../../places';
 import { radii, spacing } from '../../theme';
-import { whyItWon } from '../results/resultWords';
 import { useMealWords } from '../useMealWords';
 
 interface Props {

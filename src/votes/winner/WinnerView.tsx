@@ -1,5 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
-import type { Group, Vote, VoteResult } from '../../../domain';
+import {
+  type Group,
+  lackOfSupport,
+  type Vote,
+  type VoteResult,
+} from '../../../domain';
 import {
   Button,
   Card,
@@ -14,7 +19,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Cautions, GoogleCredit, placeName, PlacePhoto } from '../../places';
 import { PlaceSheet, usePlaceSheet } from '../components/PlaceSheet';
 import { TooLateNotice } from '../components/TooLateNotice';
-import { lackOfSupport } from '../results/resultWords';
 import { Standings } from '../results/Standings';
 import { Celebration } from './Celebration';
 import { OnMyWay } from './OnMyWay';

@@ -4,6 +4,9 @@
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <uses-permission android:name="android.permission.CAMERA" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.READ_CALENDAR" />
+    <uses-permission android:name="android.permission.WRITE_CALENDAR" />
 
     <!-- A code and an address can both be typed. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
@@ -46,5 +49,15 @@
             <data android:scheme="tallyfork" />
         </intent-filter>
       </activity>
+      <receiver
+        android:name=".widget.VoteWidget"
+        android:label="@string/vote_widget_name"
+        android:exported="false">
+        <intent-filter>
+            <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            <action android:name="${applicationId}.WIDGET_CLICK" />
+        </intent-filter>
+        <meta-data android:name="android.appwidget.provider" android:resource="@xml/vote_widget" />
+      </receiver>
     </application>
 </manifest>

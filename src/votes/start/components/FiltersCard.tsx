@@ -1,8 +1,9 @@
 import { range, union, xor } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
+import { priceSigns } from '../../../../domain';
 import { Card, Row, Segmented, SwitchRow, Text } from '../../../components';
-import { priceName, priceSigns } from '../../../places';
+import { priceName } from '../../../places';
 import { spacing } from '../../../theme';
 import { tapPrice } from '../filterScales';
 import type { FilterProps } from '../useVoteChoices';

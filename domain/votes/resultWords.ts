@@ -1,10 +1,7 @@
-import {
-  type Count,
-  type Group,
-  personIn,
-  type TieBreak,
-  type Vote,
-} from '../../../domain';
+import { personIn } from '../groups/people';
+import type { Group } from '../groups/records';
+import type { TieBreak, Vote } from './records';
+import type { Count } from './ties';
 
 type Scored = Pick<Vote, 'mode' | 'placeIds'>;
 

@@ -1,0 +1,1 @@
+export const priceSigns = (level: number) => '$'.repeat(level);

@@ -1,0 +1,125 @@
+import { compact, escape } from 'es-toolkit';
+import notifee, {
+  type AndroidAction,
+  AndroidImportance,
+  AndroidStyle,
+  AndroidVisibility,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+} from 'react-native-notify-kit';
+import {
+  type Glance,
+  glanceSchema,
+  HOUR,
+  SECOND,
+  swipeAnswerSchema,
+} from '../../../../domain';
+import { lightColors } from '../../../theme/colors';
+
+const ID = 'ongoing-vote';
+
+/** For any notification whose data has a card's `groupId`, `voteId` and `placeId`. */
+export const yesAndNo: AndroidAction[] = [
+  { title: 'No', pressAction: { id: 'no' } },
+  { title: 'Yes', pressAction: { id: 'yes' } },
+];
+
+/** The answer given, if the event is a press on one of those. */
+export function answerIn({
+  type,
+  detail: { pressAction, notification },
+}: Event) {
+  const id = type === EventType.ACTION_PRESS && pressAction?.id;
+  return id === 'yes' || id === 'no'
+    ? swipeAnswerSchema.safeParse({
+        ...notification?.data,
+        isYes: id === 'yes',
+      }).data
+    : undefined;
+}
+
+export async function mayShowOngoingVote() {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return authorizationStatus === AuthorizationStatus.AUTHORIZED;
+}
+
+const appearance = async (body: string, deadline: number | undefined) => ({
+  // Android keeps channels of lower importance off the Lock Screen. This one has no sound.
+  channelId: await notifee.createChannel({
+    id: ID,
+    name: 'Open vote',
+    importance: AndroidImportance.DEFAULT,
+    vibration: false,
+  }),
+  smallIcon: 'ic_notification',
+  color: lightColors.action,
+  visibility: AndroidVisibility.PRIVATE,
+  onlyAlertOnce: true,
+  pressAction: { id: 'default' },
+  style: { type: AndroidStyle.BIGTEXT as const, text: body },
+  ...(deadline
+    ? {
+        ongoing: true,
+        autoCancel: false,
+        timestamp: deadline,
+        showChronometer: true,
+        chronometerDirection: 'down' as const,
+        timeoutAfter: Math.max(deadline - Date.now(), SECOND),
+      }
+    : { timeoutAfter: HOUR }),
+});
+
+async function display(glance: Glance) {
+  const { heading, title, detail, notice, progress, credit } = glance;
+  const { vote, card, deadline, link } = glance;
+  // Android reads a notification's words as HTML.
+  const body = escape(
+    compact([notice, detail, card?.caution, progress, credit]).join(' · '),
+  );
+  await notifee.displayNotification({
+    id: ID,
+    subtitle: escape(heading),
+    title: escape(title),
+    body,
+    data: {
+      link,
+      ...vote,
+      ...(card && { placeId: card.placeId }),
+      glance: JSON.stringify(glance),
+    },
+    android: {
+      ...(await appearance(body, deadline)),
+      actions: card ? yesAndNo : [],
+    },
+  });
+}
+
+/** The notification outlives the process that drew it, so it carries what it shows. */
+async function glanceOnShow() {
+  const shown = await notifee.getDisplayedNotifications();
+  const kept = shown.find(({ id }) => id === ID)?.notification.data?.glance;
+  return typeof kept === 'string'
+    ? glanceSchema.safeParse(JSON.parse(kept)).data
+    : undefined;
+}
+
+/** Keeps the open vote on the Lock Screen. Its winner takes its place, but never returns once dismissed. */
+export async function showOngoingVote(glance: Glance) {
+  const shown = await glanceOnShow();
+  switch (glance.state) {
+    case 'voting':
+    case 'voted':
+      return display(glance);
+    case 'winner':
+      return shown && display(glance);
+    case 'offline':
+      // The card and its buttons stay, for another try.
+      return (
+        shown && display({ ...shown, notice: glance.notice ?? glance.title })
+      );
+    case 'noVote':
+    case 'signedOut':
+      return notifee.cancelNotification(ID);
+  }
+}
