@@ -17,7 +17,7 @@ export async function openMemory(page) {
 
 export async function openHistory(page) {
   await page.getByRole('tab', { name: 'Saved' }).click();
-  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('radio', { name: 'History' }).click();
 }
 
 export const costField = page =>
