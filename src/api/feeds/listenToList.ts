@@ -16,7 +16,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { recordFrom } from '../../../domain';
-import { problemFor, problemFrom } from '../problems';
+import { problemFrom } from '../problems';
 import type { Feed, FeedListener, FeedObserver } from './feed';
 
 type Item = { id: string };
@@ -94,8 +94,6 @@ export function listenToList(
                 )
               : page.items;
           observer.deliver(all, pages.at(-1)?.end !== undefined);
-        } else if (snapshot.empty) {
-          observer.fail(problemFor('unreachable'));
         }
       },
       error => observer.fail(problemFrom(error)),

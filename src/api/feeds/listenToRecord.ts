@@ -1,6 +1,6 @@
 import { doc, type Firestore, onSnapshot } from 'firebase/firestore';
 import { recordFrom } from '../../../domain';
-import { problemFor, problemFrom } from '../problems';
+import { problemFrom } from '../problems';
 import type { FeedListener, FeedObserver } from './feed';
 
 export function listenToRecord(
@@ -9,6 +9,7 @@ export function listenToRecord(
   id: string,
   observer: FeedObserver,
 ): FeedListener {
+  // Firestore's cache may hold only part of the truth, and must not replace the phone's own copy.
   let hasHeardServer = false;
   const stop = onSnapshot(
     doc(db, path, id),
@@ -18,9 +19,6 @@ export function listenToRecord(
       const fields = snapshot.data({ serverTimestamps: 'estimate' });
       if (hasHeardServer) {
         observer.deliver(fields ? recordFrom(id, fields) : null, false);
-      } else if (!fields) {
-        // Firestore answers from an empty cache only once it has given up on the server.
-        observer.fail(problemFor('unreachable'));
       }
     },
     error => observer.fail(problemFrom(error)),

@@ -8,10 +8,14 @@ import { feedClosed, feedDelivered, feedFailed } from './liveFeeds';
 /** Long enough for the next screen to take over a listener without reading it all again. */
 const LINGER = 5 * SECOND;
 
+/** Firestore waits for its server without end. After this long a screen says so, and goes on listening. */
+const PATIENCE = 12 * SECOND;
+
 interface Channel {
   watchers: number;
   hasFailed: boolean;
   listener?: FeedListener;
+  silence?: ReturnType<typeof setTimeout>;
   closing?: ReturnType<typeof setTimeout>;
 }
 
@@ -21,24 +25,33 @@ export function createFeedHub(backend: Backend, dispatch: Dispatch) {
 
   function open(key: string, channel: Channel) {
     let last: unknown;
+
+    function deliver(data: unknown, hasMore: boolean) {
+      clearTimeout(channel.silence);
+      channel.hasFailed = false;
+      if (!isEqual(last, { data, hasMore })) {
+        last = { data, hasMore };
+        dispatch(feedDelivered({ key, data, hasMore, at: Date.now() }));
+      }
+    }
+
+    function fail(problem: Problem) {
+      clearTimeout(channel.silence);
+      last = undefined;
+      channel.hasFailed = true;
+      dispatch(feedFailed({ key, problem }));
+    }
+
     channel.hasFailed = false;
-    channel.listener = listenTo(backend, feedFrom(key), {
-      deliver(data, hasMore) {
-        channel.hasFailed = false;
-        if (!isEqual(last, { data, hasMore })) {
-          last = { data, hasMore };
-          dispatch(feedDelivered({ key, data, hasMore, at: Date.now() }));
-        }
-      },
-      fail(problem) {
-        last = undefined;
-        channel.hasFailed = true;
-        dispatch(feedFailed({ key, problem }));
-      },
-    });
+    channel.silence = setTimeout(
+      () => fail(problemFor('unreachable')),
+      PATIENCE,
+    );
+    channel.listener = listenTo(backend, feedFrom(key), { deliver, fail });
   }
 
   function stop(key: string, channel: Channel) {
+    clearTimeout(channel.silence);
     channel.listener?.stop();
     dispatch(feedClosed(key));
   }
@@ -81,6 +94,7 @@ export function createFeedHub(backend: Backend, dispatch: Dispatch) {
 
     close() {
       for (const channel of channels.values()) {
+        clearTimeout(channel.silence);
         clearTimeout(channel.closing);
         channel.listener?.stop();
       }

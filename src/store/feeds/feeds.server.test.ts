@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import { eventually, startTestServer } from '../../../dev/testing';
 import { collections } from '../../../domain';
-import { keyOf, listFeed } from '../../api/feeds';
+import { keyOf, listenTo, listFeed } from '../../api/feeds';
 import { groupFeed, myGroupsFeed } from '../../api/groups';
-import { ballotsFeed, deckFeed } from '../../api/votes';
+import { ballotsFeed, deckFeed, pastVotesFeed } from '../../api/votes';
 import { groupForgotten } from '../events';
 import { parcelQueued } from '../outbox/outboxSlice';
 import { phoneInVote } from '../testing/phoneInVote';
@@ -39,6 +39,21 @@ test('an offline start shows the phone’s copy, which Firestore’s empty cache
 
   expect(online[0]).toHaveLength(1);
   expect(feeds.map(dataOf)).toEqual(online);
+});
+
+test('an empty list that is opened again loads without a failure', async () => {
+  const backend = await maya.backend();
+  const firstWord = () =>
+    new Promise(resolve => {
+      const { stop } = listenTo(backend, pastVotesFeed(key.groupId), {
+        deliver(data) {
+          stop();
+          resolve(data);
+        },
+        fail: resolve,
+      });
+    });
+  expect([await firstWord(), await firstWord()]).toEqual([[], []]);
 });
 
 test('reconnecting shows what was missed, with no further write', async () => {
