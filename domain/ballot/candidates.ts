@@ -1,6 +1,8 @@
-import { deburr, sortBy, uniqBy } from 'es-toolkit';
+import { deburr, intersection, sortBy, uniqBy } from 'es-toolkit';
 import type { Tastes } from '../accounts/records';
+import { cuisinesOf } from '../places/cuisines';
 import { distanceKm } from '../places/geography';
+import { kindOf } from '../places/kindOf';
 import { isTrading } from '../places/placeTypes';
 import type { Place } from '../places/records';
 import { conflictsWithNeeds } from './cautions';
@@ -21,6 +23,8 @@ export interface BallotWish extends Outing {
   /** These places, and the other branches of their chains, stay off. */
   leaveOutIds?: string[];
   size?: number;
+  /** No two cards share a cuisine. */
+  isVaried?: boolean;
 }
 
 export type Candidate = Place & { distanceKm: number };
@@ -33,6 +37,13 @@ export const chainOf = ({ name, placeId }: Pick<Place, 'name' | 'placeId'>) =>
     .replace(/^the\s/, '')
     .replaceAll('&', 'and')
     .replace(/[\s'’`´.,!®™-]/g, '') || placeId;
+
+/** Its main cuisine or, outside our list, its kind. */
+export const foodOf = (place: Place) => cuisinesOf(place)[0] ?? kindOf(place);
+
+export const serveSameFood = (one: Place, other: Place) =>
+  foodOf(one) === foodOf(other) ||
+  intersection(cuisinesOf(one), cuisinesOf(other)).length > 0;
 
 export const measuredFrom = (
   { center }: Outing,
@@ -72,5 +83,6 @@ export function candidatesFor(places: Place[], wish: BallotWish) {
   const hasAlternative = suitable.length + ownPlaces.length > 0;
   const branches = uniqBy(hasAlternative ? suitable : inReach, chainOf);
   const near = branches.filter(place => place.distanceKm <= filters.radiusKm);
-  return near.length + ownPlaces.length < WIDEN_BELOW ? branches : near;
+  const choices = wish.isVaried ? uniqBy(near, foodOf) : near;
+  return choices.length + ownPlaces.length < WIDEN_BELOW ? branches : near;
 }

@@ -137,6 +137,11 @@ type Typed = Pick<Place, 'types'>;
 export const conflictsWithNeeds = (place: Typed, counts: NeedCounts) =>
   needsIn(counts).some(need => hasAnyType(place, needTypes[need].conflict));
 
+export const withoutConflicts = <Item extends Typed>(
+  places: Item[],
+  counts: NeedCounts,
+) => places.filter(place => !conflictsWithNeeds(place, counts));
+
 export const conflictingTypes = (counts: NeedCounts) => [
   ...new Set(needsIn(counts).flatMap(need => needTypes[need].conflict)),
 ];

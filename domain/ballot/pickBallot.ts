@@ -9,6 +9,7 @@ import {
   type Candidate,
   candidatesFor,
   measuredFrom,
+  serveSameFood,
 } from './candidates';
 import type { BallotCard } from './card';
 import { cautionsFor } from './cautions';
@@ -63,17 +64,19 @@ export function pickBallot({
   const dealt = measuredFrom(wish, ownPlaces).map(place =>
     contend(place, 'The starter’s pick'),
   );
-  const waiting = new Set(
-    candidatesFor(places, wish).map(place =>
-      contend(place, reasonFor(place, members, needs)),
-    ),
+  let waiting = candidatesFor(places, wish).map(place =>
+    contend(place, reasonFor(place, members, needs)),
   );
   while (dealt.length < size) {
-    const next = maxBy([...waiting], contender => worthAfter(dealt, contender));
+    const next = maxBy(waiting, contender => worthAfter(dealt, contender));
     if (!next) {
       break;
     }
-    waiting.delete(next);
+    waiting = waiting.filter(
+      ({ card }) =>
+        card !== next.card &&
+        !(wish.isVaried && serveSameFood(card, next.card)),
+    );
     dealt.push(next);
   }
   return dealt.map(({ card }) => card);

@@ -1,4 +1,4 @@
-import { differenceBy, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { logger } from 'firebase-functions';
 import {
   type BallotCard,
@@ -12,13 +12,12 @@ import {
   type Place,
   Refusal,
   widen,
-  WIDEN_BELOW,
 } from '../../domain';
 import type { Server } from '../core/server';
-import { cachePlaces, readCachedArea } from '../places/placeCache';
+import { cachePlaces } from '../places/placeCache';
 import { readPlaces } from '../places/readPlaces';
 import { withFirstPhoto } from '../places/withFirstPhoto';
-import { countCards, findPlaces } from './findPlaces';
+import { gatherPlaces } from './gatherPlaces';
 
 export interface BallotOrder extends Omit<BallotWish, 'ownPlaces'> {
   ownPlaceIds?: string[];
@@ -50,17 +49,6 @@ async function readOwnPlaces(server: Server, placeIds: string[]) {
   }
   return hasGoogleFailed ? undefined : places;
 }
-
-async function placesFromCache(server: Server, wish: BallotWish) {
-  const within = ({ center, filters: { radiusKm } }: BallotWish) =>
-    readCachedArea(server, { center, radiusKm });
-  const near = await within(wish);
-  return countCards(near, wish).near >= WIDEN_BELOW
-    ? near
-    : [...near, ...(await within(widen(wish)))];
-}
-
-const idOf = (place: Place) => place.placeId;
 
 const withPhotosOf = (cards: BallotCard[], places: Place[]) =>
   places.map(place => {
@@ -99,12 +87,8 @@ export async function buildBallot(
   }
 
   const wish = { ...order, ownPlaces };
-  const { places: found, hasGoogleFailed } = await findPlaces(server, wish);
-  const kept = hasGoogleFailed ? await placesFromCache(server, wish) : [];
-  const picked = pickBallot({
-    ...wish,
-    places: [...found, ...differenceBy(kept, found, idOf)],
-  });
+  const { places, found, hasGoogleFailed } = await gatherPlaces(server, wish);
+  const picked = pickBallot({ ...wish, places });
   if (picked.length === 0) {
     return failed(
       hasGoogleFailed

@@ -3,11 +3,12 @@ import {
   BALLOT_SIZE,
   type BallotWish,
   candidatesFor,
-  conflictsWithNeeds,
   countNeeds,
+  pickBallot,
   type Place,
   widen,
   WIDEN_BELOW,
+  withoutConflicts,
 } from '../../domain';
 import type { Server } from '../core/server';
 import { ignoreFailure } from '../google/failure';
@@ -33,8 +34,11 @@ const placesIn = (findings: Finding[]) =>
 export function countCards(places: Place[], wish: BallotWish) {
   const needs = countNeeds(wish.members);
   const own = wish.ownPlaces?.length ?? 0;
-  const suitable = candidatesFor(places, wish).filter(
-    place => !conflictsWithNeeds(place, needs),
+  const suitable = withoutConflicts(
+    wish.isVaried
+      ? pickBallot({ ...wish, places }).slice(own)
+      : candidatesFor(places, wish),
+    needs,
   );
   const near = suitable.filter(
     place => place.distanceKm <= wish.filters.radiusKm,
@@ -98,9 +102,17 @@ function nextSearch(
     return inside;
   }
   const wider = bestFallback(widen(wish), findings, now);
-  const isHopeless =
-    (!wider || left === 1) && candidatesFor(places, wish).length === 0;
+  const isHopeless = !wider && candidatesFor(places, wish).length === 0;
   return isHopeless ? lastResort(wish, findings, now) : wider;
+}
+
+/** A conflict is dealt only when there is nothing else, which is not known while a search is left untried. */
+function placesToDeal(wish: BallotWish, findings: Finding[], now: number) {
+  const places = placesIn(findings);
+  return countCards(places, wish).all === 0 &&
+    bestFallback(widen(wish), findings, now)
+    ? withoutConflicts(places, countNeeds(wish.members))
+    : places;
 }
 
 /** Asks Google for places to build a ballot from: up to three searches at once, then up to three more while it is short. */
@@ -125,7 +137,7 @@ export async function findPlaces(
     answers.push(await run(search));
   }
   return {
-    places: placesIn(compact(answers)),
+    places: placesToDeal(wish, compact(answers), startedAt),
     hasGoogleFailed: !answers.every(Boolean),
   };
 }

@@ -1,0 +1,61 @@
+import { pickBallot } from '../../domain';
+import {
+  aMember,
+  aPlace,
+  aWish,
+  fridayAtSeven,
+} from '../../domain/places/testing/samplePlaces';
+import { findPlaces } from './findPlaces';
+
+const grill = aPlace('grill', {
+  types: ['barbecue_restaurant'],
+  priceLevel: 4,
+  km: 1.4,
+});
+const unpriced = kind =>
+  aPlace(kind, { types: [`${kind}_restaurant`], km: 1.5 });
+
+/** All these places lie in the doubled radius only. As at Google, naming a price hides the unpriced. */
+async function ballotFrom(town, cuisines) {
+  const search = async ({ radiusKm, types, withoutTypes = [], prices }) => ({
+    hasMore: false,
+    places: town.filter(
+      place =>
+        radiusKm > 1 &&
+        place.types.some(type => types.includes(type)) &&
+        !place.types.some(type => withoutTypes.includes(type)) &&
+        (!prices || place.priceLevel),
+    ),
+  });
+  const wish = aWish({ cuisines, priceMin: 4, radiusKm: 1 }, [
+    aMember({ diets: ['vegetarian'] }),
+  ]);
+  const { places } = await findPlaces(
+    { google: { search }, now: () => fridayAtSeven },
+    wish,
+  );
+  return pickBallot({ ...wish, places }).map(card => card.placeId);
+}
+
+test('the last search looks for a place that suits everyone, not for one that conflicts', async () => {
+  expect(
+    await ballotFrom(
+      [grill, unpriced('thai')],
+      ['barbecue', 'thai', 'spanish'],
+    ),
+  ).toEqual(['thai']);
+});
+
+test('a conflict that turns up by chance is not dealt while an alternative may be unseen', async () => {
+  const thaiGrill = { ...grill, types: ['thai_restaurant', ...grill.types] };
+  expect(
+    await ballotFrom(
+      [thaiGrill, unpriced('greek')],
+      ['thai', 'spanish', 'greek'],
+    ),
+  ).not.toContain('grill');
+});
+
+test('a conflict is dealt once the searches have shown that there is nothing else', async () => {
+  expect(await ballotFrom([grill], ['barbecue', 'thai'])).toEqual(['grill']);
+});
