@@ -2,6 +2,8 @@ import { OpenBills } from '../../bills/OpenBills';
 import { Loaded, Screen, SkeletonCard } from '../../components';
 import { useInviteLinks } from '../../groups/join/useInviteLinks';
 import { useLostGroups } from '../../groups/useLostGroups';
+import { TonightLink } from '../../picks/tonight/TonightLink';
+import { TonightPicks } from '../../picks/tonight/TonightPicks';
 import { AfterDinnerCard } from '../../visits/AfterDinnerCard';
 import { Greeting } from '../components/Greeting';
 import { GroupList } from '../components/GroupList';
@@ -29,8 +31,21 @@ export default function HomeScreen() {
       <QuickActions />
       <AfterDinnerCard />
       <OpenBills />
-      <Loaded source={groups} empty={<HowItWorks />}>
-        {loaded => <GroupList groups={loaded} />}
+      <Loaded
+        source={groups}
+        empty={
+          <>
+            <TonightPicks title="Tonight’s three picks" />
+            <HowItWorks />
+          </>
+        }
+      >
+        {loaded => (
+          <>
+            <TonightLink />
+            <GroupList groups={loaded} />
+          </>
+        )}
       </Loaded>
     </Screen>
   );

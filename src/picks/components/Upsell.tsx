@@ -1,0 +1,83 @@
+import { DishFan } from '../../auth/components/DishFan';
+import {
+  Button,
+  Card,
+  GradientHeader,
+  IconCircle,
+  ListRow,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../components';
+import { CuisineChart } from '../insights/CuisineChart';
+import { TonightLink } from '../tonight/TonightLink';
+
+const perks = [
+  {
+    dish: 'heart',
+    title: 'Places you’ll love, and why',
+    subtitle: 'Learned from your votes, reviews and favourites.',
+  },
+  {
+    dish: 'party',
+    title: 'Picks for the whole group',
+    subtitle: 'Three places for all your tastes, ready for a vote.',
+  },
+  {
+    dish: 'chart',
+    title: 'Group insights',
+    subtitle: 'What you all like, and what dinner usually costs.',
+  },
+] as const;
+
+const exampleCuisines = [
+  { cuisine: 'thai', fans: 5 },
+  { cuisine: 'pizza', fans: 4 },
+  { cuisine: 'mexican', fans: 2 },
+] as const;
+
+export function Upsell({ onUnlock }: { onUnlock(): void }) {
+  return (
+    <Screen
+      hero={
+        <GradientHeader overlap>
+          <Stack align="center" gap="xs">
+            <DishFan />
+            <Text variant="hero" tone="white" align="center" heading>
+              Picks that know your taste
+            </Text>
+            <Text tone="white" align="center">
+              With Premium, every vote makes them better.
+            </Text>
+          </Stack>
+        </GradientHeader>
+      }
+      footer={
+        <Button
+          label="Unlock with Premium"
+          icon="sparkles"
+          variant="gradient"
+          onPress={onUnlock}
+        />
+      }
+    >
+      <Card>
+        {perks.map(({ dish, ...words }) => (
+          <ListRow
+            key={dish}
+            leading={<IconCircle dish={dish} size={48} />}
+            {...words}
+          />
+        ))}
+      </Card>
+      <CuisineChart
+        cuisines={exampleCuisines}
+        memberCount={5}
+        note="An example, for a group of five."
+      />
+      <SectionHeader title="Always free" />
+      <TonightLink />
+    </Screen>
+  );
+}
