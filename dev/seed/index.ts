@@ -1,3 +1,4 @@
+import { seedPicks } from './picks';
 import { seedVisits } from './visits';
 import { seedPremium } from './premium';
 import { seedPlans } from './plans';
@@ -20,6 +21,7 @@ const parts: ((cast: Cast) => Promise<void>)[] = [
   seedBills,
   seedPolls,
   seedChat,
+  seedPicks,
 ];
 
 /** A lived-in start, made through the real actions. */
