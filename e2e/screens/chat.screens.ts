@@ -102,4 +102,21 @@ test('Chat, empty and awkward', async ({ server, openPhone }) => {
   ]);
   await messageField(page).fill('So hungry. '.repeat(190));
   await shootWith(phone, 'hungry', 'chat-awkward');
+
+  // The composer lets through nothing that the rules refuse, so this lengthens a message in the stored outbox.
+  await phone.setOffline(true);
+  await say(page, 'Anyone?');
+  await expect(bubble(page, 'Anyone?')).toBeVisible();
+  await page.evaluate(key => {
+    sessionStorage[key] = sessionStorage[key].replace(
+      '?',
+      '?'.padEnd(2000, '\u200B'),
+    );
+  }, `phone/account/${maya.uid}/outbox`);
+  await phone.restart();
+  await phone.setOffline(false);
+  await openChat(page);
+  await shootWith(phone, 'Discard', 'chat-failed');
+  await tap(page, 'Discard');
+  await expect(bubble(page, 'Anyone?')).toHaveCount(0);
 });

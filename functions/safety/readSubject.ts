@@ -1,4 +1,4 @@
-import type { Report, ReportSubject } from '../../domain';
+import { type Report, type ReportSubject, reviewIdOf } from '../../domain';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
 
@@ -9,7 +9,10 @@ export async function readSubject(
   reporterId: string,
 ): Promise<Pick<Report, 'authorId' | 'text'> | undefined> {
   if (subject.kind === 'review') {
-    return undefined;
+    const { authorId, placeId } = subject;
+    const id = reviewIdOf({ userId: authorId, placeId });
+    const review = (await server.db.reviews().doc(id).get()).data();
+    return review && { authorId, text: review.text };
   }
   const { groupId, messageId } = subject;
   await readGroupAs(server, groupId, reporterId);

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { freshId, startTestServer } from '../../dev/testing';
-import { DAY } from '../../domain';
+import { DAY, reviewIdOf } from '../../domain';
 import { deleteMessage, sendMessage } from '../../src/api/chat';
 import { recordsOf } from '../core/database';
 
@@ -41,6 +41,24 @@ test('only another member can report a message', async () => {
     reason: 'notMember',
   });
   await expect(report(jonas)).rejects.toMatchObject({ reason: 'ownWords' });
+});
+
+test('anyone signed in can report a review that exists', async () => {
+  const key = { userId: jonas.uid, placeId: 'kumo' };
+  await server.db
+    .reviews()
+    .doc(reviewIdOf(key))
+    .set({ ...key, text: 'Eat at mine instead' });
+  const stranger = await server.person();
+  const review = { kind: 'review', authorId: jonas.uid, placeId: 'kumo' };
+  await report(stranger, review);
+
+  expect(await reportsBy(stranger)).toMatchObject([
+    { authorId: jonas.uid, text: 'Eat at mine instead' },
+  ]);
+  await expect(
+    report(stranger, { ...review, placeId: 'forno' }),
+  ).rejects.toMatchObject({ reason: 'notFound' });
 });
 
 test('the 21st report of a day is refused', async () => {

@@ -14,13 +14,15 @@ export function ChatTab({ group }: { group: Group }) {
   const { lines, history } = useChat(group);
   const [chosen, setChosen] = useState<Post>();
   const list = useRef<FlatList<Line>>(null);
+  // A page of nothing but blocked people's messages still needs the list, to reach the page before.
+  const hasList = Boolean(lines.data?.length) || history.hasMore;
   const showLatest = () =>
     list.current?.scrollToOffset({ offset: 0, animated: false });
 
   return (
     <>
       <Screen
-        scroll={!lines.data?.length}
+        scroll={!hasList}
         padded={false}
         footer={<Composer group={group} onSent={showLatest} />}
       >
@@ -28,11 +30,13 @@ export function ChatTab({ group }: { group: Group }) {
           source={lines}
           skeleton={<ChatSkeleton />}
           empty={
-            <EmptyState
-              dish="speech"
-              title="Say hello"
-              hint="Talk it over here. Votes, winners and plans show up too."
-            />
+            hasList ? undefined : (
+              <EmptyState
+                dish="speech"
+                title="Say hello"
+                hint="Talk it over here. Votes, winners and plans show up too."
+              />
+            )
           }
         >
           {shown => (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { type Group, isUnreadBy } from '../../domain';
 import { messagesFeed } from '../api/chat';
@@ -27,7 +28,8 @@ export function useChat(group: Group) {
   if (history.isLive && newAfter === undefined) {
     setNewAfter(unread ? reader.readUpTo : Infinity);
   }
-  useAnnouncement(unread && `${senderOf(group, unread).name}: ${unread.body}`);
+  const arrival = unread && `${senderOf(group, unread).name}: ${unread.body}`;
+  useAnnouncement(useIsFocused() ? arrival : undefined);
   useMarkRead(groupId, heard);
 
   const timeline = useMemo(

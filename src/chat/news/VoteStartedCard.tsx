@@ -1,5 +1,5 @@
-import { Card, IconCircle, ListRow } from '../../components';
-import { Countdown } from '../../time';
+import { Card, IconCircle, ListRow, Text } from '../../components';
+import { CountdownText } from '../../time';
 import { useMyOpenVotes } from '../../votes/overview';
 
 type Props = { title: string; voteId: string; onPress(): void };
@@ -8,14 +8,23 @@ export function VoteStartedCard({ title, voteId, onPress }: Props) {
   // Home already listens to these, so a chat full of old votes reads none of them.
   const openVotes = useMyOpenVotes().data;
   const open = openVotes?.find(({ id }) => id === voteId);
+  const progress = open ? 'Voting now' : 'See the vote';
   return (
     <Card padding="md">
       <ListRow
-        leading={<IconCircle dish="ballot" size={44} />}
+        leading={<IconCircle dish="ballot" size={48} />}
         title={title}
-        subtitle={openVotes && (open ? 'Voting now' : 'See how it went')}
-        trailing={open && <Countdown deadline={open.deadline} />}
-        chevron={!open}
+        subtitle={
+          open ? (
+            <Text variant="label" tone="action">
+              {progress} · <CountdownText deadline={open.deadline} />
+            </Text>
+          ) : (
+            progress
+          )
+        }
+        label={`${title}, ${progress}`}
+        chevron
         onPress={onPress}
       />
     </Card>

@@ -17,6 +17,7 @@ export function WinnerNewsCard({ news, onPress }: Props) {
     <Card tone="tint" padding="md">
       <PlaceRow
         place={news.placeId}
+        photoSize={48}
         overline={headlines[news.how]}
         subtitle={<GoogleCredit />}
         trailing={<Icon name="trophy" tone="action" />}

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import {
   choiceSchema,
+  favouriteChangeSchema,
   groupKeySchema,
   idSchema,
   voteKeySchema,
 } from '../../../domain';
 import { sendBallot } from '../../api/ballots';
 import { sendMessage } from '../../api/chat';
+import { sendFavourite } from '../../api/favourites';
 import type { Backend } from '../../services';
 
 export const messageParcelSchema = groupKeySchema.extend({
@@ -25,6 +27,7 @@ export const parcelSchema = z.discriminatedUnion('kind', [
     castAt: z.number(),
   }),
   messageParcelSchema,
+  favouriteChangeSchema.extend({ kind: z.literal('favourite') }),
 ]);
 
 export type Parcel = z.infer<typeof parcelSchema>;
@@ -40,5 +43,7 @@ export function deliver(
       return sendBallot(backend, userId, parcel);
     case 'message':
       return sendMessage(backend, userId, parcel);
+    case 'favourite':
+      return sendFavourite(backend, userId, parcel);
   }
 }
