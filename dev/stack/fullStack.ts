@@ -51,7 +51,7 @@ const serveDesk = (state: DeskState, onChange: () => void) =>
     ports.desk,
   );
 
-/** Does what Firebase Hosting's rewrite does in production. */
+/** Does what the link domain's rewrite does in production. */
 const serveLinkHost = () =>
   serve(
     createProxyMiddleware({ target: `${stackAddress.functionsUrl}/site` }),
