@@ -51,7 +51,7 @@ const serveDesk = (state: DeskState, onChange: () => void) =>
     ports.desk,
   );
 
-/** Does what the link domain's rewrite does in production. */
+/** Stands in for the link domain, which leads to the `site` function. */
 const serveLinkHost = () =>
   serve(
     createProxyMiddleware({ target: `${stackAddress.functionsUrl}/site` }),

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Appear } from '../motion/Appear';
 import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../../theme';
@@ -22,7 +22,8 @@ export function ToastCard({
   const { icon, accent } = noticeLooks[tone];
   useAnnouncement(message);
   return (
-    <View
+    <Appear
+      effect="fade"
       style={[
         styles.card,
         !action && styles.untouchable,
@@ -48,7 +49,7 @@ export function ToastCard({
           }}
         />
       )}
-    </View>
+    </Appear>
   );
 }
 

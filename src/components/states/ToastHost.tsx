@@ -6,5 +6,12 @@ function CustomContent({ message }: { message: MessageOptions }) {
 
 /** Where toasts appear; mount it once, after the navigator. */
 export function ToastHost() {
-  return <FlashMessage position="top" MessageComponent={CustomContent} />;
+  // The library's own slide would take away a toast raised while the last one is leaving.
+  return (
+    <FlashMessage
+      position="top"
+      animated={false}
+      MessageComponent={CustomContent}
+    />
+  );
 }
