@@ -1,3 +1,4 @@
+export * from './contact';
 export * from './cuisines';
 export * from './geography';
 export * from './kindOf';
@@ -6,3 +7,4 @@ export * from './placeTypes';
 export * from './priceSigns';
 export * from './records';
 export * from './requests';
+export * from './weekHours';

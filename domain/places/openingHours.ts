@@ -13,17 +13,20 @@ export type OpenStatus =
 
 type Hours = Pick<Place, 'periods' | 'timeZone'>;
 
-const minuteOfWeek = ({ day = 0, hour = 0, minute = 0 }: Partial<WeekTime>) =>
-  (day * 24 + hour) * 60 + minute;
+export const minuteOfWeek = ({
+  day = 0,
+  hour = 0,
+  minute = 0,
+}: Partial<WeekTime>) => (day * 24 + hour) * 60 + minute;
 
 const minutesBetween = (from: number, to: number) =>
   (((to - from) % WEEK_MINUTES) + WEEK_MINUTES) % WEEK_MINUTES;
 
-function minutesLeftIn({ open, close = open }: OpeningPeriod, minute: number) {
-  const start = minuteOfWeek(open);
-  const length = minutesBetween(start, minuteOfWeek(close)) || WEEK_MINUTES;
-  return length - minutesBetween(start, minute);
-}
+export const lengthOfPeriod = ({ open, close = open }: OpeningPeriod) =>
+  minutesBetween(minuteOfWeek(open), minuteOfWeek(close)) || WEEK_MINUTES;
+
+const minutesLeftIn = (period: OpeningPeriod, minute: number) =>
+  lengthOfPeriod(period) - minutesBetween(minuteOfWeek(period.open), minute);
 
 /** Runs on through periods that touch, such as one that ends at midnight and the next day's. */
 function minutesUntilClose(periods: OpeningPeriod[], minute: number) {

@@ -48,8 +48,8 @@ test.describe('in motion', () => {
     await tapThrough(page, vote.names.slice(0, 1), 0);
     await shootAt('Ballots aren’t secret', 'swipe');
     await topCard(page).click();
-    await shootAt(vote.cards[1].address, 'place-sheet');
-    await button(page, 'Close').click();
+    await shootAt(vote.cards[1].address, 'place');
+    await button(page, 'Back').click();
     await drag(topCard(page), 115);
     await shoot(phone, 'vote-swipe-yes');
     await page.mouse.up();

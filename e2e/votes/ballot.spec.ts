@@ -101,7 +101,8 @@ test('a tap shows more and a small drag springs back, and neither casts anything
 
   await topCard(page).click();
   await expect(words(page, cards[0].address)).toBeVisible();
-  await button(page, 'Close').click();
+  await expect(heading(page, /^On the ballot in/)).toBeVisible();
+  await button(page, 'Back').click();
   await drag(topCard(page), 25);
   await page.mouse.up();
 

@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { copyNameToReviews } from './copyNameToReviews';
 
-export const reviews: Feature = {};
+export const reviews: Feature = { triggers: [copyNameToReviews] };

@@ -1,14 +1,14 @@
 import { serverTimestamp } from 'firebase/firestore';
 import {
   collections,
-  type Review,
+  Refusal,
   reviewIdOf,
   type ReviewKey,
   type Verdict,
 } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
-import { changeRecord, deleteRecord, writeRecord } from './records';
+import { changeRecord, deleteRecord, readRecord, writeRecord } from './records';
 
 export const REVIEWS_PER_PAGE = 10;
 
@@ -22,28 +22,31 @@ export const reviewsFeed = (placeId: string) =>
 export const reviewFeed = (key: ReviewKey) =>
   recordFeed(collections.reviews(), reviewIdOf(key));
 
-export const postReview = (
-  backend: Backend,
-  review: ReviewKey & Verdict & Pick<Review, 'authorName'>,
-) => {
-  const id = reviewIdOf(review);
-  return writeRecord(backend, collections.reviews(), id, {
-    ...review,
-    id,
-    createdAt: serverTimestamp(),
-    updatedAt: serverTimestamp(),
-  });
-};
-
-export const editReview = (
+/** Asks the server whether there is one and what its author is called, since another phone may have changed either. */
+export async function saveReview(
   backend: Backend,
   key: ReviewKey,
   verdict: Verdict,
-) =>
-  changeRecord(backend, collections.reviews(), reviewIdOf(key), {
-    ...verdict,
-    updatedAt: serverTimestamp(),
-  });
+) {
+  const id = reviewIdOf(key);
+  const [earlier, author] = await Promise.all([
+    readRecord(backend, collections.reviews(), id),
+    readRecord(backend, collections.users(), key.userId),
+  ]);
+  if (!author) {
+    throw new Refusal('signedOut');
+  }
+  const change = { ...verdict, updatedAt: serverTimestamp() };
+  await (earlier
+    ? changeRecord(backend, collections.reviews(), id, change)
+    : writeRecord(backend, collections.reviews(), id, {
+        ...key,
+        ...change,
+        id,
+        authorName: author.displayName,
+        createdAt: serverTimestamp(),
+      }));
+}
 
 export const deleteReview = (backend: Backend, key: ReviewKey) =>
   deleteRecord(backend, collections.reviews(), reviewIdOf(key));

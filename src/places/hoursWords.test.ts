@@ -30,3 +30,11 @@ test.each([
 test('a place with no hours is called neither open nor closed', () => {
   expect(read({}, '08T19:00')).toBe('Hours unknown');
 });
+
+test.each([
+  ['CLOSED_PERMANENTLY', 'Closed for good'],
+  ['CLOSED_TEMPORARILY', 'Closed for the time being'],
+])('a place that is %s is never called open, whatever its hours', (businessStatus, lead) => {
+  const periods = [{ open: { day: 0, hour: 0, minute: 0 } }];
+  expect(hoursWords({ businessStatus, periods }, 0)).toEqual({ lead, tone: 'error' });
+});

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { DAY, openStatus, type Place } from '../../domain';
+import { DAY, isTrading, openStatus, type Place } from '../../domain';
 import { timeWords } from '../time/words';
 
 interface HoursWords {
@@ -15,10 +15,24 @@ function whenWords(time: number, from: number, timeZone: string) {
   return day + timeWords(onWall.valueOf());
 }
 
+/** Google goes on listing the hours of a place that has shut. */
+function closureWords(place: Pick<Place, 'businessStatus'>) {
+  if (isTrading(place)) {
+    return undefined;
+  }
+  return place.businessStatus === 'CLOSED_PERMANENTLY'
+    ? 'Closed for good'
+    : 'Closed for the time being';
+}
+
 export function hoursWords(
-  place: Pick<Place, 'periods' | 'timeZone'>,
+  place: Pick<Place, 'periods' | 'timeZone' | 'businessStatus'>,
   at: number,
 ): HoursWords {
+  const closure = closureWords(place);
+  if (closure) {
+    return { lead: closure, tone: 'error' };
+  }
   const status = openStatus(place, at);
   switch (status.state) {
     case 'open':

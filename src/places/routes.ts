@@ -1,6 +1,7 @@
 import type { VoteKey } from '../../domain';
 import type { Screens } from '../types/navigation';
 import PickPlacesScreen from './screens/PickPlacesScreen';
+import PlaceScreen from './screens/PlaceScreen';
 
 export type PlaceRoutes = {
   /** Opened from a vote, the page also says what that vote knows of the place. */
@@ -10,5 +11,6 @@ export type PlaceRoutes = {
 };
 
 export const placeScreens: Screens<PlaceRoutes> = {
+  Place: { component: PlaceScreen },
   PickPlaces: { component: PickPlacesScreen },
 };

@@ -41,6 +41,13 @@ export function usePlacePicker({
       where.requireCenter();
     },
 
+    clearSearch: () => setText(''),
+
+    open(place: Place) {
+      dispatch(placesLearned([place]));
+      navigation.navigate('Place', { placeId: place.placeId });
+    },
+
     add(place: Place) {
       dispatch(placesLearned([place]));
       setPicked(union(pickedIds, [place.placeId]).slice(-max));

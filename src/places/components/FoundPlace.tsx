@@ -1,5 +1,7 @@
+import { isTrading } from '../../../domain';
 import { Card, IconButton, Pill, Text } from '../../components';
 import type { ShownPlace } from '../placeWords';
+import { OpenStatus } from './OpenStatus';
 import { PlaceFacts } from './PlaceFacts';
 import { PlaceRow } from './PlaceRow';
 
@@ -8,20 +10,23 @@ type Props = {
   isPicked: boolean;
   canAdd: boolean;
   onAdd(): void;
+  onOpen(): void;
 };
 
-/** A match in a search by name. Its address tells a chain's branches apart. */
-export function FoundPlace({ place, isPicked, canAdd, onAdd }: Props) {
+/** A place that can be picked. Its address tells a chain's branches apart. */
+export function FoundPlace({ place, isPicked, canAdd, onAdd, onOpen }: Props) {
   return (
     <Card padding="md">
       <PlaceRow
         place={place}
+        onPress={onOpen}
         subtitle={
           <>
             <PlaceFacts place={place} />
             <Text variant="caption" tone="muted" numberOfLines={1}>
               {place.address}
             </Text>
+            {!isTrading(place) && <OpenStatus place={place} inline />}
           </>
         }
         accessory={
@@ -32,7 +37,7 @@ export function FoundPlace({ place, isPicked, canAdd, onAdd }: Props) {
               icon="add"
               variant="tinted"
               label={`Add ${place.name}`}
-              disabled={!canAdd}
+              disabled={!canAdd || !isTrading(place)}
               onPress={onAdd}
             />
           )

@@ -6,12 +6,13 @@ import { usePlacePhoto } from '../usePlacePhoto';
 type Props = TextProps & {
   /** Left out under a list, whose thumbnails leave their authors to the larger view. */
   place?: Place | null;
-  photoIndex?: number;
+  /** For a page whose photos carry their own credits. */
+  withoutPhoto?: boolean;
 };
 
 /** Google's terms ask for this wherever its content shows. */
-export function GoogleCredit({ place, photoIndex = 0, ...text }: Props) {
-  const author = usePlacePhoto(place, photoIndex).author?.name;
+export function GoogleCredit({ place, withoutPhoto, ...text }: Props) {
+  const author = usePlacePhoto(withoutPhoto ? null : place).author?.name;
   const providers = place?.attributions?.map(({ name }) => name) ?? [];
   return (
     <Text variant="caption" tone="muted" {...text}>

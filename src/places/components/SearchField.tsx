@@ -2,7 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
-import { FormField, IconButton, type TextFieldProps } from '../../components';
+import {
+  FormField,
+  IconButton,
+  Row,
+  type TextFieldProps,
+} from '../../components';
 
 type Query = { text: string };
 
@@ -12,11 +17,13 @@ type Props = Pick<
 > & {
   schema: z.ZodType<Query, Query>;
   onSearch(text: string): void;
+  /** Given, a button empties the field once it has searched. */
+  onClear?(): void;
 };
 
 /** Searches when told to rather than at each letter, since Google bills every search. */
-export function SearchField({ schema, onSearch, ...field }: Props) {
-  const { control, handleSubmit } = useForm({
+export function SearchField({ schema, onSearch, onClear, ...field }: Props) {
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { text: '' },
   });
@@ -32,12 +39,25 @@ export function SearchField({ schema, onSearch, ...field }: Props) {
       autoCorrect={false}
       onSubmitEditing={() => search()}
       trailing={
-        <IconButton
-          icon="search"
-          label="Search"
-          tone="action"
-          onPress={search}
-        />
+        <Row gap="none">
+          {onClear && formState.isSubmitted && (
+            <IconButton
+              icon="close"
+              label="Clear the search"
+              tone="hint"
+              onPress={() => {
+                reset();
+                onClear();
+              }}
+            />
+          )}
+          <IconButton
+            icon="search"
+            label="Search"
+            tone="action"
+            onPress={search}
+          />
+        </Row>
       }
       {...field}
     />

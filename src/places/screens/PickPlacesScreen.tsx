@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { requests } from '../../../domain';
+import { type Place, requests } from '../../../domain';
 import {
   Button,
   EmptyState,
@@ -9,6 +9,7 @@ import {
   Screen,
   Stack,
 } from '../../components';
+import { FavouritesToPick } from '../../favourites/FavouritesToPick';
 import { SearchCenterButton, SearchCenterSheet } from '../../location';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
@@ -22,9 +23,19 @@ const querySchema = requests.searchPlaces.pick({ text: true });
 
 export default function PickPlacesScreen(props: ScreenProps<'PickPlaces'>) {
   const { max } = props.route.params;
-  const { where, pickedIds, isFull, found, withDistance, search, add, remove } =
-    usePlacePicker(props);
+  const { where, pickedIds, found, ...picker } = usePlacePicker(props);
   const hasPicks = pickedIds.length > 0;
+
+  const rowFor = (place: Place) => (
+    <FoundPlace
+      key={place.placeId}
+      place={picker.withDistance(place)}
+      isPicked={pickedIds.includes(place.placeId)}
+      canAdd={!picker.isFull}
+      onAdd={() => picker.add(place)}
+      onOpen={() => picker.open(place)}
+    />
+  );
 
   return (
     <Screen
@@ -35,9 +46,9 @@ export default function PickPlacesScreen(props: ScreenProps<'PickPlaces'>) {
               label="Name of a place"
               hideLabel
               placeholder="Search by name"
-              autoFocus={!hasPicks}
               schema={querySchema}
-              onSearch={search}
+              onSearch={picker.search}
+              onClear={picker.clearSearch}
             />
             <Row justify="between">
               <SearchCenterButton where={where} />
@@ -49,7 +60,11 @@ export default function PickPlacesScreen(props: ScreenProps<'PickPlaces'>) {
       footer={
         <>
           {hasPicks && (
-            <PickedPlaces placeIds={pickedIds} max={max} onRemove={remove} />
+            <PickedPlaces
+              placeIds={pickedIds}
+              max={max}
+              onRemove={picker.remove}
+            />
           )}
           <Button label="Done" onPress={props.navigation.goBack} />
         </>
@@ -65,24 +80,22 @@ export default function PickPlacesScreen(props: ScreenProps<'PickPlaces'>) {
                 hint="Check the spelling, or look somewhere else."
               />
             ) : (
-              places.map(place => (
-                <FoundPlace
-                  key={place.placeId}
-                  place={withDistance(place)}
-                  isPicked={pickedIds.includes(place.placeId)}
-                  canAdd={!isFull}
-                  onAdd={() => add(place)}
-                />
-              ))
+              places.map(rowFor)
             )
           }
         </Loaded>
       ) : (
-        <EmptyState
-          dish="search"
-          title="Got somewhere in mind?"
-          hint="Find an old favourite, or that new place you’ve been meaning to try."
-        />
+        <FavouritesToPick
+          empty={
+            <EmptyState
+              dish="search"
+              title="Got somewhere in mind?"
+              hint="Find that new place you’ve been meaning to try. Your favourites show here too."
+            />
+          }
+        >
+          {rowFor}
+        </FavouritesToPick>
       )}
       <SearchCenterSheet where={where} />
     </Screen>

@@ -17,13 +17,13 @@ import {
 } from '../../components';
 import { formatDistance } from '../../places';
 import { Countdown } from '../../time';
-import { PlaceSheet, usePlaceSheet } from '../components/PlaceSheet';
 import { Stage } from '../components/Stage';
 import { RankList } from '../rank/RankList';
 import { SwipeDeck } from '../swipe/SwipeDeck';
 import { SwipeReview } from '../swipe/SwipeReview';
 import { useMealWords } from '../useMealWords';
 import type { MyBallot } from '../useMyBallot';
+import { useOpenPlace } from '../useOpenPlace';
 import { AloneDialog } from './AloneDialog';
 import { BallotSmallPrint } from './BallotSmallPrint';
 import { useBallot } from './useBallot';
@@ -38,7 +38,7 @@ interface Props {
 
 export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
   const { draft, ...ballot } = useBallot(vote, mine);
-  const { sheet, openPlace } = usePlaceSheet();
+  const openPlace = useOpenPlace(vote);
   const hasLargeText = useWindowDimensions().fontScale > 1;
   const meal = useMealWords(vote);
   const isRanking = vote.mode === 'rank';
@@ -123,7 +123,6 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
           <SwipeReview {...swiping} onStartOver={ballot.startOver} />
         )}
       </Screen>
-      <PlaceSheet vote={vote} {...sheet} />
       <AloneDialog groupId={group.id} {...ballot.aloneWarning} />
     </Stage>
   );

@@ -29,7 +29,7 @@ export function VoteLoaded<Data>({
     <EmptyState
       dish="lock"
       title="This vote is no longer here"
-      hint="Its group was deleted, or you’re not in it any more."
+      hint="Its dinner was called off, or you’re no longer in its group."
       action={{
         label: 'Go to Home',
         onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),

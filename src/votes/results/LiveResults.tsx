@@ -84,13 +84,7 @@ export function LiveResults({
         <Divider />
         <MyBallotRow mine={mine} onVote={isOver ? undefined : onVote} />
       </Card>
-      <Standings
-        vote={vote}
-        group={group}
-        count={count}
-        ballots={ballots}
-        preview={5}
-      />
+      <Standings vote={vote} count={count} preview={5} />
       {tie && !isOver && (
         <Notice
           icon="git-compare"

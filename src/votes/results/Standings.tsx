@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
-import type { Ballot, Count, Group, Vote } from '../../../domain';
+import type { Count, Vote } from '../../../domain';
 import { Button, Card, Stack } from '../../components';
 import { durations, spacing } from '../../theme';
-import { PeopleLine } from '../components/PeopleLine';
-import { PlaceSheet, usePlaceSheet } from '../components/PlaceSheet';
+import { useOpenPlace } from '../useOpenPlace';
 import { StandingRow } from './StandingRow';
-import { supportersOf } from './supportersOf';
 
 const CHANGE_PLACES = LinearTransition.duration(durations.entrance);
 
 interface Props {
   vote: Vote;
-  group: Group;
   count: Count;
-  ballots: Ballot[];
   /** How many show until the rest are asked for. */
   preview: number;
 }
@@ -23,53 +19,40 @@ interface Props {
 /** The bar chart. Each row opens its place, with who backed it. */
 export function Standings({
   vote,
-  group,
   count: { standings, ballotCount },
-  ballots,
   preview,
 }: Props) {
   const [isWhole, setWhole] = useState(standings.length <= preview + 1);
-  const { sheet, openPlace } = usePlaceSheet();
+  const openPlace = useOpenPlace(vote);
   const topScore = standings[0]?.score;
   return (
-    <>
-      <Card>
-        <Stack role="list" aria-label="Standings">
-          {(isWhole ? standings : standings.slice(0, preview)).map(standing => (
-            <Animated.View
-              key={standing.placeId}
-              role="listitem"
-              layout={CHANGE_PLACES}
-            >
-              <StandingRow
-                {...standing}
-                vote={vote}
-                ballotCount={ballotCount}
-                isLeading={standing.score > 0 && standing.score === topScore}
-                onOpen={openPlace}
-              />
-            </Animated.View>
-          ))}
-        </Stack>
-        {!isWhole && (
-          <Button
-            variant="link"
-            label={`Show all ${standings.length}`}
-            onPress={() => setWhole(true)}
-            style={styles.more}
-          />
-        )}
-      </Card>
-      <PlaceSheet vote={vote} {...sheet}>
-        {sheet.placeId ? (
-          <PeopleLine
-            group={group}
-            userIds={supportersOf(sheet.placeId, ballots)}
-            did={vote.mode === 'swipe' ? 'said yes' : 'put it first'}
-          />
-        ) : null}
-      </PlaceSheet>
-    </>
+    <Card>
+      <Stack role="list" aria-label="Standings">
+        {(isWhole ? standings : standings.slice(0, preview)).map(standing => (
+          <Animated.View
+            key={standing.placeId}
+            role="listitem"
+            layout={CHANGE_PLACES}
+          >
+            <StandingRow
+              {...standing}
+              vote={vote}
+              ballotCount={ballotCount}
+              isLeading={standing.score > 0 && standing.score === topScore}
+              onOpen={openPlace}
+            />
+          </Animated.View>
+        ))}
+      </Stack>
+      {!isWhole && (
+        <Button
+          variant="link"
+          label={`Show all ${standings.length}`}
+          onPress={() => setWhole(true)}
+          style={styles.more}
+        />
+      )}
+    </Card>
   );
 }
 

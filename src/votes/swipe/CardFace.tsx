@@ -2,7 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { BallotCard } from '../../../domain';
 import { Scrim, Stack, Text } from '../../components';
-import { GoogleCredit, PlaceFacts, PlacePhoto, RatingPill } from '../../places';
+import {
+  GoogleCredit,
+  OpenStatus,
+  PlaceFacts,
+  PlacePhoto,
+  RatingPill,
+} from '../../places';
 import { makeStyles, radii, spacing, touchSize } from '../../theme';
 import { CardNotes } from '../components/CardNotes';
 
@@ -34,7 +40,8 @@ export const CardFace = memo(({ card, mealAt }: Props) => {
         </Scrim>
       </View>
       <Stack gap="sm" padding="lg">
-        <CardNotes place={card} mealAt={mealAt} />
+        <OpenStatus place={card} at={mealAt} />
+        <CardNotes card={card} />
         <View style={styles.credit}>
           <GoogleCredit place={card} />
         </View>

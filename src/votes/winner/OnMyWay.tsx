@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import {
   type Dinner,
   type Group,
   type Vote,
   whoIsComing,
 } from '../../../domain';
-import { Appear, Button, Card, Notice } from '../../components';
+import { Appear, Button, Card, Notice, Row } from '../../components';
 import { useAction, useUserId } from '../../store';
 import { PeopleLine } from '../components/PeopleLine';
 
@@ -13,6 +14,9 @@ interface Props {
   group: Group;
   dinner: Dinner | null | undefined;
   isOver: boolean;
+  isOn: boolean;
+  /** Shares the button's row. */
+  children: ReactNode;
 }
 
 export function OnMyWay({
@@ -20,6 +24,8 @@ export function OnMyWay({
   group,
   dinner,
   isOver,
+  isOn,
+  children,
 }: Props) {
   const announce = useAction('announceOnMyWay');
   const comingIds = dinner ? whoIsComing(dinner) : [];
@@ -27,14 +33,18 @@ export function OnMyWay({
   const coming = `${amComing || comingIds.length > 1 ? 'are' : 'is'} on the way`;
   return (
     <>
-      {!isOver && !amComing && (
-        <Button
-          variant="tinted"
-          icon="walk"
-          label="On my way"
-          onPress={() => announce.run({ groupId, dinnerId })}
-        />
-      )}
+      <Row gap="md" align="stretch">
+        {isOn && !isOver && !amComing && (
+          <Button
+            grow
+            variant="tinted"
+            icon="walk"
+            label="On my way"
+            onPress={() => announce.run({ groupId, dinnerId })}
+          />
+        )}
+        {children}
+      </Row>
       {announce.problem && !amComing && (
         <Notice tone="error" message={announce.problem.message} />
       )}

@@ -5,6 +5,7 @@ import {
   type Vote,
   type VoteResult,
 } from '../../../domain';
+import { useNewSplit } from '../../bills/useNewSplit';
 import {
   Button,
   Card,
@@ -17,9 +18,10 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Cautions, GoogleCredit, placeName, PlacePhoto } from '../../places';
-import { PlaceSheet, usePlaceSheet } from '../components/PlaceSheet';
+import { AddToPlanButton } from '../../plans/AddToPlanButton';
 import { TooLateNotice } from '../components/TooLateNotice';
 import { Standings } from '../results/Standings';
+import { useOpenPlace } from '../useOpenPlace';
 import { Celebration } from './Celebration';
 import { OnMyWay } from './OnMyWay';
 import { RunnerUp } from './RunnerUp';
@@ -39,7 +41,8 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
   const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const winner = useWinner(vote, group, winnerId);
-  const { sheet, openPlace } = usePlaceSheet();
+  const openPlace = useOpenPlace(vote);
+  const splitBill = useNewSplit(group);
   const place = winner.place.data;
   const name = placeName(winner.place);
 
@@ -99,7 +102,10 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
           group={group}
           dinner={winner.dinner}
           isOver={winner.isOver}
-        />
+          isOn={winner.isOn}
+        >
+          <AddToPlanButton vote={vote} placeId={winnerId} />
+        </OnMyWay>
         {winner.settleBy !== undefined && (
           <SettleOffer
             vote={vote}
@@ -113,7 +119,7 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
             <ListRow
               icon="location"
               title={place.address || name}
-              subtitle="Hours and how to reach them"
+              subtitle="Photos, hours and reviews"
               chevron
               onPress={() => openPlace(winnerId)}
             />
@@ -128,21 +134,25 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
             placeId={winner.runnerUpId}
           />
         ) : null}
+        {winner.isOn && (
+          <Card padding="md">
+            <ListRow
+              icon="receipt"
+              title="Split the bill"
+              subtitle="Work out who owes what"
+              chevron
+              onPress={() => splitBill(vote.dinnerId)}
+            />
+          </Card>
+        )}
         {result.ballotCount > 0 && (
           <>
             <SectionHeader title="Final standings" />
-            <Standings
-              vote={vote}
-              group={group}
-              count={result}
-              ballots={winner.ballots}
-              preview={3}
-            />
+            <Standings vote={vote} count={result} preview={3} />
           </>
         )}
         <GoogleCredit place={place} />
       </Screen>
-      <PlaceSheet vote={vote} {...sheet} />
       <Celebration voteId={vote.id} closedAt={result.closedAt} />
     </>
   );

@@ -4,6 +4,8 @@ import {
   directionsUrl,
   type Group,
   isDinnerOver,
+  isSuperseded,
+  isTooEarlyToSetOff,
   personIn,
   type Place,
   runnerUpOf,
@@ -32,8 +34,10 @@ export function useWinner(vote: Vote, group: Group, winnerId: string) {
   return {
     place: useVotePlace(vote, winnerId),
     dinner,
-    ballots,
     isOver,
+    /** False for a planned dinner that is still far off, was skipped or has had another vote. */
+    isOn:
+      !isTooEarlyToSetOff(dinner ?? vote, state.now) && !isSuperseded(state),
     supporters: supportersOf(winnerId, ballots).map(id => personIn(group, id)),
     settleBy: canSettle(state, userId) ? settleOfferEndsAt(vote) : undefined,
     runnerUpId:

@@ -1,0 +1,15 @@
+import { OWNER, type Rows, SIGNED_IN } from '../testing/row';
+
+export const rows: Rows = {
+  favourites: {
+    path: uid => `users/${uid}/favourites/a`,
+    record: userId => ({ userId, placeId: 'a', addedAt: 1 }),
+    change: { addedAt: 2 },
+    get: OWNER,
+    list: OWNER,
+    create: SIGNED_IN,
+    update: OWNER,
+    delete: OWNER,
+    refusedCreates: { 'another place’s id': { fields: { placeId: 'b' } } },
+  },
+};

@@ -1,0 +1,60 @@
+import { compact } from 'es-toolkit';
+import { useEffect } from 'react';
+import { favouriteFeed, favouritesFeed } from '../api/favourites';
+import { toast } from '../components';
+import {
+  parcelRemoved,
+  serverNow,
+  useAppDispatch,
+  useAppSelector,
+  useFeed,
+  useUserId,
+} from '../store';
+import { favouriteChanged, favouriteParcelId, withUnsent } from './changes';
+
+/** All hearts share the list's first page. Only one that may lie beyond it is read by itself. */
+function useStoredFavourite(placeId: string) {
+  const userId = useUserId();
+  const { data, hasMore } = useFeed(favouritesFeed(userId));
+  const listed = data?.find(favourite => favourite.placeId === placeId);
+  const beyond = useFeed(
+    !listed && hasMore ? favouriteFeed(userId, placeId) : undefined,
+  );
+  return listed ?? beyond.data;
+}
+
+export function useFavourite(placeId: string) {
+  const dispatch = useAppDispatch();
+  const parcelId = favouriteParcelId(placeId);
+  const stored = useStoredFavourite(placeId);
+  const unsent = useAppSelector(state =>
+    state.outbox.items.find(({ id }) => id === parcelId),
+  );
+  const [favourite] = withUnsent(compact([stored]), compact([unsent]));
+
+  const isRefused = unsent?.problem !== undefined;
+  useEffect(() => {
+    if (isRefused) {
+      toast('That favourite didn’t save. Try again.', { tone: 'error' });
+      dispatch(parcelRemoved(parcelId));
+    }
+  }, [dispatch, isRefused, parcelId]);
+
+  const change = (addedAt: number | null) => {
+    dispatch(favouriteChanged({ placeId, addedAt }));
+  };
+
+  return {
+    isFavourite: favourite !== undefined,
+    toggle() {
+      if (favourite) {
+        change(null);
+        toast('Removed from favourites', {
+          action: { label: 'Undo', onPress: () => change(favourite.addedAt) },
+        });
+      } else {
+        dispatch((_dispatch, getState) => change(serverNow(getState())));
+      }
+    },
+  };
+}

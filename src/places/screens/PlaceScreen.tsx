@@ -1,0 +1,70 @@
+import { directionsUrl } from '../../../domain';
+import { Button, Loaded, Notice, SkeletonRows, Text } from '../../components';
+import { FavouriteButton } from '../../favourites/FavouriteButton';
+import { Reviews } from '../../reviews/Reviews';
+import type { ScreenProps } from '../../types/navigation';
+import { AfterDinnerTotals } from '../../visits/AfterDinnerTotals';
+import { OnTheBallot } from '../../votes/components/OnTheBallot';
+import { useOpenLink } from '../../votes/components/useOpenLink';
+import { PlacePhoto } from '../components/PlacePhoto';
+import { AboutPlace } from '../detail/AboutPlace';
+import { Gallery } from '../detail/Gallery';
+import { PhotoScreen } from '../detail/PhotoScreen';
+import { placeName, usePlace } from '../usePlaces';
+
+export default function PlaceScreen({ route }: ScreenProps<'Place'>) {
+  const { placeId, vote } = route.params;
+  const openLink = useOpenLink();
+  const source = usePlace(placeId);
+  const place = source.data;
+
+  const retired = (
+    <>
+      <Text variant="hero" heading>
+        {placeName(source)}
+      </Text>
+      <Notice message="Google Maps no longer lists this place. What people said of it stays here." />
+    </>
+  );
+
+  return (
+    <PhotoScreen
+      key={placeId}
+      title={placeName(source)}
+      photo={
+        place?.photoRefs.length ? (
+          <Gallery place={place} />
+        ) : (
+          <PlacePhoto place={place} placeId={placeId} />
+        )
+      }
+      right={<FavouriteButton placeId={placeId} />}
+      footer={
+        place && (
+          <Button
+            icon="navigate"
+            label="Directions"
+            onPress={() => openLink(directionsUrl(place))}
+          />
+        )
+      }
+    >
+      <Loaded
+        source={source}
+        compact
+        skeleton={<SkeletonRows count={2} />}
+        empty={retired}
+      >
+        {loaded => <AboutPlace place={loaded} />}
+      </Loaded>
+      {vote && <OnTheBallot voteKey={vote} placeId={placeId} />}
+      {/* With nothing loaded, one note that the phone is offline is enough. */}
+      {source.status !== 'offline' && (
+        <>
+          <AfterDinnerTotals placeId={placeId} />
+          <Reviews placeId={placeId} />
+        </>
+      )}
+    </PhotoScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { type Verdict, verdictSchema } from '../../domain';
+import { saveReview } from '../api/reviews';
+import { toast } from '../components';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useRequest, useUserId } from '../store';
+
+export function useReviewForm(placeId: string, earlier: Verdict | null) {
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const saving = useRequest(saveReview);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(verdictSchema),
+    defaultValues: { stars: earlier?.stars ?? 0, text: earlier?.text ?? '' },
+  });
+  const guard = useLeaveGuard(formState.isDirty);
+
+  return {
+    control,
+    problem: saving.problem,
+    leaving: guard.dialog,
+    save: handleSubmit(async verdict => {
+      if (!(await saving.run({ userId, placeId }, verdict)).problem) {
+        guard.release();
+        navigation.goBack();
+        toast(earlier ? 'Review saved' : 'Review posted. Thank you!');
+      }
+    }),
+  };
+}
