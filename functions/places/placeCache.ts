@@ -62,12 +62,15 @@ export const readCachedPlaces = async (server: Server, placeIds: string[]) =>
 
 export async function readCachedArea(server: Server, circle: Circle) {
   const { south, west, north, east } = boxAround(circle);
-  const band = server.db
+  // Across the date line the box is no single range, so the whole band is read.
+  const [from, to] = west < east ? [west, east] : [-180, 180];
+  const box = await server.db
     .places()
     .where('lat', '>=', south)
-    .where('lat', '<=', north);
-  const box =
-    west < east ? band.where('lng', '>=', west).where('lng', '<=', east) : band;
-  const records = recordsOf(await box.limit(PLACES_PER_AREA).get());
-  return unexpired(server, records).map(placeIn);
+    .where('lat', '<=', north)
+    .where('lng', '>=', from)
+    .where('lng', '<=', to)
+    .limit(PLACES_PER_AREA)
+    .get();
+  return unexpired(server, recordsOf(box)).map(placeIn);
 }
