@@ -32,9 +32,13 @@ async function phoneAtPlace(server, openPhone, person) {
   return phone;
 }
 
-test('a place’s page has its week and its links, and looks up a photo only when it is shown', async ({ server, openPhone }) => {
+test('a place’s page has its week and its links, and looks up a photo only when it is shown', async ({
+  server,
+  openPhone,
+}) => {
   server.googleStandIn.setSwatches(true);
-  const [maya] = await server.people('Maya');
+  // With no group, Home would look up photos of its own.
+  const { maya } = await hungryCrew(server);
   const phone = await phoneAtPlace(server, openPhone, maya);
   const { page } = phone;
   const photosBilled = () => server.googleStandIn.usage().photos;
@@ -64,7 +68,10 @@ test('a place’s page has its week and its links, and looks up a photo only whe
   expect(server.googleStandIn.usage()).toMatchObject({ details: 1, photos: 2 });
 });
 
-test('a review is written, read by a stranger, edited and deleted, and no typing is lost on the way', async ({ server, openPhone }) => {
+test('a review is written, read by a stranger, edited and deleted, and no typing is lost on the way', async ({
+  server,
+  openPhone,
+}) => {
   const [maya, jonas] = await server.people('Maya', 'Jonas');
   const phone = await phoneAtPlace(server, openPhone, maya);
   const { page } = phone;
@@ -90,8 +97,12 @@ test('a review is written, read by a stranger, edited and deleted, and no typing
   await button(page, 'Post review').click();
 
   await expect(reviewCards(page)).toContainText(['Maya (you)']);
-  await expect(reviewCards(reader)).toHaveText([/Maya.*Get the <b>broth<\/b>\.$/]);
-  await expect(reviewCards(reader).getByRole('img')).toHaveAccessibleName('4 out of 5 stars');
+  await expect(reviewCards(reader)).toHaveText([
+    /Maya.*Get the <b>broth<\/b>\.$/,
+  ]);
+  await expect(reviewCards(reader).getByRole('img')).toHaveAccessibleName(
+    '4 out of 5 stars',
+  );
 
   await button(page, 'Edit yours').click();
   await expect(reviewText(page)).toHaveValue(typed.trim());
@@ -107,7 +118,10 @@ test('a review is written, read by a stranger, edited and deleted, and no typing
   await expect(button(page, 'Write one')).toBeVisible();
 });
 
-test('reviews come a page at a time with mine first, and one can be reported and its author blocked', async ({ server, openPhone }) => {
+test('reviews come a page at a time with mine first, and one can be reported and its author blocked', async ({
+  server,
+  openPhone,
+}) => {
   const [maya, rex] = await server.people('Maya', 'Rex');
   await storeReviews(server, place.placeId, [
     { userId: rex.uid, authorName: 'Rex', text: 'Cheap watches here!' },
@@ -138,13 +152,18 @@ test('reviews come a page at a time with mine first, and one can be reported and
   await expect(words(page, 'Cheap watches')).toBeHidden();
 });
 
-test('a favourite made offline outlives a restart, can be removed and brought back, and goes on a ballot', async ({ server, openPhone }) => {
+test('a favourite made offline outlives a restart, can be removed and brought back, and goes on a ballot', async ({
+  server,
+  openPhone,
+}) => {
   const { maya, group } = await hungryCrew(server);
   const [older, retired] = otherPlaces;
   await giveFavourites(server, maya, [older, retired]);
   server.googleStandIn.retire(retired.placeId);
   const storedIds = async () =>
-    (await server.db.favourites(maya.uid).orderBy('addedAt', 'desc').get()).docs.map(({ id }) => id);
+    (
+      await server.db.favourites(maya.uid).orderBy('addedAt', 'desc').get()
+    ).docs.map(({ id }) => id);
   const phone = await openPhone(maya);
   const { page } = phone;
   async function openPicker() {
@@ -183,5 +202,7 @@ test('a favourite made offline outlives a restart, can be removed and brought ba
   await button(page, `Add ${place.name}`).click();
   await button(page, 'Done').click();
   await button(page, /^Start the vote/).click();
-  expect((await runningVote(page, server, group)).vote.placeIds).toContain(place.placeId);
+  expect((await runningVote(page, server, group)).vote.placeIds).toContain(
+    place.placeId,
+  );
 });

@@ -4,10 +4,19 @@ import { storeReviews } from '../../functions/reviews/testing/storeReviews';
 import type { Cast } from './cast';
 
 const verdicts = [
-  { stars: 5, text: 'Ask for the specials. We ordered three for the table and fought over the last bite.' },
+  {
+    stars: 5,
+    text: 'Ask for the specials. We ordered three for the table and fought over the last bite.',
+  },
   { stars: 4, text: 'Go before seven or you will queue.' },
-  { stars: 5, text: 'They took our allergies seriously and checked with the kitchen twice.' },
-  { stars: 3, text: 'Good food, but we had to shout. Ask for a table at the back.' },
+  {
+    stars: 5,
+    text: 'They took our allergies seriously and checked with the kitchen twice.',
+  },
+  {
+    stars: 3,
+    text: 'Good food, but we had to shout. Ask for a table at the back.',
+  },
   { stars: 4, text: 'Big portions, and no fuss about splitting the bill.' },
   { stars: 5, text: '' },
   { stars: 4, text: 'Leave room for dessert.' },
@@ -18,7 +27,9 @@ export async function seedPlaces({ server, people, groups }: Cast) {
   const { db } = server;
   let turn = 0;
   for (const group of Object.values(groups)) {
-    const members = Object.values(people).filter(({ uid }) => group.memberIds.includes(uid));
+    const members = Object.values(people).filter(({ uid }) =>
+      group.memberIds.includes(uid),
+    );
     const votes = recordsOf(await db.votes(group.id).get());
     for (const { winnerPlaceId: placeId, mealAt } of votes) {
       if (!placeId) {

@@ -2,7 +2,13 @@ import { freshId } from '../../dev/testing';
 import { aPlace } from '../../domain/places/testing/samplePlaces';
 import { cachePlaces } from '../../functions/places/placeCache';
 import { storeReviews } from '../../functions/reviews/testing/storeReviews';
-import { giveFavourites, openPlace, openSaved, reviewCards, reviewText } from '../steps/places';
+import {
+  giveFavourites,
+  openPlace,
+  openSaved,
+  reviewCards,
+  reviewText,
+} from '../steps/places';
 import { expect, shoot, test } from '../support';
 import { button, hungryCrew, openNewVote, radio } from '../support/newVote';
 import { words } from '../votes/voting';
@@ -10,15 +16,25 @@ import { words } from '../votes/voting';
 test.use({ ownServer: true });
 
 const reviews = [
-  { authorName: 'Priya', stars: 5, text: 'The mushroom broth is fully vegan and the best thing on the menu.' },
+  {
+    authorName: 'Priya',
+    stars: 5,
+    text: 'The mushroom broth is fully vegan and the best thing on the menu.',
+  },
   { authorName: 'Sam', stars: 4, text: 'Go before seven or you will queue.' },
-  { authorName: 'Alexandria Featherstonehaugh-Okonkwo', stars: 3, text: 'Good food, but we had to shout.\n\nAsk for a table at the back.' },
+  {
+    authorName: 'Alexandria Featherstonehaugh-Okonkwo',
+    stars: 3,
+    text: 'Good food, but we had to shout.\n\nAsk for a table at the back.',
+  },
   { authorName: 'Jonas', stars: 5, text: '' },
 ];
 
 async function shootAt(phone, text, name) {
   await expect(words(phone.page, text).first()).toBeVisible();
-  await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(
+    phone.page.getByRole('progressbar', { name: 'Loading' }),
+  ).toHaveCount(0);
   await shoot(phone, name);
 }
 
@@ -26,8 +42,13 @@ async function regular(server, openPhone) {
   const { maya } = await hungryCrew(server);
   const places = await Promise.all(
     ['ramen', 'pizza', 'taco'].map(async text => {
-      const found = await maya.call('searchPlaces', { text, center: server.center });
-      return found.places.find(each => each.periods && each.photoRefs.length > 1 && each.phone);
+      const found = await maya.call('searchPlaces', {
+        text,
+        center: server.center,
+      });
+      return found.places.find(
+        each => each.periods && each.photoRefs.length > 1 && each.phone,
+      );
     }),
   );
   await giveFavourites(server, maya, places);
@@ -38,12 +59,15 @@ test('a place and its reviews', async ({ server, openPhone }) => {
   const { phone, place } = await regular(server, openPhone);
   const { page } = phone;
   await storeReviews(server, place.placeId, reviews);
-  await server.db.placeTotals().doc(place.placeId).set({
-    answerCount: 9,
-    busy: { packed: 7, moderate: 2 },
-    noise: { 2: 9 },
-    costs: { USD: { sum: 22500, count: 9 } },
-  });
+  await server.db
+    .placeTotals()
+    .doc(place.placeId)
+    .set({
+      answerCount: 9,
+      busy: { packed: 7, moderate: 2 },
+      noise: { 2: 9 },
+      costs: { USD: { sum: 22500, count: 9 } },
+    });
   await openSaved(page);
   await openPlace(page, place.name);
   await shootAt(phone, 'mushroom broth', 'place');

@@ -21,11 +21,15 @@ export const wellKnownPlaces = sampleTown
 export const giveFavourites = (server, { uid: userId }, places) =>
   Promise.all(
     places.map(({ placeId }, age) =>
-      server.db.favourites(userId).doc(placeId).set({ userId, placeId, addedAt: 1000 - age }),
+      server.db
+        .favourites(userId)
+        .doc(placeId)
+        .set({ userId, placeId, addedAt: 1000 - age }),
     ),
   );
 
-export const openSaved = page => page.getByRole('tab', { name: 'Saved' }).click();
+export const openSaved = page =>
+  page.getByRole('tab', { name: 'Saved' }).click();
 
 export async function openPlace(page, name) {
   await page.getByRole('button', { name }).first().click();
@@ -35,4 +39,5 @@ export async function openPlace(page, name) {
 export const reviewCards = page =>
   page.getByRole('list', { name: 'Reviews' }).getByRole('listitem');
 
-export const reviewText = page => page.getByRole('textbox', { name: 'In your own words' });
+export const reviewText = page =>
+  page.getByRole('textbox', { name: 'In your own words' });

@@ -33,7 +33,10 @@ export async function cachePlaces({ db }: Server, places: Place[]) {
 }
 
 export type CachedPhotos = Partial<
-  Pick<CachedPlace, 'photoRefs' | 'photoCredits' | 'photoUrls' | 'photosRetriedAt'>
+  Pick<
+    CachedPlace,
+    'photoRefs' | 'photoCredits' | 'photoUrls' | 'photosRetriedAt'
+  >
 >;
 
 /** Changes a place's photos as they stand now, so that look-ups running side by side all last. */

@@ -15,7 +15,11 @@ const outboxAfter = (...changes) =>
 const shown = outbox => withUnsent(stored, outbox).map(({ id }) => id);
 
 test('a change shows before the server has it', () => {
-  expect(shown(outboxAfter(['added', 40], ['middle', null]))).toEqual(['added', 'new', 'old']);
+  expect(shown(outboxAfter(['added', 40], ['middle', null]))).toEqual([
+    'added',
+    'new',
+    'old',
+  ]);
 });
 
 test('an undo puts a favourite back where it was, and only it is sent', () => {

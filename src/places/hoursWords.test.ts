@@ -34,7 +34,13 @@ test('a place with no hours is called neither open nor closed', () => {
 test.each([
   ['CLOSED_PERMANENTLY', 'Closed for good'],
   ['CLOSED_TEMPORARILY', 'Closed for the time being'],
-])('a place that is %s is never called open, whatever its hours', (businessStatus, lead) => {
-  const periods = [{ open: { day: 0, hour: 0, minute: 0 } }];
-  expect(hoursWords({ businessStatus, periods }, 0)).toEqual({ lead, tone: 'error' });
-});
+])(
+  'a place that is %s is never called open, whatever its hours',
+  (businessStatus, lead) => {
+    const periods = [{ open: { day: 0, hour: 0, minute: 0 } }];
+    expect(hoursWords({ businessStatus, periods }, 0)).toEqual({
+      lead,
+      tone: 'error',
+    });
+  },
+);

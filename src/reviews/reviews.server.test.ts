@@ -13,7 +13,11 @@ const reviewsBy = async ({ uid }) =>
   recordsOf(await server.db.reviews().where('userId', '==', uid).get());
 
 const review = async (person, placeId = freshId(), stars = 4) =>
-  saveReview(await person.backend(), { userId: person.uid, placeId }, { stars, text: '' });
+  saveReview(
+    await person.backend(),
+    { userId: person.uid, placeId },
+    { stars, text: '' },
+  );
 
 test('reviewing a place again edits the one review, which keeps its date', async () => {
   const [maya] = await server.people('Maya');
@@ -24,7 +28,9 @@ test('reviewing a place again edits the one review, which keeps its date', async
   await review(maya, 'kumo', 5);
 
   const reviews = await reviewsBy(maya);
-  expect(reviews).toMatchObject([{ stars: 5, authorName: 'Maya', createdAt: first.createdAt }]);
+  expect(reviews).toMatchObject([
+    { stars: 5, authorName: 'Maya', createdAt: first.createdAt },
+  ]);
   expect(reviews[0].updatedAt).toBeGreaterThan(first.createdAt);
 });
 
@@ -36,12 +42,19 @@ test('a new name reaches its owner’s reviews alone, in whatever order renames 
   await review(maya);
 
   const renamed = (from, to) =>
-    server.fire('copyNameToReviews', { uid: maya.uid }, { displayName: from }, { displayName: to });
+    server.fire(
+      'copyNameToReviews',
+      { uid: maya.uid },
+      { displayName: from },
+      { displayName: to },
+    );
   await renamed('May', 'Maya Chen');
   await renamed('Maya', 'May');
 
   const hers = await reviewsBy(maya);
   expect(hers.map(each => each.authorName)).toEqual(['Maya Chen', 'Maya Chen']);
-  expect(hers.map(each => each.updatedAt)).toEqual(hers.map(each => each.createdAt));
+  expect(hers.map(each => each.updatedAt)).toEqual(
+    hers.map(each => each.createdAt),
+  );
   expect(await reviewsBy(jonas)).toMatchObject([{ authorName: 'Jonas' }]);
 });

@@ -10,7 +10,9 @@ const unsound = {
   '501 emoji': { fields: { text: '🍜'.repeat(501) } },
   'a false name': { fields: { authorName: 'The chef' } },
   'another place’s id': { fields: { placeId: 'b' } },
-  'a date that keeps it on top': { fields: { createdAt: Timestamp.fromMillis(9e12) } },
+  'a date that keeps it on top': {
+    fields: { createdAt: Timestamp.fromMillis(9e12) },
+  },
   'a hidden edit': { fields: { updatedAt: Timestamp.fromMillis(1) } },
 };
 

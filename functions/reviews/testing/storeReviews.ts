@@ -11,7 +11,8 @@ export async function storeReviews(
   for (const some of chunk([...reviews.entries()], 500)) {
     const batch = db.firestore.batch();
     for (const [age, given] of some) {
-      const { userId = `diner${age}`, createdAt = now() - (age + 1) * DAY } = given;
+      const { userId = `diner${age}`, createdAt = now() - (age + 1) * DAY } =
+        given;
       const id = reviewIdOf({ userId, placeId });
       batch.set(db.reviews().doc(id), {
         id,
