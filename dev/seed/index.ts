@@ -1,3 +1,4 @@
+import { seedPlaces } from './places';
 import { seedPicks } from './picks';
 import { seedVisits } from './visits';
 import { seedPremium } from './premium';
@@ -16,6 +17,7 @@ import { seedVotes } from './votes';
 const parts: ((cast: Cast) => Promise<void>)[] = [
   seedPremium,
   seedVotes,
+  seedPlaces,
   seedPlans,
   seedVisits,
   seedBills,
