@@ -5,6 +5,8 @@ import { useRequest, useUserId } from '../../store';
 import { answerWords } from '../planWords';
 import { dateKeyOf, type PlanDate } from '../useDates';
 
+type Tap = { answer: RsvpAnswer; at: number };
+
 const options = (['going', 'maybe', 'notGoing'] as const).map(value => ({
   value,
   label: answerWords[value],
@@ -12,8 +14,11 @@ const options = (['going', 'maybe', 'notGoing'] as const).map(value => ({
 
 export function RsvpPicker({ date }: { date: PlanDate }) {
   const userId = useUserId();
-  const sending = useRequest(sendRsvp);
   const { groupId, ...day } = dateKeyOf(date);
+  // Each tap is its own request, or in Going, Maybe, Going the last would join the first and be lost.
+  const sending = useRequest((backend, { answer }: Tap) =>
+    sendRsvp(backend, groupId, { ...day, userId, answer }),
+  );
 
   return (
     <>
@@ -22,7 +27,7 @@ export function RsvpPicker({ date }: { date: PlanDate }) {
         options={options}
         value={date.dinner.rsvps[userId]}
         onChange={(answer: RsvpAnswer) =>
-          sending.run(groupId, { ...day, userId, answer })
+          sending.run({ answer, at: Date.now() })
         }
       />
       {sending.problem && <FieldError message={sending.problem.message} />}
