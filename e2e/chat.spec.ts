@@ -18,6 +18,9 @@ import { expect, expectAccessible, test } from './support';
 
 const storedOn = page => page.evaluate(() => JSON.stringify(sessionStorage));
 
+const expectStored = (query, count) =>
+  expect.poll(async () => (await query.get()).size).toBe(count);
+
 test('acceptance 10: a message sent offline is pending, then delivers on reconnect', async ({
   server,
   openPhone,
@@ -101,7 +104,7 @@ test('two people talk: unread counts, a link, copy, delete, report and block', a
   await chooseForMessage(page, '<b>Buy', 'Report message');
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await tap(page, 'Send report');
-  await expect(page.getByText('Report sent.')).toBeVisible();
+  await expectStored(server.db.reports().where('authorId', '==', jonas.uid), 1);
   await chooseForMessage(page, '<b>Buy', 'Block Jonas');
   await tap(page, 'Block');
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -115,7 +118,7 @@ test('two people talk: unread counts, a link, copy, delete, report and block', a
   await page.getByRole('tab', { name: 'Profile' }).click();
   await tap(page, 'Blocked people');
   await tap(page, 'Unblock Jonas');
-  await expect(page.getByText('Jonas is unblocked')).toBeVisible();
+  await expectStored(server.db.blocks(maya.uid), 0);
   const herOtherPhone = await openPhone(maya);
   await expect(groupRow(herOtherPhone.page)).toHaveAccessibleName(/, 1 unread/);
 });
