@@ -1,8 +1,9 @@
 import { postPoll } from '../dev/testing/polls';
 import { grantPremium } from '../dev/testing/premium';
 import { followUpIdOf } from '../domain';
+import { openChat } from './steps/chat';
 import { tap } from './steps/groups';
-import { choose, openChat, pollField, startPoll } from './steps/premium';
+import { choose, pollField, startPoll } from './steps/premium';
 import { expect, expectAccessible, test } from './support';
 import { button, hungryCrew, radio, runningVote } from './support/newVote';
 

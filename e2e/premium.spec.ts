@@ -1,8 +1,8 @@
 import { fakeReceipt, newSubscription } from '../dev/standIns/receipts';
+import { openChat } from './steps/chat';
 import { expectGroupOpen, groupRow, nameField, tap } from './steps/groups';
 import {
   choose,
-  openChat,
   paywall,
   pollField,
   startPoll,

@@ -1,7 +1,8 @@
 import { postPoll } from '../../dev/testing/polls';
 import { grantGroupPremium, grantPremium } from '../../dev/testing/premium';
+import { openChat } from '../steps/chat';
 import { groupRow, openMembers, tap } from '../steps/groups';
-import { choose, openChat, startPoll } from '../steps/premium';
+import { choose, startPoll } from '../steps/premium';
 import { test } from '../support';
 import { shootAt } from '../support/shootAt';
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { groupRow, tap } from './groups';
+import { tap } from './groups';
 
 export const paywall = (page: Page) =>
   page.getByRole('group', { name: 'Tallyfork Premium' });
@@ -10,11 +10,6 @@ export const choose = (page: Page, name: string | RegExp) =>
 export async function subscribe(page: Page) {
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
   await expect(paywall(page)).toBeHidden();
-}
-
-export async function openChat(page: Page) {
-  await groupRow(page).click();
-  await page.getByRole('tab', { name: 'Chat' }).click();
 }
 
 export async function startPoll(page: Page) {

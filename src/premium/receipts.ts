@@ -4,7 +4,7 @@ import type { Receipt } from '../services/billing';
 import { act, type AppThunk, type Outcome } from '../store';
 import { receiptAnswered, receiptReceived } from './state';
 
-type Redemption = Outcome<ReplyOf<'redeemReceipt'>>;
+export type Redemption = Outcome<ReplyOf<'redeemReceipt'>>;
 
 /** Hands receipts to the server. The outcome is the best news: a live subscription, else a problem, else none in force. */
 export const redeemReceipts =

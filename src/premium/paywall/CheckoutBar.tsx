@@ -22,8 +22,8 @@ export function CheckoutBar({ paywall }: { paywall: PaywallState }) {
   }
   return (
     <Stack gap="xs">
-      {paywall.setback ? (
-        <Notice {...paywall.setback} />
+      {paywall.report ? (
+        <Notice {...paywall.report} />
       ) : (
         product && shortfall && <Notice tone="warning" message={shortfall} />
       )}

@@ -1,13 +1,24 @@
 import { useState } from 'react';
-import { type ProductId, refusals } from '../../../domain';
+import type { ProductId } from '../../../domain';
+import { problemFor } from '../../api/problems';
 import { useServices } from '../../context/ServicesContext';
 import type { Receipt } from '../../services/billing';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { redeemReceipts } from '../receipts';
+import { redeemReceipts, type Redemption } from '../receipts';
 
-type Setback = { tone: 'error' | 'info'; message: string };
+type Report = { tone: 'error' | 'info' | 'success'; message: string };
 
-const NOTHING_IN_FORCE = 'We found no live subscription on this store account.';
+function reportOn({ reply, problem }: Redemption): Report {
+  if (problem) {
+    return { tone: 'error', message: problem.message };
+  }
+  return reply.isInForce
+    ? { tone: 'success', message: 'Your subscription is up to date.' }
+    : {
+        tone: 'info',
+        message: 'We found no live subscription on this store account.',
+      };
+}
 
 /** Buying, restoring and finishing all fetch receipts and redeem them. Each resolves with whether a subscription is now in force. */
 export function useCheckout() {
@@ -15,27 +26,23 @@ export function useCheckout() {
   const { billing } = useServices();
   const unanswered = useAppSelector(state => state.receipts.unanswered);
   const [isBusy, setBusy] = useState(false);
-  const [setback, setSetback] = useState<Setback>();
+  const [latest, setLatest] = useState<Redemption>();
 
   async function checkOut(fetching: () => Promise<Receipt[] | undefined>) {
     setBusy(true);
-    setSetback(undefined);
-    const receipts = await fetching().catch(() =>
-      setSetback({ tone: 'error', message: refusals.storeFailed }),
+    setLatest(undefined);
+    const outcome = await fetching().then(
+      receipts => receipts && dispatch(redeemReceipts(receipts)),
+      (): Redemption => ({ problem: problemFor('storeFailed') }),
     );
-    const outcome = receipts ? await dispatch(redeemReceipts(receipts)) : null;
-    if (outcome?.problem) {
-      setSetback({ tone: 'error', message: outcome.problem.message });
-    } else if (outcome && !outcome.reply.isInForce) {
-      setSetback({ tone: 'info', message: NOTHING_IN_FORCE });
-    }
+    setLatest(outcome);
     setBusy(false);
     return outcome?.reply?.isInForce ?? false;
   }
 
   return {
     isBusy,
-    setback,
+    report: latest && reportOn(latest),
     /** The store has been paid and the server has not heard, so buying again would charge twice. */
     isUnfinished: unanswered.length > 0 && !isBusy,
     buy: (product: ProductId, groupId?: string) =>

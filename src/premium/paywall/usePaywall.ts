@@ -27,8 +27,9 @@ export function usePaywall(wish: Wish) {
   }
 
   async function recover(attempt: () => Promise<boolean>) {
-    if (await attempt()) {
-      toast('Your subscription is up to date');
+    // With a feature in mind it stays until that is unlocked, which what came back may not do.
+    if ((await attempt()) && !wish.feature) {
+      toast('You’re all set');
       setEnding('dismissed');
     }
   }
