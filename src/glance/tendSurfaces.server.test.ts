@@ -40,6 +40,7 @@ async function registeredPhone() {
   const surfaces = createSurfaces(basics.storage);
   const services = {
     ...basics,
+    links: { ...basics.links, origin: server.origin },
     surfaces,
     device: createDevice(basics.storage),
   };
