@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { type Group, personIn, type Poll } from '../../domain';
 import { pollFeed } from '../api/polls';
 import { Card, Icon, Loaded, Row, Skeleton, Stack, Text } from '../components';
-import { useFeed } from '../store';
+import { useFeed, useUserId } from '../store';
 import { radii, touchSize } from '../theme';
 import { ClosedPoll } from './card/ClosedPoll';
 import { OpenPoll } from './card/OpenPoll';
@@ -33,10 +32,11 @@ export function PollCard({ group, pollId }: { group: Group; pollId: string }) {
 }
 
 function Contents({ group, poll }: { group: Group; poll: Poll }) {
+  const isMine = useUserId() === poll.creatorId;
   const isOpen = poll.status === 'open';
   return (
     <>
-      <Stack gap="xs" style={styles.top}>
+      <Stack gap="xs">
         <Row gap="xs">
           <Icon
             name="stats-chart"
@@ -44,7 +44,7 @@ function Contents({ group, poll }: { group: Group; poll: Poll }) {
             tone={isOpen ? 'action' : 'muted'}
           />
           <Text variant="caption" tone="muted">
-            {personIn(group, poll.creatorId).name}’s poll
+            {isMine ? 'Your' : `${personIn(group, poll.creatorId).name}’s`} poll
             {!isOpen && ' · closed'}
           </Text>
         </Row>
@@ -60,5 +60,3 @@ function Contents({ group, poll }: { group: Group; poll: Poll }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ top: { marginBottom: 2 } });

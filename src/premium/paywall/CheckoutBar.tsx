@@ -3,7 +3,7 @@ import { Button, Notice, Row, Stack, Text } from '../../components';
 import type { PaywallState } from './usePaywall';
 
 export function CheckoutBar({ paywall }: { paywall: PaywallState }) {
-  const { product, products, shortfall } = paywall.offer;
+  const { group, product, products, shortfall } = paywall.offer;
 
   if (paywall.isUnfinished) {
     return (
@@ -38,6 +38,7 @@ export function CheckoutBar({ paywall }: { paywall: PaywallState }) {
       <Row gap="md" justify="center">
         {product && (
           <Text variant="caption" tone="muted" grow>
+            {product.tier === 'group' && `For ${group?.name}. `}
             Renews until you cancel.
           </Text>
         )}

@@ -43,8 +43,8 @@ export function Paywall({ wish, onGone }: { wish: Wish; onGone(): void }) {
         value={offer.tier}
         onChange={offer.setTier}
       />
-      <Perks tier={offer.tier} />
       {offer.tier === 'group' && <GroupPicker offer={offer} />}
+      <Perks tier={offer.tier} />
       {offer.obstacle ? (
         <Notice message={offer.obstacle} />
       ) : (

@@ -26,7 +26,7 @@ function wordsFor(
     price: formatAmount(price, currency),
     note: isYearly
       ? `${formatAmount(Math.ceil(price / 12), currency)} a month`
-      : 'Pay as you go',
+      : 'Billed each month',
     saving: saving > 0 && `Save ${saving}%`,
   };
 }

@@ -32,8 +32,8 @@ export const pitches: Record<PaidFeature | 'browsing', Pitch> = {
   },
   browsing: {
     dish: 'crown',
-    title: 'From “when?” to “who owes?”',
-    reason: 'Voting is free. Premium takes care of the rest of the night.',
+    title: 'The whole night, sorted',
+    reason: 'Voting is free. Premium settles the date and the bill too.',
   },
 };
 
