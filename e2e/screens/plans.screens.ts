@@ -54,6 +54,9 @@ test('plans', async ({ server, openPhone }) => {
   await dateRows(page).nth(3).click();
   await tap(page, 'Add to calendar');
   await shootOn('Open Settings', 'plan-calendar-denied');
+  await tap(page, 'Start place vote');
+  await shootOn('Looking out for 1 vegan', 'plan-new-vote');
+  await tap(page, 'Close');
   await tap(page, 'Back');
 
   await makePlan(server, group.id, jonas, {

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Group } from '../../../domain';
-import { Card, Stack } from '../../components';
+import { Card, Stack, Touchable } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlacePhoto, usePlace } from '../../places';
 import { dateKeyOf, type PlanDate } from '../useDates';
@@ -14,19 +14,22 @@ export function DateCard({ group, date, isNext }: Props) {
   const navigation = useAppNavigation();
   const { placeId } = date.dinner;
   const place = usePlace(placeId);
+  const open = () => navigation.navigate('Plan', dateKeyOf(date));
   return (
     <Card padding="none" gap="none">
       {isNext && placeId && (
-        <View style={styles.photo}>
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          label={date.plan.title}
+          onPress={open}
+          style={styles.photo}
+        >
           <PlacePhoto place={place.data} placeId={placeId} />
-        </View>
+        </Touchable>
       )}
       <Stack padding="md">
-        <DateRow
-          group={group}
-          date={date}
-          onPress={() => navigation.navigate('Plan', dateKeyOf(date))}
-        />
+        <DateRow group={group} date={date} onPress={open} />
         {isNext && <RsvpPicker date={date} />}
       </Stack>
     </Card>

@@ -1,9 +1,11 @@
 import type { Vote } from '../../../domain';
 import {
+  Divider,
   EmptyState,
   Loaded,
   Notice,
   SkeletonRows,
+  Stack,
   Text,
 } from '../../components';
 import { GoogleCredit } from '../../places';
@@ -60,11 +62,10 @@ export function DatesToFill({ vote, placeId, onAdded }: Props) {
               </Text>
             )}
             {dates.map(date => (
-              <DateRow
-                key={date.dinner.id}
-                date={date}
-                onPress={() => addTo(date)}
-              />
+              <Stack key={date.dinner.id}>
+                <Divider />
+                <DateRow date={date} onPress={() => addTo(date)} />
+              </Stack>
             ))}
             {dates.some(({ dinner }) => dinner.placeId) && <GoogleCredit />}
           </>

@@ -1,15 +1,19 @@
+import { StyleSheet } from 'react-native';
 import { isDinnerOver } from '../../../domain';
 import {
   Button,
   Card,
+  Divider,
   IconCircle,
   ListRow,
   Notice,
   Row,
+  Stack,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { GoogleCredit, PlaceRow } from '../../places';
+import { PlaceRow } from '../../places';
 import { useNow } from '../../store';
+import { spacing } from '../../theme';
 import { Countdown } from '../../time';
 import type { PlanDate } from '../useDates';
 import { useDatePlacePicker } from './useDatePlacePicker';
@@ -36,35 +40,49 @@ export function PlaceCard({ date }: { date: PlanDate }) {
     );
   }
 
-  return (
-    <Card gap="sm">
-      {placeId ? (
-        <>
-          <PlaceRow
-            place={placeId}
-            photoSize={72}
-            overline={voteId ? 'Won the vote' : undefined}
-            chevron
-            onPress={() => navigation.navigate('Place', { placeId })}
-          />
-          <GoogleCredit />
-        </>
-      ) : (
+  const refusal = picker.problem && (
+    <Notice tone="error" message={picker.problem.message} />
+  );
+  if (!placeId) {
+    const hint = canStart
+      ? 'Vote on one, or name your own.'
+      : 'A vote can start from a year to 10 minutes ahead.';
+    return (
+      <Card>
         <ListRow
           leading={<IconCircle dish="pin" size={56} />}
           title={isOver ? 'No place was picked' : 'No place yet'}
-          subtitle={
-            !isOver &&
-            (canStart
-              ? 'Vote on what’s open then, or name one.'
-              : 'A vote can start from a year to 10 minutes ahead.')
-          }
+          subtitle={!isOver && hint}
         />
-      )}
-      {picker.problem && (
-        <Notice tone="error" message={picker.problem.message} />
-      )}
-      <Row wrap justify={placeId ? 'between' : 'center'} gap="none">
+        {refusal}
+        {!isOver && (
+          <Button
+            small
+            variant="tinted"
+            icon="search"
+            label="Pick a place"
+            busy={picker.isBusy}
+            onPress={picker.pick}
+          />
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <Card padding="none" gap="none">
+      <Stack padding="lg">
+        <PlaceRow
+          place={placeId}
+          photoSize={72}
+          overline={voteId ? 'Won the vote' : undefined}
+          chevron
+          onPress={() => navigation.navigate('Place', { placeId })}
+        />
+        {refusal}
+      </Stack>
+      <Divider />
+      <Row wrap style={styles.links}>
         {voteId && (
           <Button
             small
@@ -73,7 +91,7 @@ export function PlaceCard({ date }: { date: PlanDate }) {
             onPress={() => open(voteId)}
           />
         )}
-        {placeId && canStart && (
+        {canStart && (
           <Button
             small
             variant="link"
@@ -84,11 +102,9 @@ export function PlaceCard({ date }: { date: PlanDate }) {
         {!isOver && (
           <Button
             small
-            grow={!placeId}
-            variant={placeId ? 'link' : 'tinted'}
-            icon={placeId ? undefined : 'search'}
-            label={placeId ? 'Change' : 'Pick a place'}
-            spokenLabel={placeId ? 'Change this date’s place' : undefined}
+            variant="link"
+            label="Change"
+            spokenLabel="Change this date’s place"
             busy={picker.isBusy}
             onPress={picker.pick}
           />
@@ -97,3 +113,7 @@ export function PlaceCard({ date }: { date: PlanDate }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'space-around', paddingHorizontal: spacing.sm },
+});

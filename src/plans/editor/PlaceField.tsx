@@ -26,7 +26,7 @@ export function PlaceField({ placeId }: { placeId: string | null }) {
         <ListRow
           icon="search"
           title="Add a place"
-          subtitle="Or leave it open, and vote nearer the time"
+          subtitle="Or vote on one later"
           chevron
           onPress={pick}
         />

@@ -1,6 +1,7 @@
 import { isDinnerOver } from '../../../domain';
 import { Screen } from '../../components';
 import { useGroup } from '../../groups/useGroup';
+import { GoogleCredit } from '../../places';
 import { gather, useNow } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { CalendarCard } from '../calendar/CalendarCard';
@@ -36,6 +37,7 @@ export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
       {!isDinnerOver(date.dinner, now) && (
         <CalendarCard planKey={params} plan={date.plan} />
       )}
+      {date.dinner.placeId && <GoogleCredit align="center" />}
     </Screen>
   );
 }
