@@ -18,7 +18,7 @@ export function useChat(group: Group) {
   const outbox = useAppSelector(state => state.outbox.items);
   const justSent = useAppSelector(state => state.justSent.parcels);
   const awaitsBlocks = useBlocks().status === 'loading';
-  const { reader } = useReader(group);
+  const reader = useReader(group);
   const { userId, blockedIds } = reader;
   const heard = history.data;
   const unread = heard?.find(message => isUnreadBy(reader, message));

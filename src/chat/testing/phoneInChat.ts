@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { signInAs } from '../../../dev/emulatedBackend';
 import { headlessPhone, type TestServer } from '../../../dev/testing';
 import { messagesFeed } from '../../api/chat';
-import { type Feed, keyOf } from '../../api/feeds';
+import { keyOf } from '../../api/feeds';
 import { selectFeed, watchFeed } from '../../store/feeds/useFeed';
 import { openSession } from '../../store/openSession';
 import { queueMessage } from '../composer/queueMessage';
@@ -10,7 +10,7 @@ import { conversationOf } from '../messages/conversation';
 
 /** A member's phone, with no screen. */
 export async function phoneInChat(
-  server: TestServer,
+  server: Pick<TestServer, 'backend'>,
   userId: string,
   groupId: string,
 ) {
@@ -22,7 +22,6 @@ export async function phoneInChat(
 
   const { services, controls, stored } = headlessPhone(await freshBackend());
   let session = await openSession(services, userId);
-  const watch = (feed: Feed) => session.store.dispatch(watchFeed(keyOf(feed)));
 
   function posts() {
     const state = session.store.getState();
@@ -36,9 +35,8 @@ export async function phoneInChat(
   return {
     controls,
     posts,
-    watch,
     store: () => session.store,
-    open: () => watch(messagesFeed(groupId)),
+    open: () => session.store.dispatch(watchFeed(keyOf(messagesFeed(groupId)))),
     say: (body: string) => session.store.dispatch(queueMessage(groupId, body)),
     /** Resolves the moment that those words are in the chat. */
     hear: (body: string) =>

@@ -1,15 +1,23 @@
-import { type Group, isUnreadBy } from '../../../domain';
-import { unreadFeed } from '../../api/chat';
-import { useFeed } from '../../store';
+import { type Group, isUnreadBy, type Message } from '../../../domain';
+import { messagesFeed, unreadFeed } from '../../api/chat';
+import { keyOf } from '../../api/feeds';
+import { type RootState, useAppSelector, useFeed } from '../../store';
 import { useReader } from './useReader';
 
+const selectOpenChat = ({ liveFeeds }: RootState, groupId: string) =>
+  liveFeeds[keyOf(messagesFeed(groupId))]?.data as Message[] | undefined;
+
+/** While the chat is open it counts from that, so that no message is read from the server twice. */
 export function useUnreadCount(group: Group | null | undefined) {
-  const { reader, sharedMark } = useReader(group);
-  // Starting from this phone's own mark would open a new listener for every message read.
+  const reader = useReader(group);
+  const inOpenChat = useAppSelector(
+    state => group && selectOpenChat(state, group.id),
+  );
   const { data = [] } = useFeed(
-    group && sharedMark !== undefined
-      ? unreadFeed(group.id, sharedMark)
+    group && !inOpenChat && Number.isFinite(reader.readUpTo)
+      ? unreadFeed(group.id, reader.readUpTo)
       : undefined,
   );
-  return data.filter(message => isUnreadBy(reader, message)).length;
+  return (inOpenChat ?? data).filter(message => isUnreadBy(reader, message))
+    .length;
 }
