@@ -37,7 +37,9 @@ function Widget({
     <article className={`widget ${state}`} aria-label={label}>
       <header>
         <b>{glance.heading}</b>
-        <small>{deadline ? `Ends ${timeWords(deadline)}` : label}</small>
+        <small>
+          {deadline ? `${label} · ends ${timeWords(deadline)}` : label}
+        </small>
       </header>
       <button
         className="plain title"
@@ -91,10 +93,6 @@ function Widget({
 /** Each phone's home-screen widget. It votes through the real endpoint, with that phone's token. */
 export function Widgets({ phones }: Table) {
   return sides.map(side => (
-    <Widget
-      key={side}
-      phone={phones[side]}
-      label={`The ${side} phone’s widget`}
-    />
+    <Widget key={side} phone={phones[side]} label={`The ${side} widget`} />
   ));
 }
