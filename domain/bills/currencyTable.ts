@@ -18,7 +18,7 @@ export const currencyTable: Row[] = [
   ['ARS', 'Argentine peso', 'AR$ $', 'AR', '.'],
   ['AUD', 'Australian dollar', 'A$ AU$ $', 'AU', ','],
   ['BHD', 'Bahraini dinar', 'BD د.ب. د.ب', 'BH'],
-  ['BDT', 'Bangladeshi taka', '৳ Tk Tk.', 'BD', ','],
+  ['BDT', 'Bangladeshi taka', 'Tk Tk. ৳', 'BD', ','],
   ['BRL', 'Brazilian real', 'R$ $', 'BR', '.'],
   ['CAD', 'Canadian dollar', 'CA$ C$ $CA $', 'CA', ','],
   ['XAF', 'Central African franc', 'FCFA CFA', 'CF CG CM GA GQ TD'],

@@ -2,7 +2,6 @@ import type { Group, Split } from '../../domain';
 import { splitFeed } from '../api/bills';
 import {
   Card,
-  IconCircle,
   ListRow,
   Loaded,
   Pill,
@@ -60,12 +59,7 @@ function Summary({ group, split }: { group: Group; split: Split }) {
       }
       gap="sm"
     >
-      <ListRow
-        leading={<IconCircle dish="receipt" size={44} />}
-        overline="Bill split"
-        title={title}
-        chevron
-      />
+      <ListRow icon="receipt" overline="Bill split" title={title} chevron />
       <Row justify="between" align="baseline" wrap>
         <Text variant="title">{headline}</Text>
         <Text variant="section" tone={isDone ? 'success' : 'action'} tabular>

@@ -1,6 +1,5 @@
 import { personIn, type BillItem, type Group } from '../../domain';
-import { ListRow } from '../components';
-import { Figure } from './Figure';
+import { AmountRow } from './AmountRow';
 
 type Props = {
   group: Group;
@@ -15,10 +14,10 @@ export function ItemRow({ group, item, index, figure, onPress }: Props) {
   const names =
     item.userIds.map(id => personIn(group, id).name).join(', ') || 'Nobody yet';
   return (
-    <ListRow
+    <AmountRow
       title={title}
       subtitle={names}
-      trailing={<Figure>{figure}</Figure>}
+      figure={figure}
       label={`${title}, ${figure}, ${names}`}
       chevron={onPress !== undefined}
       onPress={onPress}

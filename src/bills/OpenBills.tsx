@@ -1,18 +1,12 @@
 import type { Group, Split } from '../../domain';
 import { myOpenSplitsFeed } from '../api/bills';
-import {
-  Button,
-  Card,
-  IconCircle,
-  ListRow,
-  SectionHeader,
-} from '../components';
+import { Button, Card, SectionHeader } from '../components';
 import { useMyGroups } from '../groups/useMyGroups';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useFeed, useNow, useUserId } from '../store';
 import { dayWords } from '../time';
 import { stakeWords } from './billWords';
-import { Figure } from './Figure';
+import { AmountRow } from './AmountRow';
 
 /** What I owe and am owed in all my groups; nothing once it is all settled. */
 export function OpenBills() {
@@ -49,13 +43,12 @@ function OpenBill({ group, split }: { group: Group; split: Split }) {
   const { kind, headline, figure } = stakeWords(split, group, useUserId());
   const occasion = `${split.title || group.name} · ${dayWords(split.createdAt, useNow())}`;
   return (
-    <ListRow
-      leading={<IconCircle dish="receipt" size={44} />}
+    <AmountRow
+      icon="receipt"
       title={headline}
       subtitle={occasion}
-      trailing={
-        <Figure tone={kind === 'owes' ? 'action' : 'success'}>{figure}</Figure>
-      }
+      figure={figure}
+      tone={kind === 'owes' ? 'action' : 'success'}
       label={`${headline} ${figure}. ${occasion}`}
       onPress={() =>
         navigation.navigate('Bill', { groupId: group.id, splitId: split.id })

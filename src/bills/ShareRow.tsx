@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 import type { Person } from '../../domain';
-import { Avatar, Icon, ListRow, Touchable } from '../components';
+import { Avatar, Icon, Touchable } from '../components';
 import { useUserId } from '../store';
-import { Figure } from './Figure';
+import { AmountRow } from './AmountRow';
 
 type Props = {
   person: Person;
@@ -26,25 +26,23 @@ export function ShareRow({
 }: Props) {
   const name = person.id === useUserId() ? `${person.name} (you)` : person.name;
   const row = (
-    <ListRow
+    <AmountRow
       leading={<Avatar {...person} />}
       title={name}
       subtitle={status}
+      figure={figure}
       trailing={
-        <>
-          {figure ? <Figure>{figure}</Figure> : null}
-          <Icon
-            name={
-              isTicked
-                ? 'checkmark-circle'
-                : onToggle
-                  ? 'ellipse-outline'
-                  : 'time-outline'
-            }
-            size={26}
-            tone={isTicked ? tone : 'outline'}
-          />
-        </>
+        <Icon
+          name={
+            isTicked
+              ? 'checkmark-circle'
+              : onToggle
+                ? 'ellipse-outline'
+                : 'time-outline'
+          }
+          size={26}
+          tone={isTicked ? tone : 'outline'}
+        />
       }
     />
   );

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Button, Row, toast } from '../../components';
+import { Button, Row } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useUserId } from '../../store';
+import { useOpenLink } from '../../votes/components/useOpenLink';
 import { transferFor } from './transferFor';
 import type { Bill } from './useBill';
 import { useMarkShare } from './useMarkShare';
@@ -12,28 +13,17 @@ export function PayBar({ bill, amount }: { bill: Bill; amount: number }) {
   const userId = useUserId();
   const mark = useMarkShare(bill);
   const { venmo, venmoWeb, paypal } = transferFor(bill.split, amount).links;
-
-  async function open(url: string, fallback?: string): Promise<void> {
-    try {
-      await links.open(url);
-    } catch {
-      return fallback
-        ? open(fallback)
-        : toast('That wouldn’t open. Copy the details and pay from there.', {
-            tone: 'error',
-          });
-    }
-  }
+  const open = useOpenLink();
 
   return (
     <>
       {(venmo || paypal) && (
         <Row gap="md" align="stretch">
-          {venmo && (
+          {venmo && venmoWeb && (
             <Button
               label="Pay with Venmo"
               style={styles.wide}
-              onPress={() => open(venmo, venmoWeb)}
+              onPress={() => links.open(venmo).catch(() => open(venmoWeb))}
             />
           )}
           {paypal && (

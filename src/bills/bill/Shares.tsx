@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { View } from 'react-native';
 import { formatAmount, personIn, type Share } from '../../../domain';
 import { Card, SectionHeader } from '../../components';
@@ -30,11 +31,14 @@ export function Shares({ bill }: { bill: Bill }) {
   const mayMark = ({ userId }: Share) =>
     split.debtorIds.includes(userId) &&
     [userId, split.creatorId].includes(myId);
+  const payeeFirst = sortBy(split.shares, [
+    share => Number(share.userId !== split.creatorId),
+  ]);
   return (
     <>
       <SectionHeader title="Shares" aside={progressWords(split)} />
       <Card gap="sm" role="list" aria-label="Shares">
-        {split.shares.map(share => (
+        {payeeFirst.map(share => (
           <View key={share.userId} role="listitem">
             <ShareRow
               person={personIn(group, share.userId)}

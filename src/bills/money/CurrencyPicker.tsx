@@ -1,5 +1,6 @@
 import { deburr, sortBy } from 'es-toolkit';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { currencies, currencyOf } from '../../../domain';
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   Stack,
   TextField,
 } from '../../components';
+import { spacing } from '../../theme';
 import { localCurrency } from './localCurrency';
 
 type Props = { value: string; onChange: (currency: string) => void };
@@ -34,6 +36,7 @@ export function CurrencyPicker({ value, onChange }: Props) {
       <Button
         variant="link"
         icon="swap-horizontal"
+        style={styles.button}
         label={value}
         spokenLabel={`${value}, ${currencyOf(value).name}. Change currency`}
         onPress={() => setOpen(true)}
@@ -81,3 +84,5 @@ export function CurrencyPicker({ value, onChange }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } });

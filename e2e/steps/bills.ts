@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+import type { TestServer } from '../../dev/testing';
+import { grantPremium } from '../../dev/testing/premium';
+import { tap } from './groups';
+import { openChat } from './chat';
+
+/** Maya owns the group, and only Jonas has Premium. */
+export async function tableOfThree(server: TestServer) {
+  const [maya, jonas, priya] = await server.people('Maya', 'Jonas', 'Priya');
+  const group = await server.group([maya, jonas, priya], {
+    name: 'Thursday Crew',
+  });
+  await grantPremium(server, jonas);
+  return { maya, jonas, priya, group };
+}
+
+export const jonasNames = { venmo: 'jonas-k', paypal: 'JonasK' };
+
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const tick = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name, exact: true });
+
+export const shares = (page: Page) =>
+  page.getByRole('list', { name: 'Shares' }).getByRole('listitem');
+
+export const openBill = (page: Page) =>
+  page.getByRole('button', { name: /^You (owe|are owed) / });
+
+export async function startSplitFromChat(page: Page) {
+  await openChat(page);
+  await tap(page, 'Add a poll, bill or plan');
+  await page.getByRole('button', { name: 'Split a bill' }).click();
+}
+
+export async function addItem(
+  page: Page,
+  name: string,
+  price: string,
+  ...people: string[]
+) {
+  await tap(page, 'Add an item');
+  await page.getByRole('textbox', { name: /^Item \d/ }).fill(name);
+  await field(page, 'Price').fill(price);
+  for (const person of people) {
+    await page
+      .getByRole('group', { name: 'Who had it?' })
+      .getByRole('checkbox', { name: person })
+      .click();
+  }
+}
