@@ -89,7 +89,7 @@ test('a free member has tonight’s picks one tap away, and the upsell leads to 
   const { page } = await openPhone(maya);
   await tab(page, 'For you').click();
   await expect(
-    page.getByRole('heading', { name: 'Picks that know your taste' }),
+    page.getByRole('heading', { name: 'Picks that know you' }),
   ).toBeVisible();
   await expectAccessible(page);
   expect(server.googleStandIn.usage().searches).toBe(0);

@@ -69,10 +69,12 @@ export function pickForGroup(
     ) ?? [];
 
   return {
-    cards: best.map(({ card }) => ({
-      ...card,
-      reason: groupReason(card, palates),
-    })),
+    cards: orderBy(best, [({ fans }) => fans.length], ['desc']).map(
+      ({ card }) => ({
+        ...card,
+        reason: groupReason(card, palates),
+      }),
+    ),
     leftOut: leftOutBy(best),
   };
 }

@@ -1,9 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { AddressMatch } from '../../domain';
+import { AppState } from 'react-native';
+import { type AddressMatch, distanceKm } from '../../domain';
 import { useServices } from '../context/ServicesContext';
 import type { Fix } from '../services/location';
 import { useAppDispatch, useAppSelector } from '../store';
 import { addressChosen, nearMeChosen } from './state';
+
+/** Any less is the drift of a phone at rest. */
+const MOVED_FROM_KM = 0.2;
 
 const pointOf = (fix: Fix | 'locating' | undefined) =>
   typeof fix === 'object' ? fix : undefined;
@@ -35,6 +39,29 @@ export function useSearchCenter() {
       locateUnlessKnown();
     }
   }, [followsPhone]);
+
+  // A tab stays mounted while the phone travels, so a location once given is checked at each return to the app.
+  const catchUp = useEffectEvent(async () => {
+    const before = followsPhone ? pointOf(fix) : undefined;
+    if (!before) {
+      return;
+    }
+    const found = await locator.locate();
+    if (
+      found === 'denied' ||
+      distanceKm(before, pointOf(found) ?? before) >= MOVED_FROM_KM
+    ) {
+      setFix(found);
+    }
+  });
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        catchUp();
+      }
+    });
+    return () => watch.remove();
+  }, []);
 
   return {
     center: address?.center ?? pointOf(fix),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   EmptyState,
@@ -14,6 +15,7 @@ import {
   SearchCenterSheet,
 } from '../../location';
 import type { Source } from '../../store';
+import { touchSize } from '../../theme';
 
 type Props<Picks> = {
   title: string;
@@ -36,7 +38,7 @@ export function NearbyPicks<Picks>({
   const obstacle = where.center ? undefined : where.obstacle;
   return (
     <>
-      <Row wrap gap="none" justify="between">
+      <Row wrap gap="none" justify="between" style={styles.top}>
         <Text variant="heading" heading>
           {title}
         </Text>
@@ -83,3 +85,5 @@ export function NearbyPicks<Picks>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ top: { minHeight: touchSize } });

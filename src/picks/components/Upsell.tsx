@@ -16,12 +16,12 @@ import { TonightLink } from '../tonight/TonightLink';
 const perks = [
   {
     dish: 'heart',
-    title: 'Places you’ll love, and why',
+    title: 'Places you’ll love',
     subtitle: 'Learned from your votes, reviews and favourites.',
   },
   {
     dish: 'party',
-    title: 'Picks for the whole group',
+    title: 'Picks for your group',
     subtitle: 'Three places for all your tastes, ready for a vote.',
   },
   {
@@ -45,10 +45,10 @@ export function Upsell({ onUnlock }: { onUnlock(): void }) {
           <Stack align="center" gap="xs">
             <DishFan />
             <Text variant="hero" tone="white" align="center" heading>
-              Picks that know your taste
+              Picks that know you
             </Text>
             <Text tone="white" align="center">
-              With Premium, every vote makes them better.
+              They get better with every vote.
             </Text>
           </Stack>
         </GradientHeader>

@@ -8,7 +8,7 @@ export function MyPicksTab() {
   return (
     <Screen onRefresh={picks.retry}>
       <NearbyPicks
-        title="Made for your taste"
+        title="Best for you"
         where={where}
         source={picks}
         isEmpty={picks.data?.length === 0}
