@@ -114,8 +114,11 @@ test('a bill is paid, marked and undone, and leaves Home once settled', async ({
     'https://venmo.com/jonas-k?txn=pay&amount=36.66',
     'https://paypal.me/JonasK/36.66USD',
   ]);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await tap(page, 'Copy Amount, 36.66');
-  await expect(words(page, 'Amount copied')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('36.66');
   await expect(heading(page, 'You owe Jonas $36.66')).toBeVisible();
 
   await tap(page, 'Mark as paid');
