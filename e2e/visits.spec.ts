@@ -13,7 +13,9 @@ import {
 } from './support/newVote';
 
 async function decideDinner(server, group, starter) {
-  const { key, stored } = await openVoteIn(server, group.id, starter);
+  const { key, stored } = await openVoteIn(server, group.id, starter, {
+    center: server.center,
+  });
   await starter.call('closeVote', key);
   const { winnerPlaceId } = await stored.vote();
   return {

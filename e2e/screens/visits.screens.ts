@@ -1,4 +1,4 @@
-import { postReview } from '../../src/api/reviews';
+import { storeReviews } from '../../functions/reviews/testing/storeReviews';
 import {
   costField,
   openHistory,
@@ -12,7 +12,7 @@ test('after dinner, history and Memory', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');
   const [maya, ...friends] = people;
   const group = await server.group(people, { name: 'Thursday Crew' });
-  const [latest, ...earlier] = townPlaces(44).slice(40);
+  const [latest, ...earlier] = townPlaces(160).filter((_, n) => n % 40 === 39);
   const table = await pastDinner(server, group, latest.placeId, 0.2, people);
   for (const [seat, friend] of friends.entries()) {
     await table.went(friend, {
@@ -21,15 +21,17 @@ test('after dinner, history and Memory', async ({ server, openPhone }) => {
       costPerPerson: 2200 + 200 * seat,
     });
   }
-  for (const [seat, { uid, name, backend }] of friends.slice(0, 3).entries()) {
-    await postReview(await backend(), {
-      userId: uid,
-      placeId: latest.placeId,
-      authorName: name,
-      stars: 5 - (seat % 2),
-      text: '',
-    });
-  }
+  await storeReviews(
+    server,
+    latest.placeId,
+    friends
+      .slice(0, 3)
+      .map(({ uid, name }, seat) => ({
+        userId: uid,
+        authorName: name,
+        stars: 5 - (seat % 2),
+      })),
+  );
   await pastDinner(server, group, earlier[0].placeId, 8);
   await (
     await pastDinner(server, group, 'long-gone', 15)

@@ -6,7 +6,7 @@ import { GoogleCredit, placeName, PlacePhoto, usePlace } from '../../places';
 import { spacing } from '../../theme';
 import { RETIRED_NOTE } from '../VisitRow';
 
-export const PHOTO_HEIGHT = 176;
+export const PHOTO_HEIGHT = 208;
 
 type Props = {
   placeId: string;

@@ -22,6 +22,7 @@ export function Verdicts({ group, dinner: { diners }, stars }: Props) {
     .filter(({ said, rating }) => said || rating);
   const shown = sortBy(verdicts, [
     ({ person }) => Number(person.id !== userId),
+    ({ rating }) => Number(!rating),
     ({ person }) => person.name,
   ]).slice(0, isUnfolded ? undefined : SHOWN_AT_FIRST);
 

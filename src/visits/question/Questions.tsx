@@ -46,7 +46,7 @@ export function Questions(props: AnswerFormProps) {
         control={control}
         name="cost"
         label="Cost per person, roughly"
-        hint="Answer as many as you like."
+        hint="Any of the three can be left out."
         currency={currency}
         returnKeyType="done"
         onSubmitEditing={() => send()}
