@@ -13,8 +13,6 @@ import { expect, shoot, test } from '../support';
 import { button, hungryCrew, openNewVote, radio } from '../support/newVote';
 import { words } from '../votes/voting';
 
-test.use({ ownServer: true });
-
 const reviews = [
   {
     authorName: 'Priya',
