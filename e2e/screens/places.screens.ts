@@ -45,7 +45,7 @@ async function regular(server, openPhone) {
         center: server.center,
       });
       return found.places.find(
-        each => each.periods && each.photoRefs.length > 1 && each.phone,
+        each => each.periods && each.photoRefs.length > 1,
       );
     }),
   );

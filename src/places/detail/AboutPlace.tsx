@@ -22,25 +22,27 @@ export function AboutPlace({ place }: { place: Place }) {
           <RatingPill place={place} />
         </Row>
       </Stack>
-      <Card gap="none" style={styles.card}>
-        <WeekHours place={place} />
-        <Divider />
-        <Row style={styles.address}>
-          <Stack gap="xxs" grow>
-            <FactLine icon="location" tone="action">
-              {place.address || 'No address listed'}
-            </FactLine>
-            <GoogleCredit place={place} withoutPhoto style={styles.credit} />
-          </Stack>
-          <ContactLinks place={place} />
-        </Row>
+      <Card padding="xs">
+        <Stack gap="none" style={styles.rows}>
+          <WeekHours place={place} />
+          <Divider />
+          <Row style={styles.address}>
+            <Stack gap="xxs" grow>
+              <FactLine icon="location" tone="action">
+                {place.address || 'No address listed'}
+              </FactLine>
+              <GoogleCredit place={place} withoutPhoto style={styles.credit} />
+            </Stack>
+            <ContactLinks place={place} />
+          </Row>
+        </Stack>
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  rows: { paddingHorizontal: spacing.md },
   address: { paddingVertical: spacing.md },
   credit: { paddingLeft: spacing.xxl },
 });

@@ -1,13 +1,12 @@
 import { directionsUrl } from '../../../domain';
 import { Button, Loaded, Notice, SkeletonRows, Text } from '../../components';
 import { FavouriteButton } from '../../favourites/FavouriteButton';
-import { Reviews } from '../../reviews/Reviews';
 import type { ScreenProps } from '../../types/navigation';
-import { AfterDinnerTotals } from '../../visits/AfterDinnerTotals';
 import { OnTheBallot } from '../../votes/components/OnTheBallot';
 import { useOpenLink } from '../../votes/components/useOpenLink';
 import { PlacePhoto } from '../components/PlacePhoto';
 import { AboutPlace } from '../detail/AboutPlace';
+import { FromMembers } from '../detail/FromMembers';
 import { Gallery } from '../detail/Gallery';
 import { PhotoScreen } from '../detail/PhotoScreen';
 import { placeName, usePlace } from '../usePlaces';
@@ -58,13 +57,7 @@ export default function PlaceScreen({ route }: ScreenProps<'Place'>) {
         {loaded => <AboutPlace place={loaded} />}
       </Loaded>
       {vote && <OnTheBallot voteKey={vote} placeId={placeId} />}
-      {/* With nothing loaded, one note that the phone is offline is enough. */}
-      {source.status !== 'offline' && (
-        <>
-          <AfterDinnerTotals placeId={placeId} />
-          <Reviews placeId={placeId} />
-        </>
-      )}
+      <FromMembers placeId={placeId} isRetired={place === null} />
     </PhotoScreen>
   );
 }
