@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { freshId, startTestServer } from '../../dev/testing';
 import { grantGroupPremium, grantPremium } from '../../dev/testing/premium';
 import { recordsOf } from '../core/database';
+import { dissolve } from '../groups/dissolve';
 import { forgetPaymentNames } from './paymentNames';
 import { splitAmong } from './testing/splitAmong';
 
@@ -146,4 +147,10 @@ test('a leaver’s share remains, but is shut to them until they come back', asy
   });
   await priya.call('joinGroup', { code: group.inviteCode });
   expect((await stored(key)).openFor).toContain(priya.uid);
+});
+
+test('a deleted group’s splits are shut at once, before they are cleared away', async () => {
+  const key = await splitAmong(group, jonas);
+  await server.db.transaction(tx => dissolve(server, tx, group.id));
+  expect((await stored(key)).openFor).toEqual([]);
 });

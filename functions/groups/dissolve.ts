@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { MINUTE } from '../../domain';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
-import { followMembership } from '../votes/followMembership';
+import { followMembership } from './followMembership';
 
 /** Longer than any request that was under way when its group was deleted. */
 const LAST_WRITES = 2 * MINUTE;

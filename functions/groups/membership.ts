@@ -1,11 +1,10 @@
 import { omit } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Group } from '../../domain';
-import { prepareSplitsFor } from '../bills/prepareSplitsFor';
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { closeFinishedVotes } from '../votes/closeFinishedVotes';
-import { followMembership } from '../votes/followMembership';
+import { followMembership } from './followMembership';
 import { clearContents, dissolve } from './dissolve';
 import { newMember } from './faces';
 import { findGroupAs } from './readGroupAs';
@@ -18,14 +17,7 @@ async function writeMembers(
   groupId: string,
   changes: Changes & Pick<Group, 'memberIds' | 'members'>,
 ) {
-  const updateSplits = await prepareSplitsFor(
-    server,
-    tx,
-    groupId,
-    changes.memberIds,
-  );
   await followMembership(server, tx, groupId, changes.memberIds);
-  updateSplits();
   tx.update(server.db.groups().doc(groupId), changes);
 }
 

@@ -3,11 +3,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Server } from '../core/server';
 import { openVotesOf } from './voteState';
 
-/**
- * Keeps a group's open votes in step with its members: joiners may vote, and a leaver's ballot goes.
- * It reads and then writes, so it comes after the transaction's other reads and before its other writes.
- */
-export async function followMembership(
+/** Keeps a group's open votes in step with its members: joiners may vote, and a leaver's ballot goes. */
+export async function updateVoters(
   server: Server,
   tx: Transaction,
   groupId: string,
