@@ -1,6 +1,5 @@
 import { type VisitReplies, visitRequests } from './visits/requests';
 import { type SafetyReplies, safetyRequests } from './safety/requests';
-import { type ReviewReplies, reviewRequests } from './reviews/requests';
 import { type PremiumReplies, premiumRequests } from './premium/requests';
 import { type PollReplies, pollRequests } from './polls/requests';
 import { type PlanReplies, planRequests } from './plans/requests';
@@ -10,11 +9,6 @@ import {
   notificationRequests,
 } from './notifications/requests';
 import { type GlanceReplies, glanceRequests } from './glance/requests';
-import {
-  type FavouriteReplies,
-  favouriteRequests,
-} from './favourites/requests';
-import { type ChatReplies, chatRequests } from './chat/requests';
 import { type BillReplies, billRequests } from './bills/requests';
 import { z } from 'zod';
 import { type AccountReplies, accountRequests } from './accounts/requests';
@@ -30,15 +24,12 @@ export const requests = {
   ...groupRequests,
   ...placeRequests,
   ...billRequests,
-  ...chatRequests,
-  ...favouriteRequests,
   ...glanceRequests,
   ...notificationRequests,
   ...pickRequests,
   ...planRequests,
   ...pollRequests,
   ...premiumRequests,
-  ...reviewRequests,
   ...safetyRequests,
   ...visitRequests,
   ...voteRequests,
@@ -50,15 +41,12 @@ interface Replies
     GroupReplies,
     PlaceReplies,
     BillReplies,
-    ChatReplies,
-    FavouriteReplies,
     GlanceReplies,
     NotificationReplies,
     PickReplies,
     PlanReplies,
     PollReplies,
     PremiumReplies,
-    ReviewReplies,
     SafetyReplies,
     VisitReplies,
     VoteReplies {

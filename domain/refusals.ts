@@ -1,14 +1,11 @@
 import { visitRefusals } from './visits/requests';
 import { safetyRefusals } from './safety/requests';
-import { reviewRefusals } from './reviews/requests';
 import { premiumRefusals } from './premium/requests';
 import { pollRefusals } from './polls/requests';
 import { planRefusals } from './plans/requests';
-import { pickRefusals } from './picks/requests';
 import { notificationRefusals } from './notifications/requests';
 import { glanceRefusals } from './glance/requests';
-import { favouriteRefusals } from './favourites/requests';
-import { chatRefusals } from './chat/requests';
+import { chatRefusals } from './chat/refusals';
 import { billRefusals } from './bills/requests';
 import { accountRefusals } from './accounts/requests';
 import { groupRefusals } from './groups/requests';
@@ -29,14 +26,11 @@ export const refusals = {
   ...placeRefusals,
   ...billRefusals,
   ...chatRefusals,
-  ...favouriteRefusals,
   ...glanceRefusals,
   ...notificationRefusals,
-  ...pickRefusals,
   ...planRefusals,
   ...pollRefusals,
   ...premiumRefusals,
-  ...reviewRefusals,
   ...safetyRefusals,
   ...visitRefusals,
   ...voteRefusals,

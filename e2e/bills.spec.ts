@@ -1,18 +1,17 @@
 import { splitAmong } from '../functions/bills/testing/splitAmong';
 import {
   addItem,
-  field,
   jonasNames,
   openBill,
   shares,
   startSplitFromChat,
   tableOfThree,
-  tick,
 } from './steps/bills';
-import { groupRow, tap } from './steps/groups';
-import { choose, subscribe } from './steps/premium';
+import { groupRow } from './steps/groups';
+import { subscribe } from './steps/premium';
 import { expect, expectAccessible, test } from './support';
-import { enterResult, heading, voteAmong, words } from './votes/voting';
+import { enterResult, voteAmong, words } from './steps/voting';
+import { checkbox, choose, field, heading, tap } from './steps/controls';
 
 test('acceptance 7: 100.00 with a 10% tip among three is 36.68, 36.66 and 36.66', async ({
   server,
@@ -29,7 +28,7 @@ test('acceptance 7: 100.00 with a 10% tip among three is 36.68, 36.66 and 36.66'
 
   await field(page, 'Bill total').fill('$ 100,00');
   await expect(words(page, 'That’s $100.00')).toBeVisible();
-  await expect(tick(page, 'Jonas (you), $36.68')).toBeChecked();
+  await expect(checkbox(page, 'Jonas (you), $36.68')).toBeChecked();
   await expectAccessible(page);
   await tap(page, 'Send to the group');
   await field(page, 'Venmo').fill('https://venmo.com/u/jonas-k');
@@ -73,8 +72,8 @@ test('an itemised split needs somebody on every item, and survives being offline
   await expect(words(page, 'Choose who had this')).toBeVisible();
 
   await page.getByRole('button', { name: 'Soup' }).click();
-  await tick(page, 'Priya').click();
-  await expect(tick(page, 'Maya, €41.25')).toBeVisible();
+  await checkbox(page, 'Priya').click();
+  await expect(checkbox(page, 'Maya, €41.25')).toBeVisible();
   await phone.setOffline(true);
   await tap(page, 'Send to the group');
   await expect(words(page, 'Try again when you’re connected')).toBeVisible();
@@ -130,7 +129,7 @@ test('a bill is paid, marked and undone, and leaves Home once settled', async ({
   await expect(openBill(payee)).toContainText('$36.66');
   await openBill(payee).click();
   await priya.call('leaveGroup', { groupId: group.id });
-  await tick(payee, /^Former member/).click();
+  await checkbox(payee, /^Former member/).click();
   await expect(heading(payee, 'All settled $110.00')).toBeVisible();
   for (const each of [page, payee]) {
     await tap(each, 'Back');
@@ -171,8 +170,8 @@ test('from Winner, a free member subscribes and finds those who went ticked', as
   await page.getByRole('button', { name: 'Split the bill' }).click();
   await subscribe(page);
   await field(page, 'Bill total').fill('50');
-  await expect(tick(page, 'Priya, $25.00')).toBeChecked();
-  await expect(tick(page, 'Jonas')).not.toBeChecked();
+  await expect(checkbox(page, 'Priya, $25.00')).toBeChecked();
+  await expect(checkbox(page, 'Jonas')).not.toBeChecked();
   await tap(page, 'Send to the group');
   await tap(page, 'Save and send');
   await expect(heading(page, 'You are owed $25.00')).toBeVisible();

@@ -13,8 +13,9 @@ import {
   openChat,
   say,
 } from './steps/chat';
-import { groupRow, memberRows, tap } from './steps/groups';
+import { groupRow, memberRows } from './steps/groups';
 import { expect, expectAccessible, test } from './support';
+import { tap } from './steps/controls';
 
 const storedOn = page => page.evaluate(() => JSON.stringify(sessionStorage));
 

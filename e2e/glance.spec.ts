@@ -4,7 +4,7 @@ import { passFor } from '../functions/glance/testing/passFor';
 import { fetchGlance, sendAnswer } from '../src/api/glance';
 import { askToSignOut } from './steps/signIn';
 import { expect, test } from './support';
-import { standings, topCard, voteAmong, words } from './votes/voting';
+import { standings, topCard, voteAmong, words } from './steps/voting';
 
 const passOn = (page: Page) =>
   page.evaluate(() => window.phone.surfaces.readPass());

@@ -6,9 +6,9 @@ import {
   memberRows,
   nameField,
   openMembers,
-  tap,
 } from './steps/groups';
 import { expect, test } from './support';
+import { tap } from './steps/controls';
 
 let maya, jonas, priya, group;
 test.beforeEach(async ({ server }) => {

@@ -4,10 +4,10 @@ import {
   expectGroupOpen,
   memberRows,
   openMembers,
-  tap,
 } from './steps/groups';
 import { continueToStep } from './steps/signIn';
 import { expect, expectAccessible, test } from './support';
+import { tap } from './steps/controls';
 
 let maya, jonas, group, link;
 test.beforeEach(async ({ server }) => {

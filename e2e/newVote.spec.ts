@@ -9,16 +9,13 @@ import {
 import { expect, expectAccessible, test } from './support';
 import {
   addMatch,
-  button,
-  checkbox,
   hungryCrew,
   openGroup,
   openNewVote,
-  radio,
   runningVote,
   search,
-  sheet,
-} from './support/newVote';
+} from './steps/newVote';
+import { button, checkbox, radio, sheet } from './steps/controls';
 
 test('acceptance 3: with fast food set to only, every card is fast food', async ({
   server,

@@ -2,13 +2,12 @@ import { openVoteIn } from '../functions/votes/testing/openVote';
 import { expect, test } from './support';
 import {
   addOwnPlace,
-  button,
   hungryCrew,
   interceptStart,
   openNewVote,
-  radio,
   runningVote,
-} from './support/newVote';
+} from './steps/newVote';
+import { button, radio } from './steps/controls';
 
 const NO_MATCH = { name: 'No places match—loosen filters' };
 

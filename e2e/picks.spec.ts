@@ -1,7 +1,8 @@
 import { grantPremium } from '../dev/testing/premium';
-import { crewWithTastes, pickCards, pickNames, tab } from './steps/picks';
+import { crewWithTastes, pickCards, pickNames } from './steps/picks';
 import { expect, expectAccessible, test } from './support';
-import { button, runningVote, search } from './support/newVote';
+import { runningVote, search } from './steps/newVote';
+import { button, tab } from './steps/controls';
 
 test.use({ ownServer: true });
 

@@ -8,16 +8,9 @@ import {
   wellKnownPlaces,
 } from './steps/places';
 import { expect, expectAccessible, test } from './support';
-import {
-  button,
-  checkbox,
-  hungryCrew,
-  openNewVote,
-  radio,
-  runningVote,
-  search,
-} from './support/newVote';
-import { words } from './votes/voting';
+import { hungryCrew, openNewVote, runningVote, search } from './steps/newVote';
+import { words } from './steps/voting';
+import { button, checkbox, radio } from './steps/controls';
 
 // Reviews are public, so these keep theirs from other journeys.
 test.use({ ownServer: true });

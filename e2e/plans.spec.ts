@@ -1,7 +1,6 @@
 import moment from 'moment';
 import { makePlan } from '../functions/plans/testing/makePlan';
 import { openVoteIn } from '../functions/votes/testing/openVote';
-import { tap } from './steps/groups';
 import {
   choosePlanOption,
   dateRows,
@@ -9,14 +8,9 @@ import {
   titleField,
 } from './steps/plans';
 import { expect, expectAccessible, test } from './support';
-import {
-  addMatch,
-  hungryCrew,
-  radio,
-  runningVote,
-  search,
-} from './support/newVote';
-import { enterVote, expectWinner, tapThrough, words } from './votes/voting';
+import { addMatch, hungryCrew, runningVote, search } from './steps/newVote';
+import { enterVote, expectWinner, tapThrough, words } from './steps/voting';
+import { radio, tap } from './steps/controls';
 
 test('acceptance 8: a monthly plan on 31 January next meets on the last day of February', async ({
   server,

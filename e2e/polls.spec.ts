@@ -2,10 +2,10 @@ import { postPoll } from '../dev/testing/polls';
 import { grantPremium } from '../dev/testing/premium';
 import { followUpIdOf } from '../domain';
 import { openChat } from './steps/chat';
-import { tap } from './steps/groups';
-import { choose, pollField, startPoll } from './steps/premium';
+import { startPoll } from './steps/premium';
 import { expect, expectAccessible, test } from './support';
-import { button, hungryCrew, radio, runningVote } from './support/newVote';
+import { hungryCrew, runningVote } from './steps/newVote';
+import { button, choose, field, radio, tap } from './steps/controls';
 
 test('acceptance 11: a closed poll’s winner card opens New vote for the group', async ({
   server,
@@ -24,15 +24,15 @@ test('acceptance 11: a closed poll’s winner card opens New vote for the group'
     'Ask a question',
     'Give at least two options',
   ]);
-  await pollField(his, 'Question').fill('What are we craving?');
+  await field(his, 'Question').fill('What are we craving?');
   for (const [index, text] of ['Pizza', ' pizza', 'Sushi'].entries()) {
     await his.keyboard.press('Enter');
-    await expect(pollField(his, `Option ${index + 1}`)).toBeFocused();
+    await expect(field(his, `Option ${index + 1}`)).toBeFocused();
     await his.keyboard.insertText(text);
   }
   await expect(his.getByRole('alert')).toHaveText('That’s already an option');
   await tap(his, 'Remove option 2');
-  await expect(pollField(his, 'Option 2')).toHaveValue('Sushi');
+  await expect(field(his, 'Option 2')).toHaveValue('Sushi');
   await expect(his.getByRole('alert')).toBeHidden();
   await choose(his, 'Place vote');
   await tap(his, 'Close');

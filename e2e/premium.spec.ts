@@ -1,14 +1,9 @@
 import { fakeReceipt, newSubscription } from '../dev/standIns/receipts';
 import { openChat } from './steps/chat';
-import { expectGroupOpen, groupRow, nameField, tap } from './steps/groups';
-import {
-  choose,
-  paywall,
-  pollField,
-  startPoll,
-  subscribe,
-} from './steps/premium';
+import { expectGroupOpen, groupRow, nameField } from './steps/groups';
+import { paywall, startPoll, subscribe } from './steps/premium';
 import { expect, expectAccessible, test } from './support';
+import { choose, field, tap } from './steps/controls';
 
 const openProfile = page => page.getByRole('tab', { name: 'Profile' }).click();
 const premiumRow = page => page.getByRole('button', { name: /^Premium, / });
@@ -74,8 +69,8 @@ test('buying Group Premium carries on to the poll, for a friend at the paywall t
   await expect(paywall(hers)).toContainText('This won’t cover Thursday Crew');
   await choose(hers, 'Thursday Crew');
   await subscribe(hers);
-  await expect(pollField(hers, 'Question')).toBeVisible();
-  await expect(pollField(his, 'Question')).toBeVisible();
+  await expect(field(hers, 'Question')).toBeVisible();
+  await expect(field(his, 'Question')).toBeVisible();
 
   await tap(his, 'Close');
   await his.getByRole('tab', { name: 'Members' }).click();

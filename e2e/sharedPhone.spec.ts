@@ -5,7 +5,7 @@ import {
   leaveBallotUnsent,
 } from './steps/signIn';
 import { expect, test } from './support';
-import { enterVote, GROUP_NAME, topCard, voteAmong } from './votes/voting';
+import { enterVote, GROUP_NAME, topCard, voteAmong } from './steps/voting';
 
 test('a second person on the same phone sees and sends nothing of the first’s', async ({
   server,

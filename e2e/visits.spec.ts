@@ -3,14 +3,8 @@ import { tableAt, totalsOf } from '../functions/visits/testing/dinnerTable';
 import { openVoteIn } from '../functions/votes/testing/openVote';
 import { costField, openHistory, openMemory, pastDinner } from './steps/visits';
 import { expect, expectAccessible, test } from './support';
-import {
-  button,
-  hungryCrew,
-  radio,
-  runningVote,
-  sheet,
-  townPlaces,
-} from './support/newVote';
+import { hungryCrew, runningVote, townPlaces } from './steps/newVote';
+import { button, radio, sheet } from './steps/controls';
 
 async function decideDinner(server, group, starter) {
   const { key, stored } = await openVoteIn(server, group.id, starter, {

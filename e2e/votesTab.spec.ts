@@ -2,11 +2,11 @@ import { openVoteIn } from '../functions/votes/testing/openVote';
 import { expect, test } from './support';
 import {
   addPastWinners,
-  button,
   hungryCrew,
   openGroup,
   townPlaces,
-} from './support/newVote';
+} from './steps/newVote';
+import { button } from './steps/controls';
 
 test('Home follows an open vote’s turnout, and keeps its ballot for an offline start', async ({
   server,

@@ -7,8 +7,6 @@ import { plans } from './plans';
 import { picks } from './picks';
 import { notifications } from './notifications';
 import { glance } from './glance';
-import { favourites } from './favourites';
-import { chat } from './chat';
 import { bills } from './bills';
 import { accounts } from './accounts';
 import { defineAction, type Feature } from './core/feature';
@@ -28,8 +26,6 @@ const features: Feature[] = [
   groups,
   places,
   bills,
-  chat,
-  favourites,
   glance,
   notifications,
   picks,

@@ -1,4 +1,4 @@
 export * from './messageBody';
 export * from './records';
-export * from './requests';
+export * from './refusals';
 export * from './unread';

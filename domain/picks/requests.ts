@@ -25,5 +25,3 @@ export interface PickReplies {
   suggestForGroup: GroupPicks;
   readInsights: Insights;
 }
-
-export const pickRefusals = {};

@@ -4,7 +4,7 @@ import { type Done, idSchema, textSchema } from '../core';
 import { followUps } from './records';
 
 export const POLL_QUESTION_LIMIT = 120;
-export const POLL_OPTION_LIMIT = 40;
+const POLL_OPTION_LIMIT = 40;
 export const POLL_OPTIONS = { min: 2, max: 6 };
 export const POLL_MINUTES = { min: 10, max: 7 * 24 * 60 };
 

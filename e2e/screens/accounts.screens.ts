@@ -12,7 +12,7 @@ import {
   tab,
 } from '../steps/signIn';
 import { expect, shoot, test } from '../support';
-import { voteAmong } from '../votes/voting';
+import { voteAmong } from '../steps/voting';
 
 test.use({ ownServer: true });
 

@@ -1,16 +1,14 @@
 import { splitAmong } from '../../functions/bills/testing/splitAmong';
 import {
   addItem,
-  field,
   jonasNames,
   openBill,
   startSplitFromChat,
   tableOfThree,
 } from '../steps/bills';
-import { tap } from '../steps/groups';
 import { shoot, test } from '../support';
 import { shootAt } from '../support/shootAt';
-import { choose } from '../steps/premium';
+import { choose, field, tap } from '../steps/controls';
 
 test('Splitting a bill', async ({ server, openPhone }) => {
   const { jonas } = await tableOfThree(server);

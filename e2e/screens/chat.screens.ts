@@ -8,8 +8,8 @@ import {
   openChat,
   say,
 } from '../steps/chat';
-import { tap } from '../steps/groups';
 import { expect, shoot, test } from '../support';
+import { tap } from '../steps/controls';
 
 const talk = (server, group, script, start = Date.now()) =>
   storeMessages(

@@ -6,10 +6,10 @@ import {
   codeField,
   groupRow,
   openMembers,
-  tap,
 } from '../steps/groups';
 import { shoot, test } from '../support';
 import { shootAt } from '../support/shootAt';
+import { tap } from '../steps/controls';
 
 test('Home', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');

@@ -3,17 +3,14 @@ import { expect, shoot, test } from '../support';
 import {
   addMatch,
   addPastWinners,
-  button,
-  checkbox,
   hungryCrew,
   interceptStart,
   openGroup,
   openNewVote,
-  radio,
   search,
-  sheet,
   townPlaces,
-} from '../support/newVote';
+} from '../steps/newVote';
+import { button, checkbox, radio, sheet } from '../steps/controls';
 
 async function shootAt(phone, locator, name) {
   await expect(locator.filter({ visible: true }).first()).toBeVisible();

@@ -1,7 +1,7 @@
 import { grantPremium } from '../../dev/testing/premium';
-import { crewWithTastes, pickNames, tab } from '../steps/picks';
+import { crewWithTastes, pickNames } from '../steps/picks';
 import { expect, shoot, test } from '../support';
-import { button } from '../support/newVote';
+import { button, tab } from '../steps/controls';
 
 test.use({ ownServer: true });
 

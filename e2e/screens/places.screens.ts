@@ -10,8 +10,9 @@ import {
   reviewText,
 } from '../steps/places';
 import { expect, shoot, test } from '../support';
-import { button, hungryCrew, openNewVote, radio } from '../support/newVote';
-import { words } from '../votes/voting';
+import { hungryCrew, openNewVote } from '../steps/newVote';
+import { words } from '../steps/voting';
+import { button, radio } from '../steps/controls';
 
 const reviews = [
   {

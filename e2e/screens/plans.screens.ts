@@ -2,11 +2,11 @@ import moment from 'moment-timezone';
 import { HOUR } from '../../domain';
 import { makePlan } from '../../functions/plans/testing/makePlan';
 import { openVoteIn } from '../../functions/votes/testing/openVote';
-import { tap } from '../steps/groups';
 import { dateRows, openPlans } from '../steps/plans';
 import { expect, shoot, test } from '../support';
-import { hungryCrew, radio } from '../support/newVote';
-import { enterVote, words } from '../votes/voting';
+import { hungryCrew } from '../steps/newVote';
+import { enterVote, words } from '../steps/voting';
+import { radio, tap } from '../steps/controls';
 
 test('plans', async ({ server, openPhone }) => {
   const { maya, jonas, group } = await hungryCrew(server);

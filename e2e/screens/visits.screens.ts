@@ -6,7 +6,8 @@ import {
   pastDinner,
 } from '../steps/visits';
 import { expect, shoot, test } from '../support';
-import { button, radio, sheet, townPlaces } from '../support/newVote';
+import { townPlaces } from '../steps/newVote';
+import { button, radio, sheet } from '../steps/controls';
 
 test('after dinner, history and Memory', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');
@@ -24,13 +25,11 @@ test('after dinner, history and Memory', async ({ server, openPhone }) => {
   await storeReviews(
     server,
     latest.placeId,
-    friends
-      .slice(0, 3)
-      .map(({ uid, name }, seat) => ({
-        userId: uid,
-        authorName: name,
-        stars: 5 - (seat % 2),
-      })),
+    friends.slice(0, 3).map(({ uid, name }, seat) => ({
+      userId: uid,
+      authorName: name,
+      stars: 5 - (seat % 2),
+    })),
   );
   await pastDinner(server, group, earlier[0].placeId, 8);
   await (

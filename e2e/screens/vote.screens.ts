@@ -1,17 +1,16 @@
 import { DAY, SECOND } from '../../domain';
 import { expect, shoot, test } from '../support';
 import {
-  button,
   confirm,
   drag,
   enterVote,
   GROUP_NAME,
-  heading,
   tapThrough,
   topCard,
   voteAmong,
   words,
-} from '../votes/voting';
+} from '../steps/voting';
+import { button, heading } from '../steps/controls';
 
 const crew = [
   { name: 'Maya', tastes: { cuisines: ['italian', 'japanese'] } },

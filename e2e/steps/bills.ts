@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../../dev/testing';
 import { grantPremium } from '../../dev/testing/premium';
-import { tap } from './groups';
 import { openChat } from './chat';
+import { checkbox, field, tap } from './controls';
 
 /** Maya owns the group, and only Jonas has Premium. */
 export async function tableOfThree(server: TestServer) {
@@ -15,12 +15,6 @@ export async function tableOfThree(server: TestServer) {
 }
 
 export const jonasNames = { venmo: 'jonas-k', paypal: 'JonasK' };
-
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const tick = (page: Page, name: string | RegExp) =>
-  page.getByRole('checkbox', { name, exact: true });
 
 export const shares = (page: Page) =>
   page.getByRole('list', { name: 'Shares' }).getByRole('listitem');

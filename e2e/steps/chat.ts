@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { groupRow, tap } from './groups';
+import { groupRow } from './groups';
+import { tap } from './controls';
 
 export const chatTab = (page: Page) => page.getByRole('tab', { name: 'Chat' });
 

@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-
-export const tap = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { tap } from './controls';
 
 export const groupRow = (page: Page, name = 'Thursday Crew') =>
   page.getByRole('button', { name: `${name},` });

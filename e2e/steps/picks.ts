@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
 import { freshId } from '../../dev/testing';
 import { DAY } from '../../domain';
-import { usualFilters } from '../support/newVote';
-
-export const tab = (page, name) => page.getByRole('tab', { name });
+import { usualFilters } from './newVote';
 
 export const pickCards = page => page.getByRole('article');
 

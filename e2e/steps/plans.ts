@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { groupRow, tap } from './groups';
+import { groupRow } from './groups';
+import { tap } from './controls';
 
 export async function openPlans(page: Page) {
   await groupRow(page).click();

@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { tap } from './groups';
+import { tap } from './controls';
 
 export const paywall = (page: Page) =>
   page.getByRole('group', { name: 'Tallyfork Premium' });
-
-export const choose = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true }).click();
 
 export async function subscribe(page: Page) {
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
@@ -16,6 +13,3 @@ export async function startPoll(page: Page) {
   await tap(page, 'Add a poll, bill or plan');
   await page.getByRole('button', { name: 'Start a poll' }).click();
 }
-
-export const pollField = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });

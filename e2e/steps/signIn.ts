@@ -1,6 +1,6 @@
 import type { ProviderAccount } from '../../dev/standIns/identity';
 import { expect, type Phone } from '../support';
-import { enterVote, tapThrough, words } from '../votes/voting';
+import { enterVote, tapThrough, words } from './voting';
 
 interface Mailbox {
   mailTo(email: string): Promise<{ text: string }[]>;

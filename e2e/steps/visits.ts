@@ -1,6 +1,6 @@
 import { DAY } from '../../domain';
 import { layTable } from '../../functions/visits/testing/dinnerTable';
-import { openGroup } from '../support/newVote';
+import { openGroup } from './newVote';
 
 /** A dinner of the group's at that place, some days ago, to which these people said Going. */
 export const pastDinner = (server, group, placeId, daysAgo, going = []) =>

@@ -1,14 +1,11 @@
 import { visitScreens } from '../visits/routes';
 import { safetyScreens } from '../safety/routes';
 import { reviewScreens } from '../reviews/routes';
-import { premiumScreens } from '../premium/routes';
 import { pollScreens } from '../polls/routes';
 import { planScreens } from '../plans/routes';
 import { pickScreens } from '../picks/routes';
 import { notificationScreens } from '../notifications/routes';
 import { glanceScreens } from '../glance/routes';
-import { favouriteScreens } from '../favourites/routes';
-import { chatScreens } from '../chat/routes';
 import { billScreens } from '../bills/routes';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
@@ -28,14 +25,11 @@ const screens = {
   ...placeScreens,
   ...settingsScreens,
   ...billScreens,
-  ...chatScreens,
-  ...favouriteScreens,
   ...glanceScreens,
   ...notificationScreens,
   ...pickScreens,
   ...planScreens,
   ...pollScreens,
-  ...premiumScreens,
   ...reviewScreens,
   ...safetyScreens,
   ...visitScreens,

@@ -1,15 +1,9 @@
 import { visitState } from '../visits/state';
-import { safetyState } from '../safety/state';
-import { reviewState } from '../reviews/state';
 import { premiumState } from '../premium/state';
-import { pollState } from '../polls/state';
 import { planState } from '../plans/state';
-import { pickState } from '../picks/state';
 import { notificationState } from '../notifications/state';
 import { glanceState } from '../glance/state';
-import { favouriteState } from '../favourites/state';
 import { chatState } from '../chat/state';
-import { billState } from '../bills/state';
 import { authState } from '../auth/state';
 import { placeState } from '../places/state';
 import { voteState } from '../votes/state';
@@ -20,6 +14,7 @@ import { outboxSchema, outboxSlice } from './outbox/outboxSlice';
 import { serverApi } from './server/serverApi';
 import { sessionSlice } from './session';
 import { statePart } from './statePart';
+import { momentState } from '../moments/state';
 
 export const parts = {
   session: statePart(sessionSlice),
@@ -34,17 +29,12 @@ export const parts = {
   outbox: statePart(outboxSlice, { per: 'account', schema: outboxSchema }),
   ...authState,
   ...placeState,
-  ...billState,
   ...chatState,
-  ...favouriteState,
   ...glanceState,
   ...notificationState,
-  ...pickState,
+  ...momentState,
   ...planState,
-  ...pollState,
   ...premiumState,
-  ...reviewState,
-  ...safetyState,
   ...visitState,
   ...voteState,
 };

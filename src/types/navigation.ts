@@ -1,14 +1,11 @@
 import type { VisitRoutes } from '../visits/routes';
 import type { SafetyRoutes } from '../safety/routes';
 import type { ReviewRoutes } from '../reviews/routes';
-import type { PremiumRoutes } from '../premium/routes';
 import type { PollRoutes } from '../polls/routes';
 import type { PlanRoutes } from '../plans/routes';
 import type { PickRoutes } from '../picks/routes';
 import type { NotificationRoutes } from '../notifications/routes';
 import type { GlanceRoutes } from '../glance/routes';
-import type { FavouriteRoutes } from '../favourites/routes';
-import type { ChatRoutes } from '../chat/routes';
 import type { BillRoutes } from '../bills/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -37,14 +34,11 @@ export type Routes = {
   PlaceRoutes &
   SettingsRoutes &
   BillRoutes &
-  ChatRoutes &
-  FavouriteRoutes &
   GlanceRoutes &
   NotificationRoutes &
   PickRoutes &
   PlanRoutes &
   PollRoutes &
-  PremiumRoutes &
   ReviewRoutes &
   SafetyRoutes &
   VisitRoutes &

@@ -5,7 +5,7 @@ import { EmptyState } from '../components';
 import { useFeed, useUserId } from '../store';
 import { HistoryRow } from './history/HistoryRow';
 import { VisitMenu } from './history/VisitMenu';
-import { PlacePages } from './PlacePages';
+import { PlacePages } from '../places/components/PlacePages';
 
 /** Everywhere I have been, newest first. */
 export function HistoryList() {

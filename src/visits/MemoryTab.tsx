@@ -6,7 +6,7 @@ import { DinnerCard } from './memory/DinnerCard';
 import { PHOTO_HEIGHT } from './memory/DinnerPhoto';
 import { TimelineStop } from './memory/TimelineStop';
 import { useMemory } from './memory/useMemory';
-import { PlacePages } from './PlacePages';
+import { PlacePages } from '../places/components/PlacePages';
 
 /** A group's dinners as a timeline, newest first. */
 export function MemoryTab({ group }: { group: Group }) {

@@ -1,7 +1,6 @@
 import { statePart } from '../store/statePart';
 import { castBallotsSchema, castBallotsSlice } from './ballot/castBallots';
 import { draftsSchema, draftsSlice } from './ballot/drafts';
-import { seenMomentsSchema, seenMomentsSlice } from './seenMoments';
 
 export const voteState = {
   castBallots: statePart(castBallotsSlice, {
@@ -9,8 +8,4 @@ export const voteState = {
     schema: castBallotsSchema,
   }),
   drafts: statePart(draftsSlice, { per: 'account', schema: draftsSchema }),
-  seenMoments: statePart(seenMomentsSlice, {
-    per: 'account',
-    schema: seenMomentsSchema,
-  }),
 };

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { toast } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { type OutboxItem, useAppDispatch, useAppSelector } from '../store';
-import { momentSeen } from './seenMoments';
+import { momentSeen } from '../moments/seenMoments';
 
 const isBallot = (item: OutboxItem): item is OutboxItem<'ballot'> =>
   item.parcel.kind === 'ballot';

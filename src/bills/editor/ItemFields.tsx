@@ -10,7 +10,7 @@ import {
   SectionHeader,
   Stack,
 } from '../../components';
-import { AmountField } from '../money';
+import { AmountField } from '../../money';
 import { useSplitForm } from './splitForm';
 
 type Props = { group: Group; index: number; onRemove: () => void };

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { Card, FormField } from '../../components';
-import { AmountField, CurrencyPicker } from '../money';
+import { AmountField, CurrencyPicker } from '../../money';
 import { useSplitForm } from './splitForm';
 import { TipField } from './TipField';
 

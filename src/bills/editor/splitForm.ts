@@ -44,5 +44,3 @@ export function usePreview() {
   }).data;
   return terms && { terms, portions: portionsFor(terms, userId) };
 }
-
-export type Preview = ReturnType<typeof usePreview>;

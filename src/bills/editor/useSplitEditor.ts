@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { usePaidFeature } from '../../premium/usePaidFeature';
 import { useAction, useUserId } from '../../store';
-import { localCurrency } from '../money';
+import { localCurrency } from '../../money';
 import { usePaymentNames } from '../names/usePaymentNames';
 import { resolver } from './splitForm';
 

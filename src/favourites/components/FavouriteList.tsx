@@ -1,6 +1,6 @@
 import { EmptyState, SkeletonCard } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { PlacePages } from '../../visits/PlacePages';
+import { PlacePages } from '../../places/components/PlacePages';
 import { useFavourites } from '../useFavourites';
 import { FavouriteCard } from './FavouriteCard';
 

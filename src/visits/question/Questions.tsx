@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { busyLevels, noiseLevels } from '../../../domain';
-import { AmountField, CurrencyPicker } from '../../bills/money';
+import { AmountField, CurrencyPicker } from '../../money';
 import { Button, Notice, Row } from '../../components';
 import { busyWords, noiseWords } from '../answerWords';
 import { LevelField } from './LevelField';

@@ -4,7 +4,7 @@ import type { Visit } from '../../../domain';
 import { Card } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlaceRow } from '../../places';
-import { useMoment } from '../../votes/useMoment';
+import { useMoment } from '../../moments/useMoment';
 
 type Props = { visit: Visit; canRise: boolean };
 

@@ -12,7 +12,7 @@ import {
 } from '../../../domain';
 import type { Problem } from '../../api/problems';
 import { answerVisit } from '../../api/visits';
-import { localCurrency } from '../../bills/money';
+import { localCurrency } from '../../money';
 import { toast } from '../../components';
 import { useAppDispatch, useAppSelector, useRequest } from '../../store';
 import { useVisitRemoval } from '../useVisitRemoval';

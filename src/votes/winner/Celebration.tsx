@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Confetti, useAnnouncement } from '../../components';
-import { useMoment } from '../useMoment';
+import { useMoment } from '../../moments/useMoment';
 
 /** Confetti, the first time that I see a vote's winner. */
 export function Celebration({

@@ -1,17 +1,16 @@
-import { HOUR, SECOND } from '../../domain';
-import { expect, test } from '../support';
+import { HOUR, SECOND } from '../domain';
+import { expect, test } from './support';
 import {
-  button,
   enterResult,
   enterVote,
   expectWinner,
-  heading,
   standings,
   tapThrough,
   topCard,
   voteAmong,
   words,
-} from './voting';
+} from './steps/voting';
+import { button, heading } from './steps/controls';
 
 test('acceptance 6: a ballot submitted after the deadline gets "Vote closed" and is not stored', async ({
   server,

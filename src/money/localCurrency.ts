@@ -1,4 +1,4 @@
-import { currencyForLocale } from '../../../domain';
+import { currencyForLocale } from '../../domain';
 
 export const localCurrency = currencyForLocale(
   new Intl.NumberFormat().resolvedOptions().locale,

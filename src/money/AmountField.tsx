@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { formatAmount, plainAmount, typedAmountSchema } from '../../../domain';
-import { FormField } from '../../components';
+import { formatAmount, plainAmount, typedAmountSchema } from '../../domain';
+import { FormField } from '../components';
 
 type Props<Values extends FieldValues, Output> = ComponentProps<
   typeof FormField<Values, Output>

@@ -1,17 +1,16 @@
-import { expect, expectAccessible, test } from '../support';
+import { expect, expectAccessible, test } from './support';
 import {
-  button,
   drag,
   enterVote,
   expectWinner,
-  heading,
   standings,
   swipe,
   tapThrough,
   topCard,
   voteAmong,
   words,
-} from './voting';
+} from './steps/voting';
+import { button, heading } from './steps/controls';
 
 test('acceptance 4: the place that all three swipe yes to wins', async ({
   server,

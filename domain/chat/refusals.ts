@@ -1,5 +1,1 @@
-export const chatRequests = {};
-
-export interface ChatReplies {}
-
 export const chatRefusals = { messageRefused: 'This didn’t send.' };

@@ -3,9 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestPerson, TestServer } from '../../dev/testing';
 import type { BallotCard, RequestOf, Vote } from '../../domain';
 import { openVoteIn } from '../../functions/votes/testing/openVote';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { button, heading } from './controls';
 
 export const GROUP_NAME = 'Thursday Crew';
 
@@ -45,9 +43,6 @@ export async function voteAmong(
 }
 
 export type TestVote = Awaited<ReturnType<typeof voteAmong>>;
-
-export const heading = (page: Page, name: string | RegExp) =>
-  page.getByRole('heading', { name, exact: true });
 
 /** Screens further back in the stack stay in the page, unseen. */
 export const words = (page: Page, text: string | RegExp) =>

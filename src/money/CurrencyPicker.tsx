@@ -1,7 +1,7 @@
 import { deburr, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { currencies, currencyOf } from '../../../domain';
+import { currencies, currencyOf } from '../../domain';
 import {
   Button,
   Checkbox,
@@ -9,8 +9,8 @@ import {
   Sheet,
   Stack,
   TextField,
-} from '../../components';
-import { spacing } from '../../theme';
+} from '../components';
+import { spacing } from '../theme';
 import { localCurrency } from './localCurrency';
 
 type Props = { value: string; onChange: (currency: string) => void };

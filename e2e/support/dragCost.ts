@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 import { inProject } from '../../dev/stack/folders';
-import type { Phone } from '../support/phone';
-import { boxOf, drag, enterVote, type TestVote, topCard } from './voting';
+import type { Phone } from './phone';
+import {
+  boxOf,
+  drag,
+  enterVote,
+  type TestVote,
+  topCard,
+} from '../steps/voting';
 
 const PHOTO_FOLDER = '/sample-photos/';
 const QUIET_FRAMES = 30;
@@ -65,7 +71,7 @@ export async function measureDrags(
   vote: TestVote,
   count: number,
 ) {
-  await page.addInitScript({ path: inProject('e2e/votes/countRenders.js') });
+  await page.addInitScript({ path: inProject('e2e/support/countRenders.js') });
   await servePhotos(page, vote);
   await restart();
   await enterVote(page);

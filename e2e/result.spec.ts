@@ -1,16 +1,15 @@
-import { directionsUrl } from '../../domain';
-import { expect, expectAccessible, test } from '../support';
+import { directionsUrl } from '../domain';
+import { expect, expectAccessible, test } from './support';
 import {
-  button,
   confirm,
   enterResult,
   enterVote,
   expectWinner,
-  heading,
   standings,
   voteAmong,
   words,
-} from './voting';
+} from './steps/voting';
+import { button, heading } from './steps/controls';
 
 test('acceptance 5: Settle It draws one of two places tied on score and rating, and every phone shows that draw once', async ({
   server,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
-import { Loaded, SkeletonRows, Stack } from '../components';
-import { GoogleCredit } from '../places';
-import { type FeedSource, useIsOnline } from '../store';
-import { spacing } from '../theme';
+import { Loaded, SkeletonRows, Stack } from '../../components';
+import { GoogleCredit } from './GoogleCredit';
+import { type FeedSource, useIsOnline } from '../../store';
+import { spacing } from '../../theme';
 
 type Props<Item> = {
   source: FeedSource<Item[]>;

@@ -6,7 +6,7 @@ const MOST_KEPT = 100;
 
 export const seenMomentsSchema = z.object({ names: z.array(z.string()) });
 
-/** The draws and the confetti that this person has already been shown. */
+/** What plays only once, such as a draw or confetti, and has been shown to this person. */
 export const seenMomentsSlice = createSlice({
   name: 'seenMoments',
   initialState: { names: [] as string[] },

@@ -3,14 +3,7 @@ import { sampleTown } from '../../dev/google/towns/sampleTown';
 import { freshId } from '../../dev/testing';
 import { DAY, defaultFilters } from '../../domain';
 import { openVoteIn } from '../../functions/votes/testing/openVote';
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-export const checkbox = (page, name) =>
-  page.getByRole('checkbox', { name, exact: true });
-export const radio = (page, name) =>
-  page.getByRole('radio', { name, exact: true });
-export const sheet = (page, name) => page.getByRole('group', { name });
+import { button } from './controls';
 
 /** "Open now" is off, so that the hour at which a test runs does not matter. */
 export const usualFilters = { ...defaultFilters, openNow: false };

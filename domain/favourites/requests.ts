@@ -1,5 +1,0 @@
-export const favouriteRequests = {};
-
-export interface FavouriteReplies {}
-
-export const favouriteRefusals = {};

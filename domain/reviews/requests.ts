@@ -1,5 +1,0 @@
-export const reviewRequests = {};
-
-export interface ReviewReplies {}
-
-export const reviewRefusals = {};

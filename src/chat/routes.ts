@@ -1,5 +1,0 @@
-import type { Screens } from '../types/navigation';
-
-export type ChatRoutes = {};
-
-export const chatScreens: Screens<ChatRoutes> = {};

@@ -1,5 +1,0 @@
-import type { Screens } from '../types/navigation';
-
-export type FavouriteRoutes = {};
-
-export const favouriteScreens: Screens<FavouriteRoutes> = {};
