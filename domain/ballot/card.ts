@@ -1,5 +1,6 @@
 import type { Place } from '../places/records';
 import type { FilterName } from './filters';
+import { omit } from 'es-toolkit';
 
 export interface Caution {
   severity: 'warning' | 'conflict';
@@ -14,6 +15,10 @@ export interface BallotCard extends Place {
   reason: string;
   cautions: Caution[];
 }
+
+/** The place alone, without what one group's ballot says of it. */
+export const placeOnCard = (card: BallotCard): Place =>
+  omit(card, ['distanceKm', 'reason', 'cautions']);
 
 export interface BallotFailure {
   cause: 'noMatch' | 'googleUnavailable' | 'tookTooLong';

@@ -1,4 +1,5 @@
 import { countBy, uniq } from 'es-toolkit';
+import { countWords, listWords } from '../core';
 
 export const diets = [
   'vegetarian',
@@ -52,7 +53,7 @@ export const needsIn = (counts: NeedCounts) =>
 
 function describeNeed(need: Need, count = 0) {
   if (isDiet(need)) {
-    return `${count} ${dinerWords[need]}${count === 1 ? '' : 's'}`;
+    return countWords(count, dinerWords[need]);
   }
   return count === 1
     ? `${need === 'egg' ? 'an' : 'a'} ${need} allergy`
@@ -61,8 +62,7 @@ function describeNeed(need: Need, count = 0) {
 
 /** "1 vegan and a shellfish allergy", or nothing when nobody has a need. */
 export function describeNeeds(counts: NeedCounts) {
-  const phrases = needsIn(counts).map(need => describeNeed(need, counts[need]));
-  return [phrases.slice(0, -1).join(', '), phrases.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
+  return listWords(
+    needsIn(counts).map(need => describeNeed(need, counts[need])),
+  );
 }

@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit';
 import { logger } from 'firebase-functions';
 import {
   type BallotCard,
@@ -10,6 +9,7 @@ import {
   isTrading,
   pickBallot,
   type Place,
+  placeOnCard,
   Refusal,
   widen,
 } from '../../domain';
@@ -53,7 +53,7 @@ async function readOwnPlaces(server: Server, placeIds: string[]) {
 const withPhotosOf = (cards: BallotCard[], places: Place[]) =>
   places.map(place => {
     const card = cards.find(({ placeId }) => placeId === place.placeId);
-    return card ? omit(card, ['distanceKm', 'reason', 'cautions']) : place;
+    return card ? placeOnCard(card) : place;
   });
 
 /** Searches, picks the cards and looks up their photos. It serves one diner as well as a group. */

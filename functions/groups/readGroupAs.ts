@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../domain';
 import type { Server } from '../core/server';
+import { readIn } from '../core/readIn';
 
 /** The group, for one of its members. To anyone else a group that exists looks like one that does not. */
 export async function findGroupAs(
@@ -10,7 +11,7 @@ export async function findGroupAs(
   tx?: Transaction,
 ) {
   const ref = db.groups().doc(groupId);
-  const group = (await (tx ? tx.get(ref) : ref.get())).data();
+  const group = (await readIn(tx, ref)).data();
   return group?.memberIds.includes(uid) ? group : undefined;
 }
 

@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { type PollKey, pollKeeperId, Refusal } from '../../domain';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
+import { readIn } from '../core/readIn';
 
 export async function readPollAs(
   server: Server,
@@ -11,7 +12,7 @@ export async function readPollAs(
 ) {
   const group = await readGroupAs(server, groupId, uid, tx);
   const ref = server.db.polls(groupId).doc(pollId);
-  const poll = (await (tx ? tx.get(ref) : ref.get())).data();
+  const poll = (await readIn(tx, ref)).data();
   if (!poll) {
     throw new Refusal('notFound');
   }

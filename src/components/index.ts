@@ -45,11 +45,13 @@ export * from './forms/Stepper';
 export * from './forms/SwitchRow';
 export * from './forms/TextField';
 
+export * from './frames/AskFirst';
 export * from './frames/Dialog';
 export * from './frames/GradientHeader';
 export * from './frames/Header';
 export * from './frames/LightStatusBar';
 export * from './frames/MenuSheet';
+export * from './frames/RequestDialog';
 export * from './frames/Screen';
 export * from './frames/Sheet';
 
@@ -61,6 +63,7 @@ export * from './states/Delivery';
 export * from './states/EmptyState';
 export * from './states/Loaded';
 export * from './states/OfflineBanner';
+export * from './states/ProblemNotice';
 export * from './states/Skeleton';
 export * from './states/SkeletonCard';
 export * from './states/SkeletonRows';

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import { convertDistance } from 'geolib';
+import { phoneLocale } from './phoneLocale';
 
 export type DistanceUnit = 'km' | 'mi';
 
@@ -9,9 +10,7 @@ const MILE_REGIONS = /-(US|GB|LR|MM)\b/;
 export const distanceUnitFor = (locale: string): DistanceUnit =>
   MILE_REGIONS.test(locale) ? 'mi' : 'km';
 
-export const distanceUnit = distanceUnitFor(
-  new Intl.NumberFormat().resolvedOptions().locale,
-);
+export const distanceUnit = distanceUnitFor(phoneLocale);
 
 const brief = (length: number) => round(length, length < 10 ? 1 : 0);
 

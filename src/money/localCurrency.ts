@@ -1,5 +1,4 @@
 import { currencyForLocale } from '../../domain';
+import { phoneLocale } from '../location/phoneLocale';
 
-export const localCurrency = currencyForLocale(
-  new Intl.NumberFormat().resolvedOptions().locale,
-);
+export const localCurrency = currencyForLocale(phoneLocale);

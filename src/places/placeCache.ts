@@ -3,9 +3,14 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { keyBy, omit, orderBy } from 'es-toolkit';
+import { keyBy, orderBy } from 'es-toolkit';
 import { z } from 'zod';
-import { type Deck, type Place, PLACE_LIFETIME } from '../../domain';
+import {
+  type Deck,
+  type Place,
+  PLACE_LIFETIME,
+  placeOnCard,
+} from '../../domain';
 import { type Feed, feedFrom } from '../api/feeds';
 import type { Problem } from '../api/problems';
 import { feedDelivered } from '../store/feeds/liveFeeds';
@@ -53,11 +58,7 @@ export const placeCacheSlice = createSlice({
           (data as Deck | null)?.cards.forEach(card => {
             // An equally fresh card is the same one again, now with its photos.
             if (card.fetchedAt >= (byId[card.placeId]?.fetchedAt ?? 0)) {
-              byId[card.placeId] = omit(card, [
-                'distanceKm',
-                'reason',
-                'cautions',
-              ]);
+              byId[card.placeId] = placeOnCard(card);
             }
           });
         }

@@ -5,6 +5,8 @@ import { formatDistance } from '../location/distance';
 /** A place, with its distance when it was found around a centre. */
 export type ShownPlace = Place & { distanceKm?: number };
 
+export const RETIRED_NOTE = 'No longer on Google Maps';
+
 const PRICE_NAMES = ['Cheap', 'Moderate', 'Pricey', 'A splurge'];
 
 /** A screen reader would say "dollar dollar". */

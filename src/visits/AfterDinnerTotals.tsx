@@ -1,4 +1,4 @@
-import { summariseTotals } from '../../domain';
+import { countWords, summariseTotals } from '../../domain';
 import { placeTotalsFeed } from '../api/visits';
 import {
   Card,
@@ -29,11 +29,7 @@ export function AfterDinnerTotals({ placeId }: { placeId: string }) {
     <Stack gap="sm">
       <SectionHeader
         title="What diners said afterwards"
-        aside={
-          count
-            ? `${count.toLocaleString('en')} ${count === 1 ? 'answer' : 'answers'}`
-            : undefined
-        }
+        aside={count ? countWords(count, 'answer') : undefined}
       />
       <Loaded
         source={totals}

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { HOUR, type Visit } from '../../domain';
-import { PlaceRow, usePlace } from '../places';
+import { PlaceRow, RETIRED_NOTE, usePlace } from '../places';
 import { useNow } from '../store';
 import { dayWords } from '../time';
 import { useMyGroups } from '../groups/useMyGroups';
@@ -11,8 +11,6 @@ type Props = Omit<ComponentProps<typeof PlaceRow>, 'place' | 'subtitle'> & {
   /** In place of the place's facts. */
   note?: string;
 };
-
-export const RETIRED_NOTE = 'No longer on Google Maps';
 
 /** A visit's place, under when it was and with whom. */
 export function VisitRow({ visit, note, ...row }: Props) {

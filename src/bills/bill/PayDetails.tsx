@@ -1,16 +1,10 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { compact } from 'es-toolkit';
 import { personIn, plainAmount } from '../../../domain';
-import {
-  Card,
-  Icon,
-  ListRow,
-  Notice,
-  SectionHeader,
-  toast,
-} from '../../components';
+import { Card, Icon, ListRow, Notice, SectionHeader } from '../../components';
 import { transferFor } from './transferFor';
 import type { Bill } from './useBill';
+import { copyText } from '../../sharing/copyText';
 
 /** Everything that a Pay button fills in, for when the payment app drops some of it. */
 export function PayDetails({
@@ -46,10 +40,7 @@ export function PayDetails({
             title={text}
             label={`Copy ${what}, ${text}`}
             trailing={<Icon name="copy-outline" tone="action" />}
-            onPress={() => {
-              Clipboard.setString(text);
-              toast(`${what} copied`);
-            }}
+            onPress={() => copyText(what, text)}
           />
         ))}
       </Card>

@@ -6,7 +6,7 @@ import {
   Button,
   FormField,
   Loaded,
-  Notice,
+  ProblemNotice,
   Sheet,
   SkeletonRows,
   Text,
@@ -91,7 +91,7 @@ export function PaymentNamesSheet({
           </>
         )}
       </Loaded>
-      {problem && <Notice tone="error" message={problem.message} />}
+      <ProblemNotice problem={problem} />
     </Sheet>
   );
 }

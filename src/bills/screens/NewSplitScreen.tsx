@@ -18,7 +18,7 @@ export default function NewSplitScreen({ route }: ScreenProps<'NewSplit'>) {
   }
   return (
     <Screen header={<Header title="Split the bill" leave="close" />}>
-      <Loaded source={gather({ group, dinner })}>{() => null}</Loaded>
+      <Loaded source={gather({ group, dinner })} />
     </Screen>
   );
 }

@@ -2,13 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import type { Group, Message } from '../../../domain';
-import {
-  Card,
-  type MenuAction,
-  MenuSheet,
-  Text,
-  toast,
-} from '../../components';
+import { Card, type MenuAction, MenuSheet, Text } from '../../components';
 import { useSafetyMenu } from '../../safety';
 import { useNow, useUserId } from '../../store';
 import { dayAndTimeWords } from '../../time';
@@ -17,16 +11,14 @@ import { senderOf } from '../senderOf';
 import type { Post } from './conversation';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
 import { piecesOf } from './piecesOf';
+import { copyText } from '../../sharing/copyText';
 
 type Props = { group: Group; post: Post | undefined; onClose(): void };
 
 const copyAction = ({ body }: Message): MenuAction => ({
   label: 'Copy',
   icon: 'copy-outline',
-  onPress() {
-    Clipboard.setString(body);
-    toast('Message copied');
-  },
+  onPress: () => copyText('Message', body),
 });
 
 /** What can be done with a message, and the dialogs that follow. */

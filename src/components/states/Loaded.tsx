@@ -16,7 +16,8 @@ type Props<T> = {
   empty?: ReactNode;
   /** Draws the offline and error states small, for one section of a screen. */
   compact?: boolean;
-  children: (data: NonNullable<T>) => ReactNode;
+  /** Left out where the caller draws the data itself, and wants only the other states. */
+  children?: (data: NonNullable<T>) => ReactNode;
 };
 
 /** Draws data whenever there is some, and otherwise its loading, empty, offline or error state. */
@@ -30,7 +31,7 @@ export function Loaded<T>({
   const { data, status, problem } = source;
   if (data !== undefined && data !== null) {
     const emptyList = Array.isArray(data) && data.length === 0;
-    return emptyList && empty !== undefined ? empty : children(data);
+    return emptyList && empty !== undefined ? empty : children?.(data);
   }
   if (data === null || status === 'ready') {
     return empty;

@@ -1,5 +1,5 @@
 import { type Group, personIn } from '../../../domain';
-import { Button, EmptyState, Notice } from '../../components';
+import { Button, EmptyState, ProblemNotice } from '../../components';
 import { useAction, useUserId } from '../../store';
 
 export function ExpiredInvite({ group }: { group: Group }) {
@@ -16,7 +16,7 @@ export function ExpiredInvite({ group }: { group: Group }) {
           : `Ask ${personIn(group, group.ownerId).name} for a new code to bring more people in.`
       }
     >
-      {problem && <Notice tone="error" message={problem.message} />}
+      <ProblemNotice problem={problem} />
       {isOwner && (
         <Button
           small

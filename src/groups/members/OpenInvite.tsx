@@ -15,13 +15,9 @@ import { useNow, useUserId } from '../../store';
 import { radii, spacing, useTheme } from '../../theme';
 import { inviteLifeWords } from '../groupWords';
 import { NewCodeButton } from './NewCodeButton';
+import { copyText } from '../../sharing/copyText';
 
 const QR_SIZE = 148;
-
-function copy(what: string, text: string) {
-  Clipboard.setString(text);
-  toast(`${what} copied`);
-}
 
 export function OpenInvite({ group }: { group: Group }) {
   const { colors } = useTheme();
@@ -54,7 +50,7 @@ export function OpenInvite({ group }: { group: Group }) {
       </View>
       <Touchable
         label={`Copy code ${[...code].join(' ')}`}
-        onPress={() => copy('Code', code)}
+        onPress={() => copyText('Code', code)}
       >
         <CodeBoxes code={code} />
       </Touchable>
@@ -72,7 +68,7 @@ export function OpenInvite({ group }: { group: Group }) {
           spokenLabel="Copy invite"
           variant="tinted"
           icon="copy-outline"
-          onPress={() => copy('Invite', message)}
+          onPress={() => copyText('Invite', message)}
         />
         <Button grow label="Share link" icon="share-outline" onPress={share} />
       </Row>

@@ -1,6 +1,5 @@
-import { omit } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import type { BallotCard } from '../../../domain';
+import { type BallotCard, placeOnCard } from '../../../domain';
 import { Appear } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Cautions, FactLine, OpenStatus, placesLearned } from '../../places';
@@ -20,7 +19,7 @@ export function PickCard({ card, mealAt, onOpen, action }: Props) {
   const { placeId, reason, cautions } = card;
 
   function open() {
-    dispatch(placesLearned([omit(card, ['distanceKm', 'reason', 'cautions'])]));
+    dispatch(placesLearned([placeOnCard(card)]));
     navigation.navigate('Place', { placeId });
     onOpen?.();
   }

@@ -34,11 +34,7 @@ export function PlacePages<Item>({
         styles.list,
         { paddingBottom: spacing.lg + bottomInset },
       ]}
-      ListEmptyComponent={
-        <Loaded source={source} {...states}>
-          {() => null}
-        </Loaded>
-      }
+      ListEmptyComponent={<Loaded source={source} {...states} />}
       ListFooterComponent={
         source.data?.length ? (
           <Stack>

@@ -2,7 +2,7 @@ import { isString } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { IconButton, ListRow, Row, Skeleton, Stack } from '../../components';
 import { radii } from '../../theme';
-import { describePlace, type ShownPlace } from '../placeWords';
+import { describePlace, RETIRED_NOTE, type ShownPlace } from '../placeWords';
 import { placeName, usePlace } from '../usePlaces';
 import { PlaceFacts } from './PlaceFacts';
 import { PlacePhoto } from './PlacePhoto';
@@ -15,7 +15,7 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'title' | 'icon'> & {
 
 const whyUnknown = {
   loading: undefined,
-  ready: 'No longer on Google Maps',
+  ready: RETIRED_NOTE,
   offline: 'Its name loads when you’re online',
   error: 'Its name didn’t load',
 };

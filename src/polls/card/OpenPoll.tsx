@@ -2,15 +2,15 @@ import { compact } from 'es-toolkit';
 import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import type { Group, Poll } from '../../../domain';
-import { Button, Row, Stack, Text } from '../../components';
-import { useNow } from '../../store';
+import { AskFirst, Button, Row, Stack, Text } from '../../components';
+import { useAction, useNow } from '../../store';
 import { spacing } from '../../theme';
-import { ConfirmAction } from '../../votes/components/ConfirmAction';
 import { OptionBar } from './OptionBar';
 import { useOpenPoll } from './useOpenPoll';
 
 export function OpenPoll({ group, poll }: { group: Group; poll: Poll }) {
   const now = useNow();
+  const closing = useAction('closePoll');
   const { key, lines, answerCount, myOption, isKeeper, isTimeUp, answer } =
     useOpenPoll(group, poll);
   const progress = compact([
@@ -39,9 +39,8 @@ export function OpenPoll({ group, poll }: { group: Group; poll: Poll }) {
           {progress}
         </Text>
         {isKeeper && (
-          <ConfirmAction
-            action="closePoll"
-            input={key}
+          <AskFirst
+            request={() => closing.run(key)}
             dish="chart"
             title="Close the poll now?"
             message="The answers so far decide it, and nobody can change theirs."
@@ -56,7 +55,7 @@ export function OpenPoll({ group, poll }: { group: Group; poll: Poll }) {
                 style={styles.link}
               />
             )}
-          </ConfirmAction>
+          </AskFirst>
         )}
       </Row>
     </>

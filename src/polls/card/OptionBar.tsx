@@ -1,6 +1,11 @@
 import { compact } from 'es-toolkit';
 import { Animated, View } from 'react-native';
-import { type Group, personIn, type PollLine } from '../../../domain';
+import {
+  countWords,
+  type Group,
+  personIn,
+  type PollLine,
+} from '../../../domain';
 import {
   Dish,
   Faces,
@@ -31,7 +36,7 @@ export function OptionBar({ group, line, isWinner, choice }: Props) {
   const spoken = compact([
     line.label,
     isWinner && 'the winner',
-    voters.length === 1 ? '1 answer' : `${voters.length} answers`,
+    countWords(voters.length, 'answer'),
     ...voters.map(({ name }) => name),
   ]).join(', ');
 

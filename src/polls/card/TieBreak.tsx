@@ -6,7 +6,7 @@ import {
   pollKeeperId,
   type PollLine,
 } from '../../../domain';
-import { Button, Notice, Row, Text } from '../../components';
+import { Button, ProblemNotice, Row, Text } from '../../components';
 import { useAction, useUserId } from '../../store';
 
 type Props = { group: Group; poll: Poll; tied: PollLine[] };
@@ -37,7 +37,7 @@ export function TieBreak({ group, poll, tied }: Props) {
           />
         ))}
       </Row>
-      {problem && <Notice tone="error" message={problem.message} />}
+      <ProblemNotice problem={problem} />
     </>
   );
 }

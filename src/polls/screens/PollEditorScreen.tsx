@@ -1,5 +1,11 @@
 import { FormProvider } from 'react-hook-form';
-import { Button, Dialog, Header, Notice, Screen } from '../../components';
+import {
+  Button,
+  Dialog,
+  Header,
+  ProblemNotice,
+  Screen,
+} from '../../components';
 import type { ScreenProps } from '../../types/navigation';
 import { ClosingCard } from '../editor/ClosingCard';
 import { OptionsCard } from '../editor/OptionsCard';
@@ -16,7 +22,7 @@ export default function PollEditorScreen({ route }: ScreenProps<'PollEditor'>) {
       header={<Header title="New poll" subtitle={groupName} leave="close" />}
       footer={
         <>
-          {problem && <Notice tone="error" message={problem.message} />}
+          <ProblemNotice problem={problem} />
           <Button label="Post the poll" onPress={post} />
         </>
       }

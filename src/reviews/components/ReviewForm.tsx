@@ -6,7 +6,7 @@ import {
   Divider,
   FormField,
   Header,
-  Notice,
+  ProblemNotice,
   Screen,
 } from '../../components';
 import { GoogleCredit, PlaceRow } from '../../places';
@@ -22,7 +22,7 @@ export function ReviewForm({ placeId, earlier }: Props) {
       header={<Header title="Your review" leave="close" />}
       footer={
         <>
-          {problem && <Notice tone="error" message={problem.message} />}
+          <ProblemNotice problem={problem} />
           <Button
             label={earlier ? 'Save review' : 'Post review'}
             onPress={save}

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import type { Review } from '../../../domain';
 import { deleteReview } from '../../api/reviews';
-import { Dialog, type MenuAction, MenuSheet, toast } from '../../components';
+import {
+  type MenuAction,
+  MenuSheet,
+  RequestDialog,
+  toast,
+} from '../../components';
 import { useSafetyMenu } from '../../safety';
 import { useRequest, useUserId } from '../../store';
 
@@ -36,13 +41,6 @@ export function ReviewMenu({ placeId, review, onEdit, onClose }: Props) {
         );
   }
 
-  async function confirmDeletion() {
-    if (!(await deletion.run({ userId, placeId })).problem) {
-      setAsking(false);
-      toast('Review deleted');
-    }
-  }
-
   return (
     <>
       <MenuSheet
@@ -51,7 +49,7 @@ export function ReviewMenu({ placeId, review, onEdit, onClose }: Props) {
         actions={review ? actionsFor(review) : []}
         onClose={onClose}
       />
-      <Dialog
+      <RequestDialog
         visible={isAsking}
         destructive
         icon="trash-outline"
@@ -59,10 +57,9 @@ export function ReviewMenu({ placeId, review, onEdit, onClose }: Props) {
         message="Its stars and words go for good. You can always write another."
         confirmLabel="Delete"
         cancelLabel="Keep it"
-        error={deletion.problem?.message}
-        onConfirm={confirmDeletion}
+        request={() => deletion.run({ userId, placeId })}
+        onDone={() => toast('Review deleted')}
         onClose={() => setAsking(false)}
-        onHidden={deletion.clearProblem}
       />
       {safety.dialogs}
     </>

@@ -17,7 +17,7 @@ export default function ReviewEditorScreen({
 
   return earlier === undefined ? (
     <Screen header={<Header title="Your review" leave="close" />}>
-      <Loaded source={mine}>{() => null}</Loaded>
+      <Loaded source={mine} />
     </Screen>
   ) : (
     <ReviewForm placeId={placeId} earlier={earlier} />

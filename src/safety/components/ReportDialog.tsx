@@ -4,7 +4,7 @@ import {
   reportReasons,
   type ReportSubject,
 } from '../../../domain';
-import { Chip, Dialog, Stack, toast } from '../../components';
+import { Chip, RequestDialog, Stack, toast } from '../../components';
 import { useAction } from '../../store';
 
 const reasonWords: Record<ReportReason, string> = {
@@ -17,33 +17,21 @@ const reasonWords: Record<ReportReason, string> = {
 type Props = { subject: ReportSubject | undefined; onClose(): void };
 
 export function ReportDialog({ subject, onClose }: Props) {
-  const { run, problem, clearProblem } = useAction('report');
+  const { run } = useAction('report');
   const [reason, setReason] = useState<ReportReason>();
 
-  async function send() {
-    if (subject && reason && !(await run({ subject, reason })).problem) {
-      onClose();
-      toast('Report sent. Thanks for telling us.');
-    }
-  }
-
-  function reset() {
-    setReason(undefined);
-    clearProblem();
-  }
-
   return (
-    <Dialog
+    <RequestDialog
       visible={subject !== undefined}
       icon="flag-outline"
       title={subject ? `Report this ${subject.kind}?` : ''}
       message="We get a copy of it. Its author isn’t told who sent the report."
       confirmLabel="Send report"
       confirmDisabled={!reason}
-      error={problem?.message}
-      onConfirm={send}
+      request={() => subject && reason && run({ subject, reason })}
+      onDone={() => toast('Report sent. Thanks for telling us.')}
       onClose={onClose}
-      onHidden={reset}
+      onHidden={() => setReason(undefined)}
     >
       <Stack gap="none" role="radiogroup" aria-label="What’s wrong with it?">
         {reportReasons.map(each => (
@@ -56,6 +44,6 @@ export function ReportDialog({ subject, onClose }: Props) {
           />
         ))}
       </Stack>
-    </Dialog>
+    </RequestDialog>
   );
 }

@@ -2,9 +2,14 @@ import { compact, mean } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { Pill, Scrim, Skeleton, Text, Touchable } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { GoogleCredit, placeName, PlacePhoto, usePlace } from '../../places';
+import {
+  GoogleCredit,
+  placeName,
+  PlacePhoto,
+  RETIRED_NOTE,
+  usePlace,
+} from '../../places';
 import { spacing } from '../../theme';
-import { RETIRED_NOTE } from '../VisitRow';
 
 export const PHOTO_HEIGHT = 208;
 

@@ -1,7 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { busyLevels, noiseLevels } from '../../../domain';
 import { AmountField, CurrencyPicker } from '../../money';
-import { Button, Notice, Row } from '../../components';
+import { Button, ProblemNotice, Row } from '../../components';
 import { busyWords, noiseWords } from '../answerWords';
 import { LevelField } from './LevelField';
 import { type AnswerFormProps, useAnswerForm } from './useAnswerForm';
@@ -60,7 +60,7 @@ export function Questions(props: AnswerFormProps) {
           />
         }
       />
-      {problem && <Notice tone="error" message={problem.message} />}
+      <ProblemNotice problem={problem} />
       <Button
         label={isEdit ? 'Save' : 'Send'}
         busy={isSending}

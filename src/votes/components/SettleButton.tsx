@@ -1,7 +1,7 @@
 import type { Vote } from '../../../domain';
-import { Button } from '../../components';
+import { AskFirst, Button } from '../../components';
 import { voteKeyOf } from '../voteKeyOf';
-import { ConfirmAction } from './ConfirmAction';
+import { useAction } from '../../store';
 
 interface Props {
   vote: Vote;
@@ -11,10 +11,11 @@ interface Props {
 }
 
 export function SettleButton({ vote, message, grow }: Props) {
+  const settling = useAction('settleVote');
+
   return (
-    <ConfirmAction
-      action="settleVote"
-      input={voteKeyOf(vote)}
+    <AskFirst
+      request={() => settling.run(voteKeyOf(vote))}
       dish="dice"
       title="Settle it now?"
       message={message}
@@ -30,6 +31,6 @@ export function SettleButton({ vote, message, grow }: Props) {
           onPress={ask}
         />
       )}
-    </ConfirmAction>
+    </AskFirst>
   );
 }

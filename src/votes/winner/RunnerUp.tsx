@@ -1,9 +1,9 @@
 import type { Vote } from '../../../domain';
-import { Card, ListRow } from '../../components';
+import { AskFirst, Card, ListRow } from '../../components';
 import { placeName, PlacePhoto } from '../../places';
-import { ConfirmAction } from '../components/ConfirmAction';
 import { useVotePlace } from '../useVotePlace';
 import { voteKeyOf } from '../voteKeyOf';
+import { useAction } from '../../store';
 
 interface Props {
   vote: Vote;
@@ -15,10 +15,12 @@ interface Props {
 export function RunnerUp({ vote, winnerId, winner, placeId }: Props) {
   const place = useVotePlace(vote, placeId);
   const name = placeName(place);
+  const switching = useAction('switchToRunnerUp');
   return (
-    <ConfirmAction
-      action="switchToRunnerUp"
-      input={{ ...voteKeyOf(vote), fromPlaceId: winnerId }}
+    <AskFirst
+      request={() =>
+        switching.run({ ...voteKeyOf(vote), fromPlaceId: winnerId })
+      }
       dish="pin"
       title={`Switch to ${name}?`}
       message={`We’ll tell everyone that ${winner} has no table. You can’t switch back.`}
@@ -37,6 +39,6 @@ export function RunnerUp({ vote, winnerId, winner, placeId }: Props) {
           />
         </Card>
       )}
-    </ConfirmAction>
+    </AskFirst>
   );
 }
