@@ -22,7 +22,6 @@ export default defineConfig({
       timeout: 360 * SECOND,
       use: {
         contextOptions: { reducedMotion: 'reduce' },
-        deviceScaleFactor: 2,
       },
     },
   ],

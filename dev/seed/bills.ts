@@ -1,6 +1,7 @@
 import { DAY, HOUR, type Group, type RequestOf } from '../../domain';
 import { freshId } from '../testing/people';
 import type { Cast } from './cast';
+import { backAt } from './past';
 
 /** Jonas, who has Premium, paid twice: Maya still owes him for the crew's last dinner. */
 export async function seedBills({ server, people, groups }: Cast) {
@@ -19,12 +20,13 @@ export async function seedBills({ server, people, groups }: Cast) {
       .limit(1)
       .get();
     const dinner = past.docs[0]?.data();
-    server.clock.set(dinner ? dinner.mealAt + 2 * HOUR : server.now());
-    await jonas.call('createSplit', { ...key, dinnerId: dinner?.id, terms });
-    for (const userId of paidIds) {
-      await jonas.call('markShare', { ...key, userId, paid: true });
-    }
-    server.clock.reset();
+    const paidAt = dinner ? dinner.mealAt + 2 * HOUR : server.now();
+    await backAt(server, paidAt, async () => {
+      await jonas.call('createSplit', { ...key, dinnerId: dinner?.id, terms });
+      for (const userId of paidIds) {
+        await jonas.call('markShare', { ...key, userId, paid: true });
+      }
+    });
   }
 
   // Too unlikely to be anyone's, since the Pay buttons open the real sites.

@@ -1,6 +1,7 @@
 import { DAY, type Point } from '../../domain';
 import type { openServer } from '../testing/openServer';
 import { logins as testLogins } from './logins';
+import { backAt, daysAgo } from './past';
 
 /** The people and their groups, which every other part of the seed builds on. */
 export async function seedCast(
@@ -16,22 +17,33 @@ export async function seedCast(
     server.person(logins.sam),
     server.person(logins.alex),
   ]);
-  // Made today, so that their invites still work.
-  server.clock.reset();
+
+  async function found(
+    days: number,
+    ...group: Parameters<typeof server.group>
+  ) {
+    const [[owner]] = group;
+    const made = await backAt(server, daysAgo(days, 12), () =>
+      server.group(...group),
+    );
+    await owner?.call('renewInvite', { groupId: made.id });
+    return made;
+  }
+
   return {
     server,
     center,
     people: { maya, jonas, priya, sam, alex },
     groups: {
-      family: await server.group([sam, maya, alex], {
+      family: await found(42, [sam, maya, alex], {
         name: 'Family',
         type: 'family',
       }),
-      dateNight: await server.group([jonas, maya], {
+      dateNight: await found(38, [jonas, maya], {
         name: 'Date night',
         type: 'date',
       }),
-      crew: await server.group([maya, jonas, priya, sam, alex], {
+      crew: await found(33, [maya, jonas, priya, sam, alex], {
         name: 'Thursday Crew',
       }),
     },

@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import { makePlan } from '../../functions/plans/testing/makePlan';
 import type { Cast } from './cast';
+import { backAt, daysAgo } from './past';
 
 /** The first such weekday after today. */
 function coming(weekday: string, hour: number) {
@@ -12,20 +13,22 @@ function coming(weekday: string, hour: number) {
 export async function seedPlans({ server, people, groups }: Cast) {
   const { maya, priya, sam, alex } = people;
   const timeZone = moment.tz.guess();
-  const lastWinnerIn = async (groupId: string) =>
-    (await server.db.groups().doc(groupId).get()).data()?.recentWinners[0]
+  const oldWinnerIn = async (groupId: string) =>
+    (await server.db.groups().doc(groupId).get()).data()?.recentWinners.at(-1)
       ?.placeId ?? null;
 
-  const weekly = await makePlan(server, groups.crew.id, maya, {
-    title: 'Thursday dinner',
-    startsAt: coming('Thursday', 19),
-    timeZone,
-  });
+  const weekly = await backAt(server, daysAgo(1, 9), () =>
+    makePlan(server, groups.crew.id, maya, {
+      title: 'Thursday dinner',
+      startsAt: coming('Thursday', 19),
+      timeZone,
+    }),
+  );
   const next = weekly.dateAt(0);
   await maya.call('setDatePlace', {
     ...weekly.key,
     ...next.date,
-    placeId: await lastWinnerIn(groups.crew.id),
+    placeId: await oldWinnerIn(groups.crew.id),
   });
   await next.answer(priya, 'going');
   await next.answer(sam, 'going');
@@ -33,12 +36,14 @@ export async function seedPlans({ server, people, groups }: Cast) {
   await weekly.dateAt(1).answer(alex, 'notGoing');
   await weekly.edit({ skippedDays: [weekly.dateAt(2).date.day] });
 
-  const lunch = await makePlan(server, groups.family.id, sam, {
-    title: 'Sunday lunch',
-    startsAt: coming('Sunday', 13),
-    timeZone,
-    repeat: 'biweekly',
-    placeId: await lastWinnerIn(groups.family.id),
-  });
+  const lunch = await backAt(server, daysAgo(1, 17), async () =>
+    makePlan(server, groups.family.id, sam, {
+      title: 'Sunday lunch',
+      startsAt: coming('Sunday', 13),
+      timeZone,
+      repeat: 'biweekly',
+      placeId: await oldWinnerIn(groups.family.id),
+    }),
+  );
   await lunch.dateAt(0).answer(sam, 'going');
 }

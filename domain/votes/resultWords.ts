@@ -9,7 +9,7 @@ const NAMES_LISTED = 3;
 
 /** "Maya", "You and Maya", "Maya, Jonas and 3 others" */
 export function namesOf(
-  group: Pick<Group, 'members'>,
+  group: Pick<Group, 'members' | 'memberIds'>,
   userIds: string[],
   me: { id: string; called: string },
 ) {

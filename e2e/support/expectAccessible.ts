@@ -16,14 +16,14 @@ const controlRoles = [
   'textbox',
 ] as const;
 
-async function seriousFindings(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+const axeOn = (page: Page) =>
+  new AxeBuilder({ page })
     // The app has no frames, and this mode saves opening a second page for each check.
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // About a desktop keyboard: a phone's screen reader scrolls by itself.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
+    .options({ resultTypes: ['violations'] });
+
+async function seriousFindings(axe: AxeBuilder) {
+  const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -50,9 +50,15 @@ const smallControls = (page: Page) =>
     );
 
 export const accessFindings = async (page: Page) => [
-  ...(await seriousFindings(page)),
+  // That rule is about a desktop keyboard: a phone's screen reader scrolls by itself.
+  ...(await seriousFindings(
+    axeOn(page).disableRules('scrollable-region-focusable'),
+  )),
   ...(await smallControls(page)),
 ];
+
+export const contrastFindings = (page: Page) =>
+  seriousFindings(axeOn(page).withRules('color-contrast'));
 
 /** Axe finds nothing serious (names and contrast included), and every control fits a thumb. It waits out a fade. */
 export const expectAccessible = (page: Page) =>

@@ -1,15 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { inProject } from '../../dev/stack/folders';
-import { accessFindings } from './expectAccessible';
+import { accessFindings, contrastFindings } from './expectAccessible';
 import { type Phone, phoneSizes } from './phone';
 
-// The last is how the test finds the phone afterwards.
-const looks = [
-  { suffix: '320', colorScheme: 'light', size: phoneSizes.small },
-  { suffix: '430', colorScheme: 'light', size: phoneSizes.large },
-  { suffix: 'dark', colorScheme: 'dark', size: phoneSizes.usual },
-  { suffix: 'light', colorScheme: 'light', size: phoneSizes.usual },
-] as const;
+const LARGE_TEXT = 1.35;
 
 // A resize reaches a view through a measurement and a render, each a frame or two later.
 const FRAMES_TO_SETTLE = 8;
@@ -25,19 +19,51 @@ const settle = (page: Page) =>
     ]);
   }, FRAMES_TO_SETTLE);
 
-/** Saves the screen in each look to build/screens, and checks access in light and dark. */
+/** Grows the type scale as a phone's text size setting would, though past the caps that some labels set. */
+const enlargeText = (page: Page) =>
+  page.evaluateHandle(scale => {
+    const larger = document.createElement('style');
+    larger.textContent = [...document.styleSheets]
+      .flatMap(sheet => [...sheet.cssRules])
+      .filter(rule => rule instanceof CSSStyleRule)
+      .flatMap(({ selectorText, style }) =>
+        ['font-size', 'line-height']
+          .filter(name => style.getPropertyValue(name).endsWith('px'))
+          .map(
+            name =>
+              `${selectorText} { ${name}: calc(${style.getPropertyValue(name)} * ${scale}) }`,
+          ),
+      )
+      .join('\n');
+    return document.head.appendChild(larger);
+  }, LARGE_TEXT);
+
+/** Saves the screen in each look to build/screens, and checks access in light and contrast in dark. */
 export async function shoot({ page }: Phone, name: string) {
-  await page.evaluate(() => document.body.classList.remove('bare'));
-  for (const { suffix, colorScheme, size } of looks) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(size);
+  async function save(look: string) {
     await settle(page);
     await page.screenshot({
-      path: inProject('build/screens', `${name}.${suffix}.png`),
+      path: inProject('build/screens', `${name}.${look}.png`),
       animations: 'disabled',
     });
-    if (size === phoneSizes.usual) {
-      expect.soft(await accessFindings(page), `${name}, ${suffix}`).toEqual([]);
-    }
   }
+  await page.evaluate(() => document.body.classList.remove('bare'));
+
+  await page.setViewportSize(phoneSizes.small);
+  await save('320');
+  await page.setViewportSize(phoneSizes.large);
+  await save('430');
+  await page.setViewportSize(phoneSizes.usual);
+
+  const largeText = await enlargeText(page);
+  await save('large-text');
+  await largeText.evaluate(style => style.remove());
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await save('dark');
+  expect.soft(await contrastFindings(page), `${name}, dark`).toEqual([]);
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await save('light');
+  expect.soft(await accessFindings(page), `${name}, light`).toEqual([]);
 }

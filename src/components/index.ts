@@ -17,6 +17,7 @@ export * from './basics/Text';
 export * from './basics/useAnnouncement';
 
 export * from './content/Avatar';
+export { avatarColorOf } from './content/avatarColorOf';
 export * from './content/Badge';
 export * from './content/CodeBoxes';
 export * from './content/Faces';

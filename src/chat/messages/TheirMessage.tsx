@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../../domain';
-import { Avatar, pickBySeed, Row, Text } from '../../components';
-import { avatarColors, useTheme } from '../../theme';
+import { Avatar, avatarColorOf, Row, Text } from '../../components';
+import { useTheme } from '../../theme';
 import { timeWords } from '../../time';
 import { Bubble } from './Bubble';
 import type { Line } from './timeline';
@@ -15,7 +15,7 @@ export function TheirMessage({ line, sender, onOpenMenu }: Props) {
   const time = timeWords(line.message.createdAt);
   // The faces' colours are too deep to read on a dark bubble.
   const color =
-    scheme === 'light' ? pickBySeed(avatarColors, sender.id) : colors.ink;
+    scheme === 'light' ? avatarColorOf(sender.id, sender.among) : colors.ink;
 
   return (
     <Row align="end">

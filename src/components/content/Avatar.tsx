@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { avatarColors, radii, useTheme } from '../../theme';
+import { radii, useTheme } from '../../theme';
 import { Photo } from '../art/Photo';
-import { pickBySeed } from '../art/pickBySeed';
 import { Text } from '../basics/Text';
+import { avatarColorOf } from './avatarColorOf';
 import { initialOf } from './initialOf';
 
 export type Face = {
   id: string;
   name: string;
   photoUrl?: string | null;
+  /** The ids of their group in the order of joining, so that each gets a colour of their own. */
+  among?: readonly string[];
   /** Greyed, as someone who has yet to answer. */
   dimmed?: boolean;
 };
@@ -18,11 +20,12 @@ export function Avatar({
   id,
   name,
   photoUrl,
+  among,
   dimmed,
   size = 40,
 }: Face & { size?: number }) {
   const { colors } = useTheme();
-  const backgroundColor = dimmed ? colors.track : pickBySeed(avatarColors, id);
+  const backgroundColor = dimmed ? colors.track : avatarColorOf(id, among);
   return (
     <View
       aria-hidden

@@ -30,7 +30,6 @@ export default function HomeScreen() {
       {hero}
       <QuickActions />
       <AfterDinnerCard />
-      <OpenBills />
       <Loaded
         source={groups}
         empty={
@@ -42,8 +41,9 @@ export default function HomeScreen() {
       >
         {loaded => (
           <>
-            <TonightLink />
             <GroupList groups={loaded} />
+            <OpenBills />
+            <TonightLink />
           </>
         )}
       </Loaded>

@@ -1,17 +1,20 @@
-import { Card, IconCircle, ListRow } from '../../components';
+import { Card, IconCircle, ListRow, SectionHeader } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function TonightLink() {
   const navigation = useAppNavigation();
   return (
-    <Card padding="md">
-      <ListRow
-        title="Tonight’s three picks"
-        subtitle="Just for you, no vote needed"
-        leading={<IconCircle dish="sparkles" size={48} />}
-        chevron
-        onPress={() => navigation.navigate('Tonight')}
-      />
-    </Card>
+    <>
+      <SectionHeader title="On your own" />
+      <Card padding="md">
+        <ListRow
+          title="Tonight’s three picks"
+          subtitle="Just for you, no vote needed"
+          leading={<IconCircle dish="sparkles" size={48} />}
+          chevron
+          onPress={() => navigation.navigate('Tonight')}
+        />
+      </Card>
+    </>
   );
 }

@@ -41,7 +41,7 @@ export function LevelField<Name extends 'busy' | 'noise'>({
               onPress={() => field.onChange(isChosen ? null : value)}
               style={[styles.tile, isChosen && styles.chosen]}
             >
-              <Icon name={icon} tone={isChosen ? 'onAction' : 'action'} />
+              <Icon name={icon} tone={isChosen ? 'onAction' : 'muted'} />
               <Text
                 variant="label"
                 align="center"
@@ -65,8 +65,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.tintEdge,
-    backgroundColor: colors.tint,
+    borderColor: colors.track,
+    backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.action, backgroundColor: colors.action },
 }));
