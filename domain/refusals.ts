@@ -3,7 +3,6 @@ import { safetyRefusals } from './safety/requests';
 import { premiumRefusals } from './premium/requests';
 import { pollRefusals } from './polls/requests';
 import { planRefusals } from './plans/requests';
-import { notificationRefusals } from './notifications/requests';
 import { glanceRefusals } from './glance/requests';
 import { chatRefusals } from './chat/refusals';
 import { billRefusals } from './bills/requests';
@@ -27,7 +26,6 @@ export const refusals = {
   ...billRefusals,
   ...chatRefusals,
   ...glanceRefusals,
-  ...notificationRefusals,
   ...planRefusals,
   ...pollRefusals,
   ...premiumRefusals,

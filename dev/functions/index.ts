@@ -4,6 +4,7 @@ import { createFunctions } from '../../functions/createFunctions';
 import type { GoogleSettings } from '../../functions/google/client';
 import { sharedClock } from './sharedClock';
 import { stackServices } from './stackServices';
+import { outlastLockTimeouts } from './outlastLockTimeouts';
 
 const functions = createFunctions(() => {
   const stack: { clockFile: string; google: GoogleSettings } = JSON.parse(
@@ -11,7 +12,7 @@ const functions = createFunctions(() => {
   );
   return {
     ...stackServices(stack.google),
-    firebase: initializeApp(),
+    firebase: outlastLockTimeouts(initializeApp()),
     now: sharedClock(stack.clockFile).now,
   };
 });

@@ -14,6 +14,7 @@ import { sampleApps } from '../functions/sampleApps';
 import { createClock } from './clock';
 import { createGroupOf } from './groups';
 import { createPeople } from './people';
+import { outlastLockTimeouts } from '../functions/outlastLockTimeouts';
 
 const openProject = (projectId: string) =>
   initializeApp({ projectId }, randomUUID());
@@ -26,7 +27,7 @@ export function openServer(
 ) {
   Object.assign(process.env, emulatorEnv);
   const clock = createClock();
-  const firebase = openProject(address.projectId);
+  const firebase = outlastLockTimeouts(openProject(address.projectId));
   // The Auth emulator signs every client in to the project that it was started with.
   const signIns = openProject(PROJECT_ID);
   const server: Server = {

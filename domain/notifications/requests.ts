@@ -1,5 +1,11 @@
-export const notificationRequests = {};
+import type { Done } from '../core';
+import { voteKeySchema } from '../votes/records';
 
-export interface NotificationReplies {}
+export const notificationRequests = {
+  /** Reminds those who have not voted. Only a vote's first nudge does anything. */
+  nudge: voteKeySchema,
+};
 
-export const notificationRefusals = {};
+export interface NotificationReplies {
+  nudge: Done;
+}

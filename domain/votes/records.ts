@@ -60,6 +60,8 @@ export interface Vote {
   winnerPlaceId: string | null;
   /** Winners that had no table, in the order they were given up. */
   passedOver: string[];
+  /** The one reminder that a member may send to those who have not voted. */
+  nudge?: { by: string; at: number };
   createdAt: number;
 }
 

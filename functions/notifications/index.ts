@@ -1,3 +1,4 @@
 import type { Feature } from '../core/feature';
+import { nudge } from './nudge';
 
-export const notifications: Feature = {};
+export const notifications: Feature = { actions: [nudge] };

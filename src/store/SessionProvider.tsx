@@ -19,7 +19,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
   );
 
   useEffect(() => {
-    let wasAway = false;
+    // A Yes on a widget or a notification starts the app in the background, with no change to hear.
+    let wasAway = AppState.currentState === 'background';
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'background') {
         wasAway = true;
