@@ -106,3 +106,16 @@ describe.each(targets)('$name', target => {
     }
   });
 });
+
+test('the app compiles the scene delegate that it names, without which iOS 27 does not launch it', () => {
+  const [, delegate] = readInIos('Tallyfork/Info.plist').match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+  expect(typesDeclaredIn(codeIn(filesOf(app, 'Sources')))).toContain(delegate);
+});
+
+test('the app carries its privacy manifest', () => {
+  expect(filesOf(app, 'Resources')).toContain(
+    'Tallyfork/PrivacyInfo.xcprivacy',
+  );
+});

@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durations, makeStyles, spacing } from '../../theme';
+import { InnerOverlays, useOverlayTurn } from './overlayTurns';
 
 type Props = {
   visible: boolean;
@@ -27,6 +28,7 @@ export function Overlay({
   const { top } = useSafeAreaInsets();
   const slides = !useReducedMotion() && placement === 'bottom';
   const close = () => onClose();
+  const turn = useOverlayTurn({ visible, onClose, onHidden });
   // Its subject is often cleared as it closes, so it leaves showing what it last showed.
   const [shown, setShown] = useState(children);
   if (visible && shown !== children) {
@@ -35,7 +37,7 @@ export function Overlay({
 
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && turn.hasCome}
       role="group"
       aria-label={label}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
@@ -52,7 +54,7 @@ export function Overlay({
         />
       }
       onBackButtonPress={close}
-      onModalHide={() => onHidden?.()}
+      onModalHide={turn.end}
       statusBarTranslucent
       style={styles.modal}
     >
@@ -66,7 +68,7 @@ export function Overlay({
           { paddingTop: top + spacing.lg },
         ]}
       >
-        {shown}
+        <InnerOverlays>{shown}</InnerOverlays>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -91,6 +91,8 @@ export function Screen({
       <KeyboardAvoidingView
         behavior="padding"
         enabled={!nested}
+        // The keyboard covers the home bar, so the room kept for that goes under it.
+        keyboardVerticalOffset={Math.min(spacing.md - bottom, 0)}
         testID={testID}
         style={[
           styles.page,
