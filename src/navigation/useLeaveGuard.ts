@@ -5,7 +5,7 @@ import {
 import { useRef, useState } from 'react';
 import { useAppNavigation } from './useAppNavigation';
 
-/** Asks before a screen with unsaved changes is left. Spread `dialog` on a Dialog, and `release` once saved. */
+/** Asks before a screen with unsaved changes is left. Spread `dialog` on a Dialog, and `leave` once saved. */
 export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useAppNavigation();
   const isReleased = useRef(false);
@@ -18,6 +18,13 @@ export function useLeaveGuard(hasChanges: boolean) {
   return {
     release() {
       isReleased.current = true;
+    },
+    leave(exit: () => void) {
+      // A slow save can outlast its screen, and `exit` would then close or replace another.
+      if (navigation.isFocused()) {
+        isReleased.current = true;
+        exit();
+      }
     },
     dialog: {
       visible: heldExit !== undefined,

@@ -23,8 +23,7 @@ export function useReviewForm(placeId: string, earlier: Verdict | null) {
     leaving: guard.dialog,
     save: handleSubmit(async verdict => {
       if (!(await saving.run({ userId, placeId }, verdict)).problem) {
-        guard.release();
-        navigation.goBack();
+        guard.leave(navigation.goBack);
         toast(earlier ? 'Review saved' : 'Review posted. Thank you!');
       }
     }),

@@ -10,6 +10,7 @@ export {
   parcelRetried,
 } from './outbox/outboxSlice';
 export { act, type Outcome } from './server/serverApi';
+export * from './server/useAction';
 export * from './server/useAnswer';
-export * from './server/useTask';
+export * from './server/useRequest';
 export { gather, type Source } from './source';

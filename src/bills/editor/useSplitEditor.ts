@@ -41,8 +41,7 @@ export function useSplitEditor(group: Group, dinner: Dinner | undefined) {
       terms,
     });
     if (!problem) {
-      guard.release();
-      navigation.replace('Bill', key);
+      guard.leave(() => navigation.replace('Bill', key));
     } else if (problem.reason === 'splitAlreadySent') {
       setSplitId(nanoid());
     }

@@ -29,9 +29,8 @@ export function usePollEditor(groupId: string) {
 
   const submit = form.handleSubmit(async draft => {
     const { problem } = await posting.run({ ...draft, groupId, pollId });
-    if (!problem && navigation.isFocused()) {
-      guard.release();
-      navigation.goBack();
+    if (!problem) {
+      guard.leave(navigation.goBack);
     }
   });
 
