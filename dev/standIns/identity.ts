@@ -23,7 +23,12 @@ export function proofOf(
 ): ProviderProof {
   const claims = { sub: `${provider}-${email}`, email, email_verified: true };
   return provider === 'apple'
-    ? { idToken: JSON.stringify(claims), rawNonce: 'nonce', displayName: name }
+    ? {
+        idToken: JSON.stringify(claims),
+        rawNonce: 'nonce',
+        code: 'code',
+        displayName: name,
+      }
     : { idToken: JSON.stringify({ ...claims, name, picture: photoUrl }) };
 }
 
@@ -44,5 +49,6 @@ export function createIdentity(controls: Controls): Identity {
       }
       return account ? proofOf(provider, account) : undefined;
     },
+    revokeApple: async () => controls.record('revoked', 'Apple'),
   };
 }

@@ -4,9 +4,13 @@ import { allergens, diets } from '../ballot/needs';
 import { collectionAt, textSchema } from '../core';
 import { cuisines } from '../places/cuisines';
 
-export const authMethods = ['apple', 'google', 'email'] as const;
+export const providers = ['apple', 'google'] as const;
+export const authMethods = [...providers, 'email'] as const;
 
 export type AuthMethod = (typeof authMethods)[number];
+
+export const hasAnotherMethod = (linked: AuthMethod[], than: AuthMethod) =>
+  linked.some(method => method !== than);
 
 export const DISPLAY_NAME_LENGTH = 40;
 
@@ -53,5 +57,7 @@ export interface SignInLink {
 export const accountCollections = {
   signInLinks: () => collectionAt<SignInLink>('signInLinks'),
   users: () => collectionAt<User>('users'),
+  /** Accounts whose traces may still be there. Each has its account's id. */
+  deletedAccounts: () => collectionAt<{ deletedAt: number }>('deletedAccounts'),
   preferences: () => collectionAt<Preferences>('preferences'),
 };

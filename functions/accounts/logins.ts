@@ -1,6 +1,11 @@
 import type { UserIdentifier, UserRecord } from 'firebase-admin/auth';
-import { Refusal } from '../../domain';
+import { MINUTE, Refusal } from '../../domain';
 import type { Server } from '../core/server';
+
+const RECENT = 5 * MINUTE;
+
+export const isRecent = ({ now }: Server, provedAt: number) =>
+  now() - provedAt <= RECENT;
 
 /** A login is Firebase Authentication's record of a person; their account is our own document. */
 export async function findLogin(

@@ -1,24 +1,9 @@
 import { HOUR, Refusal } from '../../domain';
 import { defineAction } from '../core/feature';
-import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';
 import { findLogin } from './logins';
+import { spendLink } from './spendLink';
 import { syncAccount } from './syncAccount';
-
-/** Returns whom the link is for, and spends it only if that is whom the phone expects. */
-function spendLink({ db, now }: Server, token: string, expected?: string) {
-  const stored = db.signInLinks().doc(hashOf(token));
-  return db.transaction(async tx => {
-    const link = (await tx.get(stored)).data();
-    if (!link || link.purgeAt <= now()) {
-      throw new Refusal('linkNotValid');
-    }
-    if (link.email === expected) {
-      tx.delete(stored);
-    }
-    return link.email;
-  });
-}
 
 async function loginFor(server: Server, email: string) {
   const login =

@@ -9,7 +9,7 @@ interface News {
   hasUsedEmail?: boolean;
 }
 
-const methodsOf = ({ providerData }: UserRecord, hasEmail = false) =>
+export const methodsOf = ({ providerData }: UserRecord, hasEmail = false) =>
   authMethods.filter(method =>
     method === 'email'
       ? hasEmail

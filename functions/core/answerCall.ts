@@ -7,7 +7,7 @@ import type { Server } from './server';
 export interface IncomingCall {
   data: unknown;
   ip: string;
-  token?: { uid: string; auth_time: number };
+  token?: { uid: string; auth_time: number; provedAt?: number };
 }
 
 const callSchema = z.object({ action: z.string(), input: z.unknown() });
@@ -27,7 +27,9 @@ async function identify(
   if (!isAdmitted) {
     throw new Refusal('signedOut');
   }
-  return { ip, uid: token.uid, signedInAt: token.auth_time * SECOND, user };
+  const signedInAt = token.auth_time * SECOND;
+  const { uid, provedAt = signedInAt } = token;
+  return { ip, uid, signedInAt, provedAt, user };
 }
 
 /** The one way in to every action: sign-in, the sign-out cut-off, the schema, then the rate limit. */

@@ -11,6 +11,8 @@ interface Visitor {
 interface Identified extends Visitor {
   uid: string;
   signedInAt: number;
+  /** When they last showed who they are. A sign-in that the server renews keeps the time of the one before. */
+  provedAt: number;
 }
 
 export interface Caller extends Identified {

@@ -1,6 +1,6 @@
 import { collections, type Tastes } from '../../domain';
 import type { Backend } from '../services';
-import { recordFeed } from './feeds';
+import { listFeed, recordFeed } from './feeds';
 import { changeRecord, writeRecord } from './records';
 
 export const profileFeed = (userId: string) =>
@@ -8,6 +8,12 @@ export const profileFeed = (userId: string) =>
 
 export const preferencesFeed = (userId: string) =>
   recordFeed(collections.preferences(), userId, { keep: true });
+
+export const devicesFeed = (userId: string) =>
+  listFeed(collections.devices(userId), {
+    orderBy: ['lastSeenAt', 'desc'],
+    keep: true,
+  });
 
 export const saveName = (
   backend: Backend,

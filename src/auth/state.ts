@@ -9,6 +9,7 @@ const keptSignInSchema = z.object({
   providerName: z.string().nullable(),
   /** Stays set when a sign-in ends without being asked to, so that Sign-in can explain. */
   meansToStay: z.boolean(),
+  hasDeletedAccount: z.boolean(),
 });
 
 interface SignInState extends z.infer<typeof keptSignInSchema> {
@@ -19,6 +20,7 @@ const initialState: SignInState = {
   awaitedLink: null,
   providerName: null,
   meansToStay: false,
+  hasDeletedAccount: false,
   isAwaitingToken: false,
 };
 
@@ -40,15 +42,35 @@ const signInSlice = createSlice({
       state.awaitedLink = null;
       state.providerName = null;
       state.meansToStay = true;
+      state.hasDeletedAccount = false;
     },
     signOutChosen: () => initialState,
+    accountDeleted: () => ({ ...initialState, hasDeletedAccount: true }),
   },
 });
 
+const accountSchema = z.object({
+  isReady: z.boolean(),
+  /** The address whose link confirms it for this account, and so switches to no other. */
+  emailToConfirm: z.string().nullable(),
+});
+
+const newAccount: z.infer<typeof accountSchema> = {
+  isReady: false,
+  emailToConfirm: null,
+};
+
 const accountSlice = createSlice({
   name: 'account',
-  initialState: { isReady: false },
-  reducers: { accountReadied: () => ({ isReady: true }) },
+  initialState: newAccount,
+  reducers: {
+    accountReadied(state) {
+      state.isReady = true;
+    },
+    confirmationAwaited(state, { payload }: PayloadAction<string | null>) {
+      state.emailToConfirm = payload;
+    },
+  },
 });
 
 export const {
@@ -57,13 +79,14 @@ export const {
   tokenAwaited,
   accountEntered,
   signOutChosen,
+  accountDeleted,
 } = signInSlice.actions;
-export const { accountReadied } = accountSlice.actions;
+export const { accountReadied, confirmationAwaited } = accountSlice.actions;
 
 export const authState = {
   signIn: statePart(signInSlice, { per: 'device', schema: keptSignInSchema }),
   account: statePart(accountSlice, {
     per: 'account',
-    schema: z.object({ isReady: z.boolean() }),
+    schema: accountSchema,
   }),
 };

@@ -1,5 +1,5 @@
 import { serverNow, useAction, useAppDispatch } from '../store';
-import { linkSent } from './state';
+import { confirmationAwaited, linkSent } from './state';
 
 export function useLinkSender() {
   const dispatch = useAppDispatch();
@@ -10,7 +10,11 @@ export function useLinkSender() {
     const wasSent = !(await run({ email })).problem;
     if (wasSent) {
       dispatch((_dispatch, getState) =>
-        dispatch(linkSent({ email, sentAt: serverNow(getState()) })),
+        dispatch(
+          getState().session.userId
+            ? confirmationAwaited(email)
+            : linkSent({ email, sentAt: serverNow(getState()) }),
+        ),
       );
     }
     return wasSent;

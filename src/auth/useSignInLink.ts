@@ -6,6 +6,7 @@ import { toast } from '../components';
 import { useServices } from '../context/ServicesContext';
 import { act, useAppDispatch, useAppSelector, useIncomingLink } from '../store';
 import { signInThrough } from './signInThunks';
+import { confirmationAwaited } from './state';
 
 type Link = RequestOf<'redeemSignInLink'>;
 
@@ -13,16 +14,33 @@ type Link = RequestOf<'redeemSignInLink'>;
 export function useSignInLink(isSignedIn: boolean) {
   const dispatch = useAppDispatch();
   const { backend } = useServices();
-  const awaitedEmail = useAppSelector(state => state.signIn.awaitedLink?.email);
+  const awaitedEmail = useAppSelector(({ account, signIn }) =>
+    isSignedIn
+      ? (account.emailToConfirm ?? undefined)
+      : signIn.awaitedLink?.email,
+  );
   const [stage, setStage] = useState<'idle' | 'checking' | 'asking'>('idle');
   const [held, setHeld] = useState<{ link: Link; problem?: Problem }>();
 
   async function redeem(link: Link) {
+    const isConfirming =
+      isSignedIn && !!link.email && link.email === awaitedEmail;
     const { reply, problem } = await dispatch(
-      signInThrough(act('redeemSignInLink', link)),
+      signInThrough(
+        act(isConfirming ? 'confirmEmail' : 'redeemSignInLink', link),
+      ),
     );
     setStage('idle');
+    if (
+      isConfirming &&
+      (reply?.customToken || problem?.reason === 'identityTaken')
+    ) {
+      dispatch(confirmationAwaited(null));
+    }
     if (reply?.customToken) {
+      if (isConfirming) {
+        toast(`${reply.email} is confirmed`);
+      }
       return;
     }
     if (reply && reply.email === signedInEmail(backend)) {
@@ -37,7 +55,7 @@ export function useSignInLink(isSignedIn: boolean) {
 
   useIncomingLink(readSignInToken, token => {
     setStage('checking');
-    redeem({ token, email: isSignedIn ? undefined : awaitedEmail });
+    redeem({ token, email: awaitedEmail });
   });
 
   return { stage, held, redeem, dismiss: () => setStage('idle') };

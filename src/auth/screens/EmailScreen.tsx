@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { requests } from '../../../domain';
-import { Button, FormField, Header, Notice, Screen } from '../../components';
+import { Button, Header, Notice, Screen } from '../../components';
 import { useAppSelector } from '../../store';
+import { EmailField } from '../components/EmailField';
 import { Question } from '../components/Question';
 import type { SignedOutScreenProps } from '../routes';
 import { useLinkSender } from '../useLinkSender';
@@ -39,19 +40,7 @@ export default function EmailScreen({
       <Question title="What’s your email?">
         We’ll send a link that gets you in.
       </Question>
-      <FormField
-        control={control}
-        name="email"
-        label="Email address"
-        placeholder="you@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={() => submit()}
-      />
+      <EmailField control={control} onSubmit={submit} />
     </Screen>
   );
 }

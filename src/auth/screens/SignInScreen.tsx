@@ -10,7 +10,9 @@ export default function SignInScreen({
   navigation,
 }: SignedOutScreenProps<'SignIn'>) {
   const { run: signInWith, isBusy, problem } = useProviderSignIn();
-  const wasShutOut = useAppSelector(state => state.signIn.meansToStay);
+  const { meansToStay: wasShutOut, hasDeletedAccount } = useAppSelector(
+    state => state.signIn,
+  );
 
   return (
     <Screen hero={<Welcome />} contentStyle={styles.ways}>
@@ -19,6 +21,12 @@ export default function SignInScreen({
         <Notice
           title="You’ve been signed out."
           message="Another device signed this one out, or the account was deleted."
+        />
+      )}
+      {hasDeletedAccount && !problem && (
+        <Notice
+          title="Your account is deleted."
+          message="Thanks for eating with us."
         />
       )}
       <Button

@@ -8,7 +8,8 @@ import {
 } from '@react-native-google-signin/google-signin';
 import { compact } from 'es-toolkit';
 import { Platform } from 'react-native';
-import type { Identity, ProviderProof } from '../identity';
+import { getBundleId } from 'react-native-device-info';
+import type { AppleGrant, Identity, ProviderProof } from '../identity';
 
 export interface IdentitySettings {
   /** OAuth clients of the Firebase project. */
@@ -26,12 +27,14 @@ function tokenOrThrow(token: string | null | undefined) {
 
 // On both platforms the library makes the nonce, gives Apple its hash and returns it raw.
 async function askAppleOnIos(): Promise<ProviderProof> {
-  const { identityToken, nonce, fullName } = await appleAuth.performRequest({
-    requestedOperation: appleAuth.Operation.LOGIN,
-    requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
-  });
+  const { identityToken, nonce, fullName, authorizationCode } =
+    await appleAuth.performRequest({
+      requestedOperation: appleAuth.Operation.LOGIN,
+      requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
+    });
   return {
     idToken: tokenOrThrow(identityToken),
+    code: authorizationCode ?? undefined,
     rawNonce: nonce,
     displayName: compact([fullName?.givenName, fullName?.familyName]).join(' '),
   };
@@ -46,10 +49,11 @@ async function askAppleOnAndroid(
     responseType: appleAuthAndroid.ResponseType.ALL,
     scope: appleAuthAndroid.Scope.ALL,
   });
-  const { id_token, nonce, user } = await appleAuthAndroid.signIn();
+  const { id_token, nonce, user, code } = await appleAuthAndroid.signIn();
   const name = user?.name;
   return {
     idToken: tokenOrThrow(id_token),
+    code,
     rawNonce: nonce,
     displayName: compact([name?.firstName, name?.lastName]).join(' '),
   };
@@ -87,10 +91,40 @@ async function askGoogle(clients: IdentitySettings['google']) {
   return { idToken: tokenOrThrow(data.idToken) };
 }
 
+const REVOKE_URL =
+  'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
+const AUTHORIZATION_CODE = '3';
+
+// The JS SDK revokes only access tokens, which Apple's sheet does not give. This is the iOS SDK's request.
+async function revokeApple(
+  { code, idToken, apiKey }: AppleGrant,
+  { redirectUri }: IdentitySettings['apple'],
+) {
+  const isIos = Platform.OS === 'ios';
+  const { ok, status } = await fetch(`${REVOKE_URL}?key=${apiKey}`, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(isIos && { 'X-Ios-Bundle-Identifier': getBundleId() }),
+    },
+    body: JSON.stringify({
+      providerId: 'apple.com',
+      tokenType: AUTHORIZATION_CODE,
+      token: code,
+      idToken,
+      ...(!isIos && { redirectUri }),
+    }),
+  });
+  if (!ok) {
+    throw new Error(`Apple's grant was not revoked: status ${status}.`);
+  }
+}
+
 export const nativeIdentity = ({
   apple,
   google,
 }: IdentitySettings): Identity => ({
   prove: provider =>
     provider === 'apple' ? askApple(apple) : askGoogle(google),
+  revokeApple: grant => revokeApple(grant, apple),
 });

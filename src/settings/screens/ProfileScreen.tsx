@@ -34,7 +34,19 @@ export default function ProfileScreen() {
             </SettingsGroup>
             <SettingsGroup title="Account">
               <SubscriptionRow />
+              <ListRow
+                icon="shield-checkmark-outline"
+                title="Sign-in & Security"
+                chevron
+                onPress={() => navigation.navigate('Security')}
+              />
               <BlockedPeopleRow />
+              <ListRow
+                icon="file-tray-full-outline"
+                title="What Tallyfork stores about me"
+                chevron
+                onPress={() => navigation.navigate('StoredData')}
+              />
             </SettingsGroup>
           </>
         )}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { MINUTE } from '../../../domain';
+import {
+  Button,
+  Card,
+  Dialog,
+  ListRow,
+  Loaded,
+  SectionHeader,
+  SkeletonRows,
+  Text,
+  toast,
+} from '../../components';
+import { useNow } from '../../store';
+import { dayWords } from '../../time';
+import { useDevices, useSignOutOthers } from './useDevices';
+
+const PHONE = 'phone-portrait-outline';
+
+export function Devices() {
+  const { thisPhone, others } = useDevices();
+  const signingOut = useSignOutOthers();
+  const now = useNow(MINUTE);
+  const [isAsking, setAsking] = useState(false);
+
+  async function signOutOthers() {
+    if (!(await signingOut.run()).problem) {
+      setAsking(false);
+      toast('Your other devices are signed out');
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader title="Signed-in devices" />
+      <Card>
+        {thisPhone && (
+          <ListRow icon={PHONE} title={thisPhone.model} subtitle="This phone" />
+        )}
+        <Loaded
+          source={others}
+          compact
+          skeleton={<SkeletonRows count={1} />}
+          empty={<Text tone="muted">No other device is signed in.</Text>}
+        >
+          {devices =>
+            devices.map(({ id, model, lastSeenAt }) => (
+              <ListRow
+                key={id}
+                icon={PHONE}
+                title={model}
+                subtitle={`Last used: ${dayWords(lastSeenAt, now)}`}
+              />
+            ))
+          }
+        </Loaded>
+        <Button
+          variant="tinted"
+          label="Sign out other devices"
+          onPress={() => setAsking(true)}
+        />
+      </Card>
+      <Dialog
+        visible={isAsking}
+        icon="log-out-outline"
+        title="Sign out other devices?"
+        message="They lose access at once, with their widgets and notifications. This phone stays signed in."
+        confirmLabel="Sign them out"
+        busy={signingOut.isBusy}
+        error={signingOut.problem?.message}
+        onConfirm={signOutOthers}
+        onClose={() => setAsking(false)}
+        onHidden={signingOut.clearProblem}
+      />
+    </>
+  );
+}

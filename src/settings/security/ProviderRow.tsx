@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { type AuthMethod, hasAnotherMethod } from '../../../domain';
+import { linkWithProof } from '../../api/signIn';
+import { useProof } from '../../auth/useProof';
+import { Button, Dialog, Notice, toast } from '../../components';
+import type { Provider } from '../../services/identity';
+import { useAction } from '../../store';
+import { methodLooks } from './methodLooks';
+import { MethodRow } from './MethodRow';
+
+type Props = { provider: Provider; linked: AuthMethod[] };
+
+export function ProviderRow({ provider, linked }: Props) {
+  const { name, icon } = methodLooks[provider];
+  const isLinked = linked.includes(provider);
+  const [isAsking, setAsking] = useState(false);
+  const linking = useProof(linkWithProof);
+  const removal = useAction('removeSignInMethod');
+
+  async function link() {
+    if ((await linking.run(provider)).reply) {
+      toast(`${name} is linked`);
+    }
+  }
+
+  async function remove() {
+    if (!(await removal.run({ provider })).problem) {
+      setAsking(false);
+      toast(`${name} is removed`);
+    }
+  }
+
+  return (
+    <>
+      <MethodRow method={provider} isLinked={isLinked}>
+        {isLinked ? (
+          <Button
+            small
+            variant="outline"
+            label="Remove"
+            spokenLabel={`Remove ${name}`}
+            disabled={!hasAnotherMethod(linked, provider)}
+            onPress={() => setAsking(true)}
+          />
+        ) : (
+          <Button
+            small
+            variant="tinted"
+            label="Link"
+            spokenLabel={`Link ${name}`}
+            busy={linking.isBusy}
+            onPress={link}
+          />
+        )}
+      </MethodRow>
+      {linking.problem && (
+        <Notice tone="error" message={linking.problem.message} />
+      )}
+      <Dialog
+        visible={isAsking}
+        icon={icon}
+        title={`Remove ${name}?`}
+        message={`You’ll sign in another way. If ${name} has this account’s email address, signing in with it links it again.`}
+        confirmLabel="Remove"
+        destructive
+        busy={removal.isBusy}
+        error={removal.problem?.message}
+        onConfirm={remove}
+        onClose={() => setAsking(false)}
+        onHidden={removal.clearProblem}
+      />
+    </>
+  );
+}
