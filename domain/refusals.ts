@@ -3,7 +3,6 @@ import { safetyRefusals } from './safety/requests';
 import { premiumRefusals } from './premium/requests';
 import { pollRefusals } from './polls/requests';
 import { planRefusals } from './plans/requests';
-import { glanceRefusals } from './glance/requests';
 import { chatRefusals } from './chat/refusals';
 import { billRefusals } from './bills/requests';
 import { accountRefusals } from './accounts/requests';
@@ -25,7 +24,6 @@ export const refusals = {
   ...placeRefusals,
   ...billRefusals,
   ...chatRefusals,
-  ...glanceRefusals,
   ...planRefusals,
   ...pollRefusals,
   ...premiumRefusals,

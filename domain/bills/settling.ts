@@ -49,7 +49,7 @@ export function stakeIn({ creatorId, shares }: Debts, userId: string): Stake {
   };
 }
 
-export const mayDeleteSplit = (
+export const canDeleteSplit = (
   { creatorId }: Pick<Split, 'creatorId'>,
   { ownerId }: { ownerId: string },
   userId: string,

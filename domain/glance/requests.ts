@@ -17,5 +17,3 @@ export interface GlanceReplies {
   registerDevice: { glanceToken: string };
   forgetDevice: Done;
 }
-
-export const glanceRefusals = {};

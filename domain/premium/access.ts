@@ -4,13 +4,13 @@ export type PaidFeature =
   'moreGroups' | 'polls' | 'splits' | 'picks' | 'insights';
 
 type Subscriber = { premiumUntil?: number | null };
-type Circle = Pick<Group, 'groupPremiumUntil' | 'members'>;
+type GroupCover = Pick<Group, 'groupPremiumUntil' | 'members'>;
 
 export interface Access {
   user: Subscriber;
   /** The group that the feature is used in. */
-  group?: Circle;
-  myGroups?: Circle[];
+  group?: GroupCover;
+  myGroups?: GroupCover[];
   now: number;
 }
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { collectionAt, textSchema } from '../core';
 
-export const REVIEW_LENGTH = 1000;
+export const REVIEW_LIMIT = 1000;
 
 const CHOOSE_STARS = 'Choose from 1 to 5 stars';
 
 /** What someone says of a place. Stars alone are a review. */
 export const verdictSchema = z.object({
   stars: z.int(CHOOSE_STARS).min(1, CHOOSE_STARS).max(5, CHOOSE_STARS),
-  text: textSchema(REVIEW_LENGTH),
+  text: textSchema(REVIEW_LIMIT),
 });
 
 export type Verdict = z.infer<typeof verdictSchema>;

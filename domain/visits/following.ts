@@ -1,6 +1,6 @@
 import { union } from 'es-toolkit';
 import { DAY, HOUR } from '../core';
-import { whoIsComing } from '../dinners/attendance';
+import { hasBegun, whoIsComing } from '../dinners/attendance';
 import type { Dinner } from '../dinners/records';
 import { hasAnswers, noAnswers } from './answers';
 import { type Visit, visitIdOf } from './records';
@@ -15,7 +15,7 @@ export const isSeated = (dinner: Dinner): dinner is SeatedDinner =>
 
 /** The meal has begun, at a place. */
 export const wasHeld = (dinner: Dinner, now: number): dinner is SeatedDinner =>
-  isSeated(dinner) && now >= dinner.mealAt;
+  isSeated(dinner) && hasBegun(dinner, now);
 
 export const whoSaidGoing = ({ rsvps }: Dinner) =>
   Object.keys(rsvps).filter(userId => rsvps[userId] === 'going');
@@ -25,7 +25,7 @@ export const presumedDiners = (dinner: Dinner, now: number) =>
   isSeated(dinner)
     ? union(
         whoIsComing(dinner),
-        now >= dinner.mealAt ? whoSaidGoing(dinner) : [],
+        hasBegun(dinner, now) ? whoSaidGoing(dinner) : [],
       )
     : [];
 

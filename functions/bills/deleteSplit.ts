@@ -1,4 +1,4 @@
-import { mayDeleteSplit, Refusal } from '../../domain';
+import { canDeleteSplit, Refusal } from '../../domain';
 import { defineAction } from '../core/feature';
 import { readGroupAs } from '../groups/readGroupAs';
 
@@ -11,7 +11,7 @@ export const deleteSplit = defineAction('deleteSplit', {
       if (!split) {
         return;
       }
-      if (!mayDeleteSplit(split, group, uid)) {
+      if (!canDeleteSplit(split, group, uid)) {
         throw new Refusal('splitNotYours');
       }
       split.debtorIds.forEach(id => tx.delete(server.db.payments(key).doc(id)));

@@ -4,7 +4,7 @@ import { settlementOf } from '../../domain';
 import type { Server } from '../core/server';
 
 /**
- * Being in a split's `openFor` is leave to read it, so that list changes with the group's members.
+ * Whoever is in a split's `openFor` may read it, so that list changes with the group's members.
  * A transaction reads before it writes: this reads, and returns the writing to call afterwards.
  */
 export async function prepareSplitsFor(

@@ -35,14 +35,14 @@ export async function addMember(
 }
 
 /**
- * The one way out of a group, safe to repeat. `settle` says what else changes (a new owner, a new code)
+ * The one way out of a group, safe to repeat. `alsoChange` says what else changes (a new owner, a new code)
  * or refuses; it may read but not write. The last member takes the group with them.
  */
 export async function dropMember(
   server: Server,
   groupId: string,
   uid: string,
-  settle: (tx: Transaction, group: Group) => Promise<Changes>,
+  alsoChange: (tx: Transaction, group: Group) => Promise<Changes>,
 ) {
   const isDissolved = await server.db.transaction(async tx => {
     const group = await findGroupAs(server, groupId, uid, tx);
@@ -52,7 +52,7 @@ export async function dropMember(
     }
     if (group) {
       await writeMembers(server, tx, groupId, {
-        ...(await settle(tx, group)),
+        ...(await alsoChange(tx, group)),
         memberIds: group.memberIds.filter(id => id !== uid),
         members: omit(group.members, [uid]),
       });

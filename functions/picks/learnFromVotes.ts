@@ -13,7 +13,7 @@ export async function learnFromVote(
   if (!result?.ballotCount) {
     return;
   }
-  // In a transaction, so that a group deleted meanwhile is left no lesson.
+  // In a transaction, so that no lesson is written under a group that was deleted meanwhile.
   await db.transaction(async tx => {
     const [deck, ballots] = await Promise.all([
       tx.get(db.decks(groupId).doc(voteId)),

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import {
   type Dinner,
+  hasBegun,
   presumedDiners,
   whoIsComing,
   whoSaidGoing,
@@ -11,7 +12,7 @@ import { syncVisits } from './syncVisits';
 
 const mayHaveVisits = (dinner: Dinner, now: number) =>
   (dinner.placeId !== null || dinner.isSkipped) &&
-  (now >= dinner.mealAt || whoIsComing(dinner).length > 0);
+  (hasBegun(dinner, now) || whoIsComing(dinner).length > 0);
 
 /** It tells from the change alone whether visits are touched, so a vote that merely closes costs no read. */
 export const followDinner = whenWritten<Dinner>()(
@@ -29,7 +30,7 @@ export const followDinner = whenWritten<Dinner>()(
 
     if (
       changed('mealAt', 'rsvps') &&
-      now < after.mealAt &&
+      !hasBegun(after, now) &&
       whoSaidGoing(after).length > 0
     ) {
       await awaitDinner(server, key, after.mealAt);

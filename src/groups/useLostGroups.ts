@@ -56,7 +56,7 @@ export function useLostGroups() {
   const forget = useEffectEvent(({ id, name, ownerId }: Group) => {
     stack?.dispatch(closeScreensOf(id));
     dispatch(groupForgotten({ groupId: id }));
-    // An owner loses a group only by their own hand, and is told there.
+    // An owner can only have left or deleted it, and that dialog has told them.
     if (ownerId !== userId) {
       toast(`You’re no longer in ${name}`, { tone: 'info' });
     }

@@ -48,7 +48,7 @@ export function AddressFinder({ onChoose }: Props) {
                   title={label}
                   label={`Use ${label}`}
                   trailing={<Pill label="Use" />}
-                  // It goes by the person's own words from here on: Google's may not be kept, or shown beside the map.
+                  // The label is what the person typed, since Google's may not be kept, or shown beside the map.
                   onPress={() => onChoose({ label: text, center })}
                 />
               ))}

@@ -6,7 +6,7 @@ import type { Fix } from '../services/location';
 import { useAppDispatch, useAppSelector } from '../store';
 import { addressChosen, nearMeChosen } from './state';
 
-/** Any less is the drift of a phone at rest. */
+/** A phone at rest reports smaller moves than this. */
 const MOVED_FROM_KM = 0.2;
 
 const pointOf = (fix: Fix | 'locating' | undefined) =>
@@ -67,7 +67,7 @@ export function useSearchCenter() {
     center: address?.center ?? pointOf(fix),
     addressLabel: address?.label,
     isLocating: fix === 'locating',
-    /** Why the phone's location is not to be had. */
+    /** Why the phone's location is unknown. */
     obstacle: fix === 'denied' || fix === 'unavailable' ? fix : undefined,
     isChoosing,
     startChoosing: () => setChoosing(true),

@@ -5,7 +5,6 @@ import { pollScreens } from '../polls/routes';
 import { planScreens } from '../plans/routes';
 import { pickScreens } from '../picks/routes';
 import { notificationScreens } from '../notifications/routes';
-import { glanceScreens } from '../glance/routes';
 import { billScreens } from '../bills/routes';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
@@ -25,7 +24,6 @@ const screens = {
   ...placeScreens,
   ...settingsScreens,
   ...billScreens,
-  ...glanceScreens,
   ...notificationScreens,
   ...pickScreens,
   ...planScreens,

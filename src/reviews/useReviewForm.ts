@@ -20,7 +20,7 @@ export function useReviewForm(placeId: string, earlier: Verdict | null) {
   return {
     control,
     problem: saving.problem,
-    leaving: guard.dialog,
+    leaveDialog: guard.dialog,
     save: handleSubmit(async verdict => {
       if (!(await saving.run({ userId, placeId }, verdict)).problem) {
         guard.leave(navigation.goBack);

@@ -5,7 +5,6 @@ import type { PollRoutes } from '../polls/routes';
 import type { PlanRoutes } from '../plans/routes';
 import type { PickRoutes } from '../picks/routes';
 import type { NotificationRoutes } from '../notifications/routes';
-import type { GlanceRoutes } from '../glance/routes';
 import type { BillRoutes } from '../bills/routes';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -34,7 +33,6 @@ export type Routes = {
   PlaceRoutes &
   SettingsRoutes &
   BillRoutes &
-  GlanceRoutes &
   NotificationRoutes &
   PickRoutes &
   PlanRoutes &

@@ -1,6 +1,7 @@
 import type { Vote } from '../../domain';
 import { act } from '../store';
 import { useAskAtDeadline } from '../time/useAskAtDeadline';
+import { voteKeyOf } from './voteKeyOf';
 
 /** Returns whether the vote's time is up. */
 export const useCloseAtDeadline = (
@@ -8,9 +9,5 @@ export const useCloseAtDeadline = (
 ) =>
   useAskAtDeadline(
     vote,
-    act('closeVote', {
-      groupId: vote.groupId,
-      voteId: vote.id,
-      onlyIfDue: true,
-    }),
+    act('closeVote', { ...voteKeyOf(vote), onlyIfDue: true }),
   );

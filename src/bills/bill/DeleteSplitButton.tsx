@@ -1,4 +1,4 @@
-import { mayDeleteSplit } from '../../../domain';
+import { canDeleteSplit } from '../../../domain';
 import { AskFirst, IconButton, toast } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAction, useUserId } from '../../store';
@@ -17,7 +17,7 @@ export function DeleteSplitButton({ bill: { group, split } }: { bill: Bill }) {
   }
 
   return (
-    mayDeleteSplit(split, group, userId) && (
+    canDeleteSplit(split, group, userId) && (
       <AskFirst
         destructive
         icon="trash-outline"

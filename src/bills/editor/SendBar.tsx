@@ -1,17 +1,18 @@
 import { sumBy } from 'es-toolkit';
 import { useFormState } from 'react-hook-form';
-import { Button, FieldError, Notice } from '../../components';
+import { Button, FieldError, ProblemNotice } from '../../components';
 import { ReceiptLine } from '../ReceiptLine';
 import { usePreview } from './splitForm';
+import type { Problem } from '../../api/problems';
 
-type Props = { isSending: boolean; failure?: string; onSend: () => void };
+type Props = { isSending: boolean; problem?: Problem; onSend: () => void };
 
-export function SendBar({ isSending, failure, onSend }: Props) {
+export function SendBar({ isSending, problem, onSend }: Props) {
   const preview = usePreview();
   const { errors, isSubmitted } = useFormState();
   return (
     <>
-      {failure && <Notice tone="error" message={failure} />}
+      <ProblemNotice problem={problem} />
       {isSubmitted && Object.keys(errors).length > 0 && (
         <FieldError message="Not sent yet. Check what’s marked above." />
       )}

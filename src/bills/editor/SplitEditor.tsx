@@ -38,11 +38,7 @@ export function SplitEditor({
           />
         }
         footer={
-          <SendBar
-            isSending={isSending}
-            failure={problem?.message}
-            onSend={submit}
-          />
+          <SendBar isSending={isSending} problem={problem} onSend={submit} />
         }
       >
         {dinner && !isSending && (

@@ -15,7 +15,7 @@ import type { Line } from './timeline';
 // The line is spread, so that a row whose own facts have not changed does not draw again.
 type Props = Line & { group: Group; onChoose(post: Post): void };
 
-export const MessageRow = memo(function Row({
+export const MessageRow = memo(function ChatLine({
   group,
   onChoose,
   ...line

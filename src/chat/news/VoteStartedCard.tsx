@@ -1,4 +1,4 @@
-import { Card, IconCircle, ListRow, Text } from '../../components';
+import { Card, ListRow, Text } from '../../components';
 import { CountdownText } from '../../time';
 import { useMyOpenVotes } from '../../votes/overview';
 
@@ -12,7 +12,7 @@ export function VoteStartedCard({ title, voteId, onPress }: Props) {
   return (
     <Card padding="md">
       <ListRow
-        leading={<IconCircle dish="ballot" size={48} />}
+        dish="ballot"
         title={title}
         subtitle={
           open ? (

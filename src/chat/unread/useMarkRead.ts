@@ -31,7 +31,7 @@ const shareReadMark =
 export function useMarkRead(groupId: string, newestFirst: Message[] = []) {
   const dispatch = useAppDispatch();
   const userId = useUserId();
-  // My own may still carry this phone's guess at the time.
+  // My own messages are passed over: their time may still be this phone's guess.
   const upTo = newestFirst.find(
     ({ kind, senderId }) => kind !== 'text' || senderId !== userId,
   )?.createdAt;

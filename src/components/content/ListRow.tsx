@@ -7,6 +7,7 @@ import { Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
 import { IconCircle } from './IconCircle';
+import type { DishName } from '../art/dishes';
 
 type Props = {
   title: string;
@@ -15,6 +16,8 @@ type Props = {
   subtitle?: ReactNode;
   /** Short for a leading IconCircle. */
   icon?: IconName;
+  /** The same with a dish, and larger. */
+  dish?: DishName;
   leading?: ReactNode;
   /** Part of the row, so nothing tappable when the row has `onPress`. */
   trailing?: ReactNode;
@@ -34,6 +37,7 @@ export function ListRow({
   overline,
   subtitle,
   icon,
+  dish,
   leading,
   trailing,
   accessory,
@@ -48,6 +52,7 @@ export function ListRow({
       {icon && (
         <IconCircle icon={icon} tone={destructive ? 'error' : 'action'} />
       )}
+      {dish && <IconCircle dish={dish} size={48} />}
       {leading}
       <Stack gap="none" grow style={styles.lines}>
         {overline ? <Text tone="muted">{overline}</Text> : null}

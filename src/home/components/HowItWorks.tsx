@@ -1,4 +1,4 @@
-import { Card, IconCircle, ListRow, SectionHeader } from '../../components';
+import { Card, ListRow, SectionHeader } from '../../components';
 
 const steps = [
   {
@@ -24,12 +24,8 @@ export function HowItWorks() {
     <>
       <SectionHeader title="How it works" />
       <Card>
-        {steps.map(({ dish, ...words }) => (
-          <ListRow
-            key={dish}
-            leading={<IconCircle dish={dish} size={48} />}
-            {...words}
-          />
+        {steps.map(step => (
+          <ListRow key={step.dish} {...step} />
         ))}
       </Card>
     </>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Group } from '../../../domain';
-import { Button, IconCircle, ListRow, Sheet } from '../../components';
+import { Button, ListRow, Sheet } from '../../components';
 import { groupDish } from '../../groups/groupDish';
 import { sizeWords } from '../../groups/groupWords';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -33,7 +33,7 @@ export function StartVoteButton({ groups }: { groups: Group[] }) {
             key={group.id}
             title={group.name}
             subtitle={sizeWords(group)}
-            leading={<IconCircle dish={groupDish(group)} size={48} />}
+            dish={groupDish(group)}
             chevron
             onPress={() => startIn(group)}
           />

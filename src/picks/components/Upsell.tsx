@@ -3,7 +3,6 @@ import {
   Button,
   Card,
   GradientHeader,
-  IconCircle,
   ListRow,
   Screen,
   SectionHeader,
@@ -63,12 +62,8 @@ export function Upsell({ onUnlock }: { onUnlock(): void }) {
       }
     >
       <Card>
-        {perks.map(({ dish, ...words }) => (
-          <ListRow
-            key={dish}
-            leading={<IconCircle dish={dish} size={48} />}
-            {...words}
-          />
+        {perks.map(perk => (
+          <ListRow key={perk.dish} {...perk} />
         ))}
       </Card>
       <CuisineChart

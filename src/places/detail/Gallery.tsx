@@ -7,7 +7,7 @@ import { radii, spacing } from '../../theme';
 import { PlacePhoto } from '../components/PlacePhoto';
 import { PhotoCredit } from './PhotoCredit';
 
-/** A page at rest can be a fraction of a point off, which is no sight of the next. */
+/** A page at rest can be a fraction of a point off, which must not count as showing the next photo. */
 const SLIVER = 0.02;
 
 /** A place's photos, side by side. Google bills each, so one is drawn only once its edge comes into view. */

@@ -27,7 +27,7 @@ export function usePaywall(wish: Wish) {
   }
 
   async function recover(attempt: () => Promise<boolean>) {
-    // With a feature in mind it stays until that is unlocked, which what came back may not do.
+    // A paywall opened for a feature stays until that is unlocked: the restored subscription may not cover it.
     if ((await attempt()) && !wish.feature) {
       toast('You’re all set');
       setEnding('dismissed');

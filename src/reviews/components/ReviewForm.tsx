@@ -1,4 +1,4 @@
-import { REVIEW_LENGTH, type Verdict } from '../../../domain';
+import { REVIEW_LIMIT, type Verdict } from '../../../domain';
 import {
   Button,
   Card,
@@ -16,7 +16,10 @@ import { StarsField } from './StarsField';
 type Props = { placeId: string; earlier: Verdict | null };
 
 export function ReviewForm({ placeId, earlier }: Props) {
-  const { control, problem, leaving, save } = useReviewForm(placeId, earlier);
+  const { control, problem, leaveDialog, save } = useReviewForm(
+    placeId,
+    earlier,
+  );
   return (
     <Screen
       header={<Header title="Your review" leave="close" />}
@@ -43,9 +46,9 @@ export function ReviewForm({ placeId, earlier }: Props) {
         hint="Everyone on Tallyfork can read this, with your name."
         multiline
         numberOfLines={6}
-        counter={REVIEW_LENGTH}
+        counter={REVIEW_LIMIT}
       />
-      <Dialog {...leaving} />
+      <Dialog {...leaveDialog} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { type Dinner, type Group, personIn } from '../../../domain';
 import { Avatar, Button, Row, Stack, Stars, Text } from '../../components';
 import { useUserId } from '../../store';
 import { answerWords } from '../answerWords';
+import { useNameOf } from '../../groups/useNameOf';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -12,6 +13,7 @@ type Props = { group: Group; dinner: Dinner; stars: Record<string, number> };
 /** Each member who answered or rated, my own line first. */
 export function Verdicts({ group, dinner: { diners }, stars }: Props) {
   const userId = useUserId();
+  const nameOf = useNameOf(group);
   const [isUnfolded, setUnfolded] = useState(false);
   const verdicts = union(Object.keys(diners), Object.keys(stars))
     .map(id => ({
@@ -34,7 +36,7 @@ export function Verdicts({ group, dinner: { diners }, stars }: Props) {
           <Stack gap="none" grow>
             <Row>
               <Text variant="label" grow numberOfLines={1}>
-                {person.id === userId ? 'You' : person.name}
+                {nameOf(person.id)}
               </Text>
               {rating !== undefined && <Stars value={rating} />}
             </Row>

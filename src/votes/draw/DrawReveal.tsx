@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type Draw, type Group, personIn, type Vote } from '../../../domain';
+import type { Draw, Group, Vote } from '../../../domain';
 import {
   Button,
   Icon,
@@ -10,10 +10,10 @@ import {
   useAnnouncement,
 } from '../../components';
 import { placeName } from '../../places';
-import { useUserId } from '../../store';
 import { useVotePlace } from '../useVotePlace';
 import { DrawCard } from './DrawCard';
 import { useShuffle } from './useShuffle';
+import { useNameOf } from '../../groups/useNameOf';
 
 interface Props {
   vote: Vote;
@@ -27,8 +27,7 @@ export function DrawReveal({ vote, draw, group, onDone }: Props) {
   const cardWidth = Math.min(width * 0.56, height * 0.28);
   const { turn, hasLanded } = useShuffle(draw, onDone);
   const drawn = useVotePlace(vote, draw.placeId);
-  const caller =
-    draw.calledBy === useUserId() ? 'You' : personIn(group, draw.calledBy).name;
+  const nameOf = useNameOf(group);
   const count = draw.candidates.length;
   const field = vote.result?.ballotCount
     ? `${count} tied places`
@@ -62,7 +61,7 @@ export function DrawReveal({ vote, draw, group, onDone }: Props) {
         >
           {hasLanded
             ? verdict
-            : `${caller} called it. Everyone sees the same draw.`}
+            : `${nameOf(draw.calledBy)} called it. Everyone sees the same draw.`}
         </Text>
       </Stack>
       <View aria-hidden style={[styles.ring, { height: cardWidth * 1.45 }]}>

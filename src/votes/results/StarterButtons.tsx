@@ -4,11 +4,11 @@ import {
   type Tally,
   type Vote,
 } from '../../../domain';
-import { Button, Row } from '../../components';
-import { ConfirmAction } from '../components/ConfirmAction';
+import { AskFirst, Button, Row } from '../../components';
 import { SettleButton } from '../components/SettleButton';
 import { voteKeyOf } from '../voteKeyOf';
 import { closingWords, settlingWords } from './endingWords';
+import { useAction } from '../../store';
 
 interface Props {
   vote: Vote;
@@ -25,15 +25,15 @@ export function StarterButtons({
   leader,
   awaitedCount,
 }: Props) {
+  const closing = useAction('closeVote');
   const cutOff =
     awaitedCount > 0 && count.ballotCount > 0
       ? ` ${awaitedCount === 1 ? '1 person hasn’t' : `${awaitedCount} people haven’t`} voted yet.`
       : '';
   return (
     <Row gap="md">
-      <ConfirmAction
-        action="closeVote"
-        input={voteKeyOf(vote)}
+      <AskFirst
+        request={() => closing.run(voteKeyOf(vote))}
         dish="ballot"
         title="Close the vote now?"
         message={closingWords(count, leader) + cutOff}
@@ -43,7 +43,7 @@ export function StarterButtons({
         {ask => (
           <Button variant="outline" label="Close now" grow onPress={ask} />
         )}
-      </ConfirmAction>
+      </AskFirst>
       <SettleButton
         vote={vote}
         message={

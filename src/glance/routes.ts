@@ -1,5 +1,0 @@
-import type { Screens } from '../types/navigation';
-
-export type GlanceRoutes = {};
-
-export const glanceScreens: Screens<GlanceRoutes> = {};
