@@ -28,6 +28,11 @@ service cloud.firestore {
       return value is string && value.matches('[A-Za-z0-9_-]{1,512}');
     }
 
+    // Being a number is not enough: NaN and Infinity are numbers.
+    function isTime(value) {
+      return value is number && value >= 0 && value < 10000000000000;
+    }
+
     function isSetOf(value, allowed) {
       return value is list && value.hasOnly(allowed) && value.size() == value.toSet().size();
     }
@@ -52,6 +57,82 @@ service cloud.firestore {
         && (resource == null || request.auth.token.auth_time >= resource.data.validAfter);
       allow update: if isSelf(userId) && changesOnly(['displayName']) && isText(incoming().displayName, 40);
 
+      match /devices/{deviceId} {
+        allow read: if isSelf(userId);
+      }
+
+      match /deviceTokens/{deviceId} {
+        allow read, delete: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['userId', 'token', 'platform', 'signedInAt', 'updatedAt'])
+          && incoming().userId == userId
+          && isText(incoming().token, 1024)
+          && incoming().platform in ['ios', 'android']
+          && incoming().signedInAt == request.auth.token.auth_time * 1000
+          && incoming().updatedAt == request.time;
+      }
+
+      match /notificationSettings/{settingsId} {
+        allow read: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && settingsId == userId
+          && hasExactly(['topicsOff', 'mutedGroupIds'])
+          && isSetOf(incoming().topicsOff, ['votes', 'reminders', 'winners', 'onMyWay', 'afterDinner', 'chat', 'plans', 'bills'])
+          && incoming().mutedGroupIds is list
+          && incoming().mutedGroupIds.size() <= 500
+          && incoming().mutedGroupIds.join('').size() <= 20000;
+      }
+
+      match /drafts/{voteId} {
+        function isDraftOf(vote) {
+          return request.auth.uid in vote.memberIds
+            && incoming().purgeAt < request.time + duration.value(3, 'd')
+            && incoming().swipes is map
+            && incoming().swipes.keys().hasOnly(vote.placeIds)
+            && incoming().swipes.values().hasOnly([true, false])
+            && isSetOf(incoming().ranking, vote.placeIds);
+        }
+
+        allow read, delete: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['groupId', 'swipes', 'ranking', 'updatedAt', 'purgeAt'])
+          && isId(incoming().groupId)
+          && isTime(incoming().updatedAt)
+          && incoming().purgeAt is timestamp
+          && (resource == null || incoming().updatedAt >= resource.data.updatedAt)
+          && isDraftOf(stored(/groups/$(incoming().groupId)/votes/$(voteId)));
+      }
+
+      match /readMarks/{groupId} {
+        allow read: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['readUpTo'])
+          && isId(groupId)
+          && isTime(incoming().readUpTo)
+          && (resource == null || incoming().readUpTo >= resource.data.readUpTo);
+      }
+
+      match /blocks/{blockedId} {
+        allow read, delete: if isSelf(userId);
+        allow create: if isSelf(userId)
+          && hasExactly(['blockedId', 'name', 'blockedAt'])
+          && incoming().blockedId == blockedId
+          && isId(blockedId)
+          && blockedId != userId
+          && isText(incoming().name, 40)
+          && incoming().blockedAt == request.time;
+      }
+
+      match /favourites/{placeId} {
+        allow read, delete: if isSelf(userId);
+        allow create, update: if isSelf(userId)
+          && hasExactly(['userId', 'placeId', 'addedAt'])
+          && incoming().userId == userId
+          && incoming().placeId == placeId
+          && isId(placeId)
+          && isTime(incoming().addedAt);
+      }
+
       // The server makes a visit. Its owner answers it, removes it and puts it back.
       match /visits/{visitId} {
         function hasSoundCost(visit) {
@@ -69,56 +150,6 @@ service cloud.firestore {
           && incoming().busy in [null, 'quiet', 'moderate', 'packed']
           && incoming().noise in [null, 1, 2, 3]
           && hasSoundCost(incoming());
-      }
-
-      match /blocks/{blockedId} {
-        allow read, delete: if isSelf(userId);
-        allow create: if isSelf(userId)
-          && hasExactly(['blockedId', 'name', 'blockedAt'])
-          && incoming().blockedId == blockedId
-          && blockedId != userId
-          && isText(incoming().name, 40)
-          && incoming().blockedAt == request.time;
-      }
-
-      match /readMarks/{groupId} {
-        allow read: if isSelf(userId);
-        allow create, update: if isSelf(userId)
-          && hasExactly(['readUpTo'])
-          && incoming().readUpTo is number
-          && (resource == null || incoming().readUpTo >= resource.data.readUpTo);
-      }
-
-      match /devices/{deviceId} {
-        allow read: if isSelf(userId);
-      }
-
-      match /favourites/{placeId} {
-        allow read, delete: if isSelf(userId);
-        allow create, update: if isSelf(userId)
-          && hasExactly(['userId', 'placeId', 'addedAt'])
-          && incoming().userId == userId
-          && incoming().placeId == placeId
-          && isId(placeId)
-          && incoming().addedAt is number;
-      }
-
-      match /drafts/{voteId} {
-        function isDraftOf(vote) {
-          return request.auth.uid in vote.memberIds
-            && incoming().swipes is map
-            && incoming().swipes.keys().hasOnly(vote.placeIds)
-            && incoming().swipes.values().hasOnly([true, false])
-            && isSetOf(incoming().ranking, vote.placeIds);
-        }
-
-        allow read, delete: if isSelf(userId);
-        allow create, update: if isSelf(userId)
-          && hasExactly(['groupId', 'swipes', 'ranking', 'updatedAt', 'purgeAt'])
-          && incoming().updatedAt is number
-          && incoming().purgeAt is timestamp
-          && (resource == null || incoming().updatedAt >= resource.data.updatedAt)
-          && isDraftOf(stored(/groups/$(incoming().groupId)/votes/$(voteId)));
       }
     }
 
@@ -143,43 +174,6 @@ service cloud.firestore {
 
     match /paymentNames/{userId} {
       allow get: if isSelf(userId);
-    }
-
-    match /placeTotals/{placeId} {
-      allow get: if isSignedIn();
-    }
-
-    match /reviews/{reviewId} {
-      function isFreshVerdict() {
-        return incoming().stars in [1, 2, 3, 4, 5]
-          && (incoming().text == '' || isText(incoming().text, 1000))
-          && incoming().updatedAt == request.time;
-      }
-
-      allow read: if isSignedIn();
-      allow create: if isSelf(incoming().userId)
-        && hasExactly(['userId', 'placeId', 'authorName', 'stars', 'text', 'createdAt', 'updatedAt'])
-        && isId(incoming().placeId)
-        && reviewId == incoming().userId + '_' + incoming().placeId
-        && incoming().authorName == stored(/users/$(request.auth.uid)).displayName
-        && incoming().createdAt == request.time
-        && isFreshVerdict();
-      allow update: if isSelf(resource.data.userId)
-        && changesOnly(['stars', 'text', 'updatedAt'])
-        && isFreshVerdict();
-      allow delete: if isSelf(resource.data.userId);
-    }
-
-    // Home finds a person's unsettled bills with one query. A leaver goes from `openFor` as they go from the group.
-    match /{parent=**}/splits/{splitId} {
-      allow list: if isSignedIn() && request.auth.uid in resource.data.openFor;
-    }
-
-    // Home finds a person's open votes in all their groups with one query.
-    match /{parent=**}/votes/{voteId} {
-      allow list: if isSignedIn()
-        && resource.data.status == 'open'
-        && request.auth.uid in resource.data.memberIds;
     }
 
     match /groups/{groupId} {
@@ -218,10 +212,30 @@ service cloud.firestore {
             && incoming().userId == userId
             && incoming().voteId == voteId
             && incoming().submittedAt == request.time
-            && incoming().castAt is number
+            && isTime(incoming().castAt)
             && (resource == null || incoming().castAt > resource.data.castAt)
             && fits(stored(/groups/$(groupId)/votes/$(voteId)));
         }
+      }
+
+      match /decks/{voteId} {
+        allow get: if isMember(groupId);
+      }
+
+      match /messages/{messageId} {
+        function isMyText(message) {
+          return message.senderId == request.auth.uid && message.kind == 'text';
+        }
+
+        allow read: if isMember(groupId);
+        allow create: if isMember(groupId)
+          && hasExactly(['groupId', 'senderId', 'kind', 'body', 'createdAt'])
+          && isId(messageId)
+          && isMyText(incoming())
+          && incoming().groupId == groupId
+          && isText(incoming().body, 2000)
+          && incoming().createdAt == request.time;
+        allow delete: if isMember(groupId) && isMyText(resource.data);
       }
 
       match /polls/{pollId} {
@@ -244,20 +258,6 @@ service cloud.firestore {
         }
       }
 
-      match /splits/{splitId} {
-        allow read: if isMember(groupId);
-
-        match /payments/{userId} {
-          allow read: if isMember(groupId);
-          allow create, update: if request.auth.uid == userId && isMember(groupId)
-            && hasExactly(['userId', 'paid', 'markedBy'])
-            && incoming().userId == userId
-            && incoming().markedBy == userId
-            && incoming().paid is bool
-            && userId in stored(/groups/$(groupId)/splits/$(splitId)).debtorIds;
-        }
-      }
-
       match /events/{eventId} {
         function isSoundPlan() {
           let plan = incoming();
@@ -266,12 +266,14 @@ service cloud.firestore {
             && plan.startsAt > 0
             && plan.startsAt < (request.time + duration.value(733, 'd')).toMillis()
             && plan.nextAt is int
+            && isTime(plan.nextAt)
             && plan.nextAt >= plan.startsAt
             && plan.repeat in ['none', 'weekly', 'biweekly', 'monthly']
             && (plan.placeId == null || isId(plan.placeId))
             && plan.skippedDays is list
             && plan.skippedDays.size() <= 104
-            && plan.skippedDays.join('').matches('(\\d{4}-\\d\\d-\\d\\d)*');
+            && plan.skippedDays.join('').size() == 10 * plan.skippedDays.size()
+            && plan.skippedDays.join(',').matches('(\\d{4}-\\d\\d-\\d\\d(,\\d{4}-\\d\\d-\\d\\d)*)?');
         }
 
         allow read: if isMember(groupId);
@@ -281,7 +283,7 @@ service cloud.firestore {
             'skippedDays', 'nextAt', 'isAnnounced'])
           && incoming().groupId == groupId
           && incoming().authorId == request.auth.uid
-          && isText(incoming().timeZone, 64)
+          && incoming().timeZone.matches('[A-Za-z][A-Za-z0-9_+/-]{1,63}')
           && incoming().isAnnounced == false
           && isSoundPlan()
           && incoming().startsAt > (request.time - duration.value(5, 'm')).toMillis();
@@ -301,34 +303,66 @@ service cloud.firestore {
         allow read: if isMember(groupId);
         allow create: if isOwnAnswer()
           && hasExactly(['userId', 'eventId', 'day', 'answer'])
-          && incoming().day.matches('\\d{4}-\\d\\d-\\d\\d')
+          && incoming().day.matches('\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])')
           && rsvpId == incoming().eventId + '_' + incoming().day + '_' + request.auth.uid
           && stored(/groups/$(groupId)/events/$(incoming().eventId)).groupId == groupId;
         allow update: if isOwnAnswer() && changesOnly(['answer']);
-      }
-
-      match /decks/{voteId} {
-        allow get: if isMember(groupId);
       }
 
       match /dinners/{dinnerId} {
         allow read: if isMember(groupId);
       }
 
-      match /messages/{messageId} {
-        function isMyText(message) {
-          return message.senderId == request.auth.uid && message.kind == 'text';
-        }
-
+      match /splits/{splitId} {
         allow read: if isMember(groupId);
-        allow create: if isMember(groupId)
-          && hasExactly(['groupId', 'senderId', 'kind', 'body', 'createdAt'])
-          && isMyText(incoming())
-          && incoming().groupId == groupId
-          && isText(incoming().body, 2000)
-          && incoming().createdAt == request.time;
-        allow delete: if isMember(groupId) && isMyText(resource.data);
+
+        match /payments/{userId} {
+          allow read: if isMember(groupId);
+          allow create, update: if request.auth.uid == userId && isMember(groupId)
+            && hasExactly(['userId', 'paid', 'markedBy'])
+            && incoming().userId == userId
+            && incoming().markedBy == userId
+            && incoming().paid is bool
+            && userId in stored(/groups/$(groupId)/splits/$(splitId)).debtorIds;
+        }
       }
+    }
+
+    // Home finds a person's open votes in all their groups with one query.
+    match /{parent=**}/votes/{voteId} {
+      allow list: if isSignedIn()
+        && resource.data.status == 'open'
+        && request.auth.uid in resource.data.memberIds;
+    }
+
+    // Home finds a person's unsettled bills with one query. A leaver goes from `openFor` as they go from the group.
+    match /{parent=**}/splits/{splitId} {
+      allow list: if isSignedIn() && request.auth.uid in resource.data.openFor;
+    }
+
+    match /reviews/{reviewId} {
+      function isFreshVerdict() {
+        return incoming().stars in [1, 2, 3, 4, 5]
+          && (incoming().text == '' || isText(incoming().text, 1000))
+          && incoming().updatedAt == request.time;
+      }
+
+      allow read: if isSignedIn();
+      allow create: if isSelf(incoming().userId)
+        && hasExactly(['userId', 'placeId', 'authorName', 'stars', 'text', 'createdAt', 'updatedAt'])
+        && isId(incoming().placeId)
+        && reviewId == incoming().userId + '_' + incoming().placeId
+        && incoming().authorName == stored(/users/$(request.auth.uid)).displayName
+        && incoming().createdAt == request.time
+        && isFreshVerdict();
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['stars', 'text', 'updatedAt'])
+        && isFreshVerdict();
+      allow delete: if isSelf(resource.data.userId);
+    }
+
+    match /placeTotals/{placeId} {
+      allow get: if isSignedIn();
     }
   }
 }

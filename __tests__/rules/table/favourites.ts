@@ -10,6 +10,10 @@ export const rows: Rows = {
     create: SIGNED_IN,
     update: OWNER,
     delete: OWNER,
-    refusedCreates: { 'another place’s id': { fields: { placeId: 'b' } } },
+    refusedCreates: {
+      'a time that is no number': { fields: { addedAt: NaN } },
+      'an endless time': { fields: { addedAt: Infinity } },
+      'another place’s id': { fields: { placeId: 'b' } },
+    },
   },
 };

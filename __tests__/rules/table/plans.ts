@@ -41,12 +41,16 @@ export const rows: Rows = {
       'an overlong title': { fields: { title: 'x'.repeat(61) } },
       'a date in the past': { fields: { startsAt: Date.now() - DAY } },
       'a date years off': { fields: { startsAt: TOMORROW + 800 * DAY } },
+      'words for a time zone': { fields: { timeZone: 'over there' } },
       'an unknown repeat': { fields: { repeat: 'daily' } },
       'another group’s id': { fields: { groupId: 'other' } },
       'a path for a place': { fields: { placeId: 'a/b' } },
       'its news marked as posted': { fields: { isAnnounced: true } },
     },
     refusedUpdates: {
+      'two days in one skip': {
+        fields: { skippedDays: ['2030-01-31,2030-02-28'] },
+      },
       'a skip that is not a day': { fields: { skippedDays: ['soon'] } },
     },
   },

@@ -98,13 +98,13 @@ export const rows: Rows = {
       swipes: { a: true },
       ranking: [],
       updatedAt: 10,
-      purgeAt: new Date(1e13),
+      purgeAt: new Date(vote.deadline),
     }),
     change: {
       swipes: {},
       ranking: ['b', 'a'],
       updatedAt: 11,
-      purgeAt: new Date(2e13),
+      purgeAt: new Date(vote.deadline - 1),
     },
     get: OWNER,
     list: OWNER,
@@ -115,6 +115,7 @@ export const rows: Rows = {
       'a place not on the ballot': { fields: { swipes: { c: true } } },
     },
     refusedUpdates: {
+      'being kept for years': { fields: { purgeAt: new Date(1e13) } },
       'an older draft over a newer': { fields: { updatedAt: 9 } },
     },
   },

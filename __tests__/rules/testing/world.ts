@@ -1,14 +1,18 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { mapValues } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
+  connectFirestoreEmulator,
   doc,
   type DocumentData,
   type Firestore,
+  getFirestore,
   setLogLevel,
   writeBatch,
 } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { HOST, ports } from '../../../dev/addresses';
 import { DAY } from '../../../domain';
 
 const CUT_OFF = 1_700_000_000;
@@ -90,29 +94,34 @@ export async function openWorld() {
   );
   let arranged: Documents | undefined;
 
-  const arrange = (documents: Documents) =>
-    environment.withSecurityRulesDisabled(context => {
-      const db = context.firestore() as unknown as Firestore;
-      const batch = writeBatch(db);
-      for (const [path, fields] of Object.entries({
-        ...background,
-        ...documents,
-      })) {
-        if (fields) {
-          batch.set(doc(db, path), fields);
-        } else {
-          batch.delete(doc(db, path));
-        }
+  // One client that the rules let past: `withSecurityRulesDisabled` would connect anew for each case.
+  const { projectId } = environment;
+  const db = getFirestore(initializeApp({ projectId }, projectId));
+  connectFirestoreEmulator(db, HOST, ports.firestore, {
+    mockUserToken: 'owner',
+  });
+
+  function arrange(documents: Documents) {
+    const batch = writeBatch(db);
+    for (const [path, fields] of Object.entries({
+      ...background,
+      ...documents,
+    })) {
+      if (fields) {
+        batch.set(doc(db, path), fields);
+      } else {
+        batch.delete(doc(db, path));
       }
-      return batch.commit();
-    });
+    }
+    return batch.commit();
+  }
 
   return {
     /** Whether the rules let the actor do it, with these documents in place. */
     async allows(
       actor: Actor,
       documents: Documents,
-      attempt: (db: Firestore, uid: string) => Promise<unknown>,
+      attempt: (phone: Firestore, uid: string) => Promise<unknown>,
     ) {
       if (arranged !== documents) {
         await arrange(documents);
@@ -129,6 +138,6 @@ export async function openWorld() {
         throw error;
       }
     },
-    close: () => environment.cleanup(),
+    close: () => Promise.all([deleteApp(db.app), environment.cleanup()]),
   };
 }
