@@ -49,3 +49,7 @@ export const emulatorEnv = {
   FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
 };
+
+/** Where the dev functions leave a phone's pushes, and the phone collects them. */
+export const pushesUrl = (token: string) =>
+  `${origins.desk}/pushes/${encodeURIComponent(token)}`;

@@ -6,11 +6,13 @@ import {
 } from '../../functions/google/client';
 import { HOST, origins, ports } from '../addresses';
 import { sampleApps } from './sampleApps';
+import { sendToRelay } from './sendToRelay';
 
 /** The production Google client and mailer, pointed at the stack. */
 export const stackServices = (google: GoogleSettings) => ({
   apps: sampleApps,
   verifyReceipt: verifyFakeReceipt,
+  sendPush: sendToRelay,
   linkOrigin: origins.links,
   google: createGoogleClient(google),
   sendMail: smtpMailer({

@@ -13,6 +13,7 @@ import { emulatedBackend, signInAs } from '../emulatedBackend';
 import { logins } from '../seed/logins';
 import { createControls } from '../standIns/controls';
 import { createIdentity } from '../standIns/identity';
+import { createPushVendor } from '../standIns/push';
 import { DrawnRadiusMap } from '../standIns/RadiusMap';
 
 registerBackgroundTasks();
@@ -23,6 +24,7 @@ const device = deviceServices(stackAddress.linkOrigin);
 const services: Services = {
   ...device,
   backend: emulatedBackend('phone', stackAddress, keychainPersistence),
+  push: { ...device.push, ...createPushVendor(controls, device.device) },
   identity: createIdentity(controls),
   billing: createBilling(controls, device.storage),
   RadiusMap: mapboxPublicToken

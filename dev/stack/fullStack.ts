@@ -15,6 +15,7 @@ import { startGoogleStandIn } from '../google';
 import { startEmulators } from './emulators';
 import { inProject, inStack } from './folders';
 import { startInbox } from './inbox';
+import { pushRelay } from './pushRelay';
 import { serve } from './serve';
 
 export interface Restaurants {
@@ -41,6 +42,7 @@ async function bundleFunctions() {
 const serveDesk = (state: DeskState, onChange: () => void) =>
   serve(
     express()
+      .use('/pushes', pushRelay())
       .use(cors({ origin: origins.app }), express.json())
       .get('/', (_request, response) => response.json(state))
       .patch('/', (request, response) => {

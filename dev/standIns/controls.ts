@@ -5,6 +5,7 @@ export const switchLabels = {
   locationUnavailable: 'No GPS fix',
   cameraDenied: 'Camera denied',
   calendarDenied: 'Calendar denied',
+  notificationsDenied: 'Notifications denied',
   appsMissing: 'No other apps installed',
   signInFails: 'Provider sign-in fails',
   storeFails: 'Purchases fail',

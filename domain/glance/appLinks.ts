@@ -1,5 +1,7 @@
-import { compact, kebabCase, zipObject } from 'es-toolkit';
-import type { z } from 'zod';
+import { compact, isEqual, kebabCase, zipObject } from 'es-toolkit';
+import { z } from 'zod';
+import { idSchema } from '../core';
+import { planKeySchema } from '../plans/records';
 import { type VoteKey, voteKeySchema } from '../votes/records';
 
 /**
@@ -8,6 +10,10 @@ import { type VoteKey, voteKeySchema } from '../votes/records';
  */
 const linkedScreens = {
   Vote: voteKeySchema,
+  Group: z.object({ groupId: idSchema, tab: z.literal('chat') }),
+  Plan: planKeySchema,
+  Bill: z.object({ groupId: idSchema, splitId: idSchema }),
+  AfterDinner: z.object({ visitId: idSchema }),
 };
 
 type Linked = typeof linkedScreens;
@@ -39,6 +45,12 @@ export function readAppLink(url: string) {
   }
   return undefined;
 }
+
+/** Whether this is the screen that the link opens. */
+export const leadsTo = (
+  url: string,
+  screen?: { name: string; params?: object },
+) => isEqual(readAppLink(url), { name: screen?.name, params: screen?.params });
 
 /** A vote on the link host, for a message, which can carry only a web address. */
 export const votePath = ({ groupId, voteId }: VoteKey) =>

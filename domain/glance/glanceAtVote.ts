@@ -33,7 +33,18 @@ export interface VoteScene {
 
 type Stage = Pick<Glance, 'state' | 'title' | 'detail'> & Partial<Glance>;
 
-function cardIn({ cards }: VoteScene, placeId: string): GlanceCard {
+export const creditFor = (cards: BallotCard[]) =>
+  uniq([
+    'Google Maps',
+    ...cards.flatMap(({ attributions = [] }) =>
+      attributions.map(({ name }) => name),
+    ),
+  ]).join(' · ');
+
+export function cardIn(
+  { cards }: Pick<VoteScene, 'cards'>,
+  placeId: string,
+): GlanceCard {
   const card = cards.find(each => each.placeId === placeId);
   if (!card) {
     return { placeId, name: 'See the place in the app', facts: '' };
@@ -137,12 +148,9 @@ export function glanceAtVote(
 ): Glance {
   const { id: voteId, groupId, result, winnerPlaceId } = scene.vote;
   const key = { groupId, voteId };
-  const providers = scene.cards.flatMap(({ attributions = [] }) =>
-    attributions.map(({ name }) => name),
-  );
   return {
     heading: scene.group.name,
-    credit: uniq(['Google Maps', ...providers]).join(' · '),
+    credit: creditFor(scene.cards),
     link: appLinkTo({ name: 'Vote', params: key }),
     webLink: linkOrigin + votePath(key),
     vote: key,

@@ -10,7 +10,7 @@ interface Fixtures {
   /** Signed in as the person, or signed out. Any console error fails the test. */
   openPhone(
     person?: { uid: string },
-    options?: Pick<Launch, 'link' | 'switchedOn'>,
+    options?: Pick<Launch, 'link' | 'switchedOn' | 'allowsNotifications'>,
   ): Promise<Phone>;
 }
 

@@ -4,12 +4,18 @@ import { type Auth, getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { AccountServices } from '../accounts/services';
 import type { GroupServices } from '../groups/services';
+import type { NotificationServices } from '../notifications/services';
 import type { PlaceServices } from '../places/services';
 import { type Database, openDatabase } from './database';
 
 /** What an entry point hands in. */
 export interface ServerServices
-  extends AccountServices, GroupServices, PlaceServices, PremiumServices {
+  extends
+    AccountServices,
+    GroupServices,
+    NotificationServices,
+    PlaceServices,
+    PremiumServices {
   firebase: App;
   now(): number;
   /** Where invite and sign-in links lead, with no slash at the end. */

@@ -1,6 +1,7 @@
 import { DAY } from '../../domain';
 import { defineAction } from '../core/feature';
 import { hashOf } from '../core/secrets';
+import { forgetToken } from '../notifications/liveTokens';
 import { newGlanceToken } from './tokens';
 
 export const registerDevice = defineAction('registerDevice', {
@@ -36,7 +37,8 @@ export const registerDevice = defineAction('registerDevice', {
 });
 
 export const forgetDevice = defineAction('forgetDevice', {
-  async run({ db }, { deviceId }, { uid }) {
-    await db.devices(uid).doc(deviceId).delete();
+  async run(server, { deviceId }, { uid }) {
+    await forgetToken(server, uid, deviceId);
+    await server.db.devices(uid).doc(deviceId).delete();
   },
 });

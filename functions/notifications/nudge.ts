@@ -1,9 +1,10 @@
-import { isTakingBallots, Refusal } from '../../domain';
+import { aboutNudge, isTakingBallots, Refusal } from '../../domain';
 import { defineAction } from '../core/feature';
+import { remindVoters } from './reminders';
 
 export const nudge = defineAction('nudge', {
   async run(server, { groupId, voteId }, { uid }) {
-    await server.db.transaction(async tx => {
+    const nudged = await server.db.transaction(async tx => {
       const ref = server.db.votes(groupId).doc(voteId);
       const vote = (await tx.get(ref)).data();
       if (!vote?.memberIds.includes(uid)) {
@@ -19,5 +20,10 @@ export const nudge = defineAction('nudge', {
       tx.update(ref, change);
       return { ...vote, ...change };
     });
+    if (nudged && server.sendPush) {
+      await remindVoters(server, nudged, (subject, voter) =>
+        aboutNudge(subject, voter, uid),
+      );
+    }
   },
 });

@@ -6,6 +6,7 @@ import SavedScreen from '../favourites/screens/SavedScreen';
 import ForYouScreen from '../picks/screens/ForYouScreen';
 import { useAppLinks } from '../glance/useAppLinks';
 import HomeScreen from '../home/screens/HomeScreen';
+import { useNotifications } from '../notifications/useNotifications';
 import ProfileScreen from '../settings/screens/ProfileScreen';
 import type { TabRoutes } from '../types/navigation';
 import { useRefusedBallotNews } from '../votes/useRefusedBallotNews';
@@ -19,6 +20,7 @@ export function TabNavigator() {
   // The tabs lie beneath every other screen, so they keep watch for all of them.
   useRefusedBallotNews();
   useAppLinks();
+  useNotifications();
 
   return (
     <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>

@@ -1,5 +1,8 @@
 import type { Screens } from '../types/navigation';
+import NotificationsScreen from './screens/NotificationsScreen';
 
-export type NotificationRoutes = {};
+export type NotificationRoutes = { Notifications: undefined };
 
-export const notificationScreens: Screens<NotificationRoutes> = {};
+export const notificationScreens: Screens<NotificationRoutes> = {
+  Notifications: { component: NotificationsScreen },
+};

@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { Identity } from './identity';
 import type { Locator, RadiusMap } from './location';
+import type { Push, Tray } from './push';
 import type { QrScanner } from './scanner';
 import type { Surfaces, ThisDevice } from './surfaces';
 
@@ -54,4 +55,6 @@ export interface Services {
   scanner: QrScanner;
   device: ThisDevice;
   surfaces: Surfaces;
+  push: Push;
+  tray: Tray;
 }

@@ -13,6 +13,13 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   useEffect(() => followSignIn(services, setSession), [services]);
 
+  // However the last sign-in ended, its notifications and reminders go with it.
+  useEffect(() => {
+    if (session && !session.store.getState().registration.signIn) {
+      services.tray.clear().catch(console.warn);
+    }
+  }, [services, session]);
+
   useEffect(
     () => session && tendSurfaces(session.store, services),
     [services, session],

@@ -9,12 +9,21 @@ import { Activity } from './Activity';
 import { Inbox } from './Inbox';
 import { Logins } from './Logins';
 import { Masthead } from './Masthead';
+import { Notifications } from './Notifications';
 import { Server } from './Server';
 import { Switches } from './Switches';
 import { type Side, sides } from './table';
 import { Widgets } from './Widgets';
 
-const sections = [Logins, Widgets, Inbox, Activity, Switches, Server];
+const sections = [
+  Logins,
+  Notifications,
+  Widgets,
+  Inbox,
+  Activity,
+  Switches,
+  Server,
+];
 
 const holders = { left: logins.maya, right: logins.jonas };
 
@@ -43,6 +52,7 @@ export function DevPage({ firstDesk }: { firstDesk: DeskState }) {
             server: stackAddress,
             position: desk.center,
             uid: holders[side].uid,
+            allowsNotifications: true,
           })}
           onLoad={({ currentTarget: { contentWindow } }) =>
             setPhones(phones => ({ ...phones, [side]: contentWindow?.phone }))

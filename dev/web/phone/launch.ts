@@ -3,6 +3,7 @@ import type { Backend } from '../../../src/services';
 import type { ServerAddress } from '../../addresses';
 import type { Controls, Switch } from '../../standIns/controls';
 import type { WatchedSurfaces } from '../../standIns/surfaces';
+import type { WatchedTray } from '../../standIns/tray';
 
 export interface Launch {
   /** Phones with different names share no storage. */
@@ -12,6 +13,7 @@ export interface Launch {
   /** How the phone is found when it is first opened. A reload is a restart, and keeps what it has. */
   uid?: string;
   link?: string;
+  allowsNotifications?: boolean;
   switchedOn?: Switch[];
 }
 
@@ -25,6 +27,7 @@ export const readLaunch = (): Launch =>
 export interface PhoneHandle {
   controls: Controls;
   surfaces: WatchedSurfaces;
+  tray: WatchedTray;
   signInAs(uid: string | null): Promise<unknown>;
   auth: Backend['auth'];
 }

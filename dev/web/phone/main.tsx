@@ -36,6 +36,7 @@ const { backend } = services;
 window.phone = {
   controls,
   surfaces: services.surfaces,
+  tray: services.tray,
   auth: backend.auth,
   signInAs: uid => (uid ? signInAs(backend, uid) : backend.auth.signOut()),
 };
@@ -50,8 +51,19 @@ async function start() {
   if (launch.uid) {
     await signInAs(backend, launch.uid);
   }
+  if (launch.allowsNotifications) {
+    await services.push.requestPermission();
+  }
   keepSwitches();
   controls.subscribe(keepSwitches);
+  // A permission is changed in Settings, so the app hears of it on coming back from there.
+  let wasDenied = controls.isOn('notificationsDenied');
+  controls.subscribe(() => {
+    if (wasDenied !== controls.isOn('notificationsDenied')) {
+      wasDenied = !wasDenied;
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
   mount(<App services={services} />);
 }
 

@@ -8,6 +8,7 @@ import type { Controls } from '../../standIns/controls';
 import { createIdentity } from '../../standIns/identity';
 import { createLinks } from '../../standIns/links';
 import { createLocator } from '../../standIns/locator';
+import { createPushPermission, createPushVendor } from '../../standIns/push';
 import { DrawnRadiusMap } from '../../standIns/RadiusMap';
 import { createScanner } from '../../standIns/scanner';
 import { createStorage } from '../../standIns/storage';
@@ -16,22 +17,33 @@ import {
   createSurfaces,
   type WatchedSurfaces,
 } from '../../standIns/surfaces';
+import { createTray, type WatchedTray } from '../../standIns/tray';
 import type { Launch } from './launch';
 
-export const browserServices = (
+export function browserServices(
   { name, server, position, link }: Launch,
   controls: Controls,
-): Services & { surfaces: WatchedSurfaces } => ({
-  backend: emulatedBackend(name, server, browserSessionPersistence),
-  storage: createStorage(name),
-  connection: createConnection(controls),
-  links: createLinks(controls, server.linkOrigin, link),
-  identity: createIdentity(controls),
-  locator: createLocator(controls, position),
-  RadiusMap: DrawnRadiusMap,
-  billing: createBilling(controls, createStorage(name)),
-  calendar: createCalendar(controls),
-  scanner: createScanner(controls),
-  device: createDevice(createStorage(name)),
-  surfaces: createSurfaces(createStorage(name)),
-});
+): Services & { surfaces: WatchedSurfaces; tray: WatchedTray } {
+  const storage = createStorage(name);
+  const device = createDevice(storage);
+  const surfaces = createSurfaces(storage);
+  return {
+    backend: emulatedBackend(name, server, browserSessionPersistence),
+    storage,
+    connection: createConnection(controls),
+    links: createLinks(controls, server.linkOrigin, link),
+    identity: createIdentity(controls),
+    locator: createLocator(controls, position),
+    RadiusMap: DrawnRadiusMap,
+    billing: createBilling(controls, storage),
+    calendar: createCalendar(controls),
+    scanner: createScanner(controls),
+    device,
+    surfaces,
+    push: {
+      ...createPushPermission(controls, storage),
+      ...createPushVendor(controls, device),
+    },
+    tray: createTray(controls, surfaces),
+  };
+}

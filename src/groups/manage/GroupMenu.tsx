@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Group } from '../../../domain';
 import { renameGroup } from '../../api/groups';
 import { IconButton, type MenuAction, MenuSheet } from '../../components';
+import { useMuteActions } from '../../notifications/useMuteActions';
 import { useRequest, useUserId } from '../../store';
 import { spacing } from '../../theme';
 import { GroupNameSheet } from '../components/GroupNameSheet';
@@ -13,6 +14,7 @@ import { LeaveDialog } from './LeaveDialog';
 export function GroupMenu({ group }: { group: Group }) {
   const isOwner = useUserId() === group.ownerId;
   const renaming = useRequest(renameGroup);
+  const muting = useMuteActions(group);
   const [open, setOpen] = useState<'menu' | 'rename' | 'leave' | 'delete'>();
   const close = () => setOpen(undefined);
 
@@ -44,7 +46,9 @@ export function GroupMenu({ group }: { group: Group }) {
       <MenuSheet
         visible={open === 'menu'}
         title={group.name}
-        actions={isOwner ? [rename, leave, erase] : [leave]}
+        actions={
+          isOwner ? [rename, ...muting, leave, erase] : [...muting, leave]
+        }
         onClose={close}
       />
       <GroupNameSheet

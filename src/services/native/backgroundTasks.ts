@@ -1,6 +1,13 @@
+import { omit } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
-import type { SwipeAnswer } from '../../../domain';
+import type { Notification } from 'react-native-notify-kit';
+import {
+  type Glance,
+  lastCallId,
+  noteAfterAnswer,
+  type SwipeAnswer,
+} from '../../../domain';
 import { sendAnswer } from '../../api/glance';
 import {
   onNotificationEvent,
@@ -9,15 +16,39 @@ import {
 import { surfaces } from './surfaces';
 import { androidSurfaces, handleWidgetTask } from './surfaces/android';
 import { answerIn } from './surfaces/ongoingVote';
+import { tray } from './tray';
 
-async function answerFromNotification(answer: SwipeAnswer) {
-  if (Platform.OS === 'android') {
-    return androidSurfaces.answer(answer);
-  }
+/** iOS has no ongoing notification to go on in, so the one that was answered returns with the next card. */
+async function answerOnIos(
+  answer: SwipeAnswer,
+  { id = '', title = '', body = '', data }: Notification = {},
+) {
   const glance = await sendAnswer(await surfaces.readPass(), answer);
+  const asked = {
+    id,
+    title,
+    body,
+    link: String(data?.link),
+    card: omit(answer, ['isYes']),
+  };
+  await dropLastCall(answer, glance);
+  await tray.show(noteAfterAnswer(asked, answer, glance));
   await surfaces.refresh();
-  return glance;
 }
+
+async function dropLastCall({ voteId }: SwipeAnswer, { state }: Glance) {
+  if (state === 'voted' || state === 'winner') {
+    await tray.cancel(lastCallId(voteId));
+  }
+}
+
+const answerFromNotification = async (
+  answer: SwipeAnswer,
+  notification?: Notification,
+) =>
+  Platform.OS === 'android'
+    ? dropLastCall(answer, await androidSurfaces.answer(answer))
+    : answerOnIos(answer, notification);
 
 /** What the phone may wake us for with no screen. An entry point calls it before anything else. */
 export function registerBackgroundTasks() {
@@ -25,6 +56,6 @@ export function registerBackgroundTasks() {
   startNotificationEvents();
   onNotificationEvent(event => {
     const answer = answerIn(event);
-    return answer && answerFromNotification(answer);
+    return answer && answerFromNotification(answer, event.detail.notification);
   });
 }

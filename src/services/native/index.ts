@@ -9,14 +9,18 @@ import { nativeIdentity } from './identity';
 import { createLinks } from './links';
 import { locator } from './locator';
 import { withNotificationTaps } from './notificationEvents';
+import { createPush } from './push';
 import { createRadiusMap } from './RadiusMap';
 import { scanner } from './scanner';
 import type { Settings } from './settings';
 import { surfaces } from './surfaces';
+import { tray } from './tray';
+
+const storage = createAsyncStorage('tallyfork');
 
 /** What the phone itself provides, with no account anywhere. */
 export const deviceServices = (linkOrigin: string) => ({
-  storage: createAsyncStorage('tallyfork'),
+  storage,
   connection,
   links: withNotificationTaps(createLinks(linkOrigin)),
   calendar,
@@ -24,6 +28,8 @@ export const deviceServices = (linkOrigin: string) => ({
   scanner,
   device,
   surfaces,
+  push: createPush(storage),
+  tray,
 });
 
 export const nativeServices = (settings: Settings): Services => ({

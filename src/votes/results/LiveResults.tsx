@@ -10,6 +10,7 @@ import {
   type Vote,
 } from '../../../domain';
 import { Card, Divider, Header, Notice, Screen } from '../../components';
+import { PermissionOffer } from '../../notifications/PermissionOffer';
 import { GoogleCredit, placeName } from '../../places';
 import { useIsOnline, useUserId } from '../../store';
 import { Countdown } from '../../time';
@@ -80,7 +81,12 @@ export function LiveResults({
         <TooLateNotice message={tooLate ?? wait} />
       )}
       <Card gap="sm" padding="md">
-        <Turnout vote={vote} group={group} awaitedIds={awaitedIds} />
+        <Turnout
+          vote={vote}
+          group={group}
+          awaitedIds={awaitedIds}
+          isOver={isOver}
+        />
         <Divider />
         <MyBallotRow mine={mine} onVote={isOver ? undefined : onVote} />
       </Card>
@@ -90,6 +96,12 @@ export function LiveResults({
           icon="git-compare"
           title={`${tie.placeIds.length} places are tied.`}
           message={`If the vote ends now, ${leader} wins: ${tieBreakWords[tie.tieBreak]}.`}
+        />
+      )}
+      {!isOver && (
+        <PermissionOffer
+          title="No need to wait here."
+          message="We can tell you how it ends."
         />
       )}
       <GoogleCredit />

@@ -2,14 +2,16 @@ import { difference } from 'es-toolkit';
 import { type Group, namesOf, personIn, type Vote } from '../../../domain';
 import { Faces, ListRow } from '../../components';
 import { useUserId } from '../../store';
+import { NudgeButton } from './NudgeButton';
 
 interface Props {
   vote: Vote;
   group: Group;
   awaitedIds: string[];
+  isOver: boolean;
 }
 
-export function Turnout({ vote, group, awaitedIds }: Props) {
+export function Turnout({ vote, group, awaitedIds, isOver }: Props) {
   const me = { id: useUserId(), called: 'you' };
   const voters = difference(vote.memberIds, awaitedIds).map(id =>
     personIn(group, id),
@@ -26,6 +28,10 @@ export function Turnout({ vote, group, awaitedIds }: Props) {
           people={[...voters, ...awaited]}
           label={`Voted: ${voters.map(({ name }) => name).join(', ') || 'nobody yet'}`}
         />
+      }
+      accessory={
+        !isOver &&
+        awaitedIds.some(id => id !== me.id) && <NudgeButton vote={vote} />
       }
       title={`${voters.length} of ${vote.memberIds.length} voted`}
       subtitle={

@@ -44,6 +44,14 @@ export async function mayShowOngoingVote() {
   return authorizationStatus === AuthorizationStatus.AUTHORIZED;
 }
 
+export const androidLook = {
+  smallIcon: 'ic_notification',
+  color: lightColors.action,
+  visibility: AndroidVisibility.PRIVATE,
+  onlyAlertOnce: true,
+  pressAction: { id: 'default' },
+};
+
 const appearance = async (body: string, deadline: number | undefined) => ({
   // Android keeps channels of lower importance off the Lock Screen. This one has no sound.
   channelId: await notifee.createChannel({
@@ -52,11 +60,7 @@ const appearance = async (body: string, deadline: number | undefined) => ({
     importance: AndroidImportance.DEFAULT,
     vibration: false,
   }),
-  smallIcon: 'ic_notification',
-  color: lightColors.action,
-  visibility: AndroidVisibility.PRIVATE,
-  onlyAlertOnce: true,
-  pressAction: { id: 'default' },
+  ...androidLook,
   style: { type: AndroidStyle.BIGTEXT as const, text: body },
   ...(deadline
     ? {
