@@ -1,5 +1,11 @@
 import { type PropsWithChildren, useState } from 'react';
-import { Button, Header, Notice, ProgressBar, Screen } from '../../components';
+import {
+  Button,
+  Header,
+  ProblemNotice,
+  ProgressBar,
+  Screen,
+} from '../../components';
 import { SignOutDialog } from '../components/SignOutDialog';
 import { type StepName, steps } from './introduction';
 import { useStep } from './useStep';
@@ -23,7 +29,7 @@ export default function StepScreen({
       }
       footer={
         <>
-          {problem && <Notice tone="error" message={problem.message} />}
+          <ProblemNotice problem={problem} />
           <Button
             label={isLast ? 'Let’s eat' : 'Continue'}
             variant={isLast ? 'gradient' : 'primary'}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { requests } from '../../../domain';
-import { Button, Header, Notice, Screen } from '../../components';
+import { Button, Header, ProblemNotice, Screen } from '../../components';
 import { useAppSelector } from '../../store';
 import { EmailField } from '../components/EmailField';
 import { Question } from '../components/Question';
@@ -28,7 +28,7 @@ export default function EmailScreen({
       header={<Header title="Sign in by email" />}
       footer={
         <>
-          {problem && <Notice tone="error" message={problem.message} />}
+          <ProblemNotice problem={problem} />
           <Button
             label="Send the link"
             busy={isBusy}

@@ -3,7 +3,7 @@ import {
   Button,
   Header,
   IconCircle,
-  Notice,
+  ProblemNotice,
   Screen,
   Stack,
   Text,
@@ -37,7 +37,7 @@ export default function InboxScreen({
       header={<Header title="Sign in by email" />}
       footer={
         <>
-          {problem && <Notice tone="error" message={problem.message} />}
+          <ProblemNotice problem={problem} />
           <Button
             label={wait > 0 ? `Send it again in ${wait} s` : 'Send it again'}
             variant="tinted"

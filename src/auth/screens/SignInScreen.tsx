@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button, Notice, Screen, Text } from '../../components';
+import { Button, Notice, ProblemNotice, Screen, Text } from '../../components';
 import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { Welcome } from '../components/Welcome';
@@ -16,7 +16,7 @@ export default function SignInScreen({
 
   return (
     <Screen hero={<Welcome />} contentStyle={styles.ways}>
-      {problem && <Notice tone="error" message={problem.message} />}
+      <ProblemNotice problem={problem} />
       {wasShutOut && !problem && (
         <Notice
           title="You’ve been signed out."

@@ -3,7 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { displayNameSchema } from '../../../domain';
 import { saveName } from '../../api/accounts';
-import { Button, Notice, Sheet } from '../../components';
+import { Button, ProblemNotice, Sheet } from '../../components';
 import { useRequest, useUserId } from '../../store';
 import { NameField } from './NameField';
 
@@ -39,9 +39,7 @@ export function NameSheet({ displayName, visible, onClose }: Props) {
       <FormProvider {...form}>
         <NameField onSubmit={save} autoFocus />
       </FormProvider>
-      {saving.problem && (
-        <Notice tone="error" message={saving.problem.message} />
-      )}
+      <ProblemNotice problem={saving.problem} />
     </Sheet>
   );
 }

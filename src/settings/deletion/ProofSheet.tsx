@@ -2,7 +2,7 @@ import type { AuthMethod } from '../../../domain';
 import { signedInEmail, signInAgainWithProof } from '../../api/signIn';
 import { useLinkSender } from '../../auth/useLinkSender';
 import { useProof } from '../../auth/useProof';
-import { Button, Notice, Sheet, Text } from '../../components';
+import { Button, ProblemNotice, Sheet, Text } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import type { ProviderProof } from '../../services/identity';
 import { methodLooks } from '../security/methodLooks';
@@ -41,7 +41,7 @@ export function ProofSheet({ visible, methods, onProved, onClose }: Props) {
         Sign in once more, so that nobody else can do this from your phone.
         Nothing is deleted yet.
       </Text>
-      {problem && <Notice tone="error" message={problem.message} />}
+      <ProblemNotice problem={problem} />
       {methods.map(method => (
         <Button
           key={method}

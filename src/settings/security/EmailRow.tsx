@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { requests } from '../../../domain';
 import { EmailField } from '../../auth/components/EmailField';
 import { useLinkSender } from '../../auth/useLinkSender';
-import { Button, Notice, Sheet, Text } from '../../components';
+import { Button, ProblemNotice, Sheet, Text } from '../../components';
 import { useAppSelector } from '../../store';
 import { AwaitedLinkNotice } from './AwaitedLinkNotice';
 import { MethodRow } from './MethodRow';
@@ -49,7 +49,7 @@ export function EmailRow({ isLinked }: { isLinked: boolean }) {
       >
         <Text tone="muted">We’ll send a link to check that it’s yours.</Text>
         <EmailField control={control} onSubmit={submit} />
-        {problem && <Notice tone="error" message={problem.message} />}
+        <ProblemNotice problem={problem} />
       </Sheet>
     </>
   );

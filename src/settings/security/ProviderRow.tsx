@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type AuthMethod, hasAnotherMethod } from '../../../domain';
 import { linkWithProof } from '../../api/signIn';
 import { useProof } from '../../auth/useProof';
-import { Button, Dialog, Notice, toast } from '../../components';
+import { Button, Dialog, ProblemNotice, toast } from '../../components';
 import type { Provider } from '../../services/identity';
 import { useAction } from '../../store';
 import { methodLooks } from './methodLooks';
@@ -53,9 +53,7 @@ export function ProviderRow({ provider, linked }: Props) {
           />
         )}
       </MethodRow>
-      {linking.problem && (
-        <Notice tone="error" message={linking.problem.message} />
-      )}
+      <ProblemNotice problem={linking.problem} />
       <Dialog
         visible={isAsking}
         icon={icon}

@@ -3,7 +3,7 @@ import type { Tastes } from '../../../domain';
 import {
   Button,
   Dialog,
-  Notice,
+  ProblemNotice,
   Screen,
   SectionHeader,
 } from '../../components';
@@ -19,7 +19,7 @@ export function TastesForm({ saved }: { saved: Tastes }) {
     <Screen
       footer={
         <>
-          {problem && <Notice tone="error" message={problem.message} />}
+          <ProblemNotice problem={problem} />
           <Button label="Save" onPress={save} />
         </>
       }

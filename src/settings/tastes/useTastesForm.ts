@@ -23,9 +23,8 @@ export function useTastesForm(saved: Tastes) {
   const save = form.handleSubmit(async tastes => {
     const { problem } = await saving.run(userId, tastes);
     if (!problem) {
-      guard.release();
       toast('Saved for your next vote');
-      navigation.goBack();
+      guard.leave(navigation.goBack);
     }
   });
 
