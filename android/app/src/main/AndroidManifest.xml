@@ -9,8 +9,9 @@
     <uses-permission android:name="android.permission.READ_CALENDAR" />
     <uses-permission android:name="android.permission.WRITE_CALENDAR" />
 
-    <!-- The notification library asks for this, to override Do Not Disturb. The app never does. -->
+    <!-- The notification library asks for these. The app overrides no Do Not Disturb and sets no exact alarm. -->
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
     <!-- A code and an address can both be typed. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
