@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Dialog } from '../../components';
+import { Button, RequestDialog } from '../../components';
 import { AwaitedLinkNotice } from '../security/AwaitedLinkNotice';
 import { ProofSheet } from './ProofSheet';
 import { useDeletion } from './useDeletion';
@@ -34,7 +34,7 @@ export function DeleteBar() {
         onProved={noteProof}
         onClose={close}
       />
-      <Dialog
+      <RequestDialog
         visible={asking === 'lastWord'}
         icon="trash-outline"
         title="Delete your account?"
@@ -42,11 +42,8 @@ export function DeleteBar() {
         confirmLabel="Delete for good"
         cancelLabel="Keep my account"
         destructive
-        busy={deletion.isBusy}
-        error={deletion.problem?.message}
-        onConfirm={() => deletion.run()}
+        request={deletion.run}
         onClose={close}
-        onHidden={deletion.clearProblem}
       />
     </>
   );

@@ -3,9 +3,9 @@ import { MINUTE } from '../../../domain';
 import {
   Button,
   Card,
-  Dialog,
   ListRow,
   Loaded,
+  RequestDialog,
   SectionHeader,
   SkeletonRows,
   Text,
@@ -22,13 +22,6 @@ export function Devices() {
   const signingOut = useSignOutOthers();
   const now = useNow(MINUTE);
   const [isAsking, setAsking] = useState(false);
-
-  async function signOutOthers() {
-    if (!(await signingOut.run()).problem) {
-      setAsking(false);
-      toast('Your other devices are signed out');
-    }
-  }
 
   return (
     <>
@@ -60,17 +53,15 @@ export function Devices() {
           onPress={() => setAsking(true)}
         />
       </Card>
-      <Dialog
+      <RequestDialog
         visible={isAsking}
         icon="log-out-outline"
         title="Sign out other devices?"
         message="They lose access at once, with their widgets and notifications. This phone stays signed in."
         confirmLabel="Sign them out"
-        busy={signingOut.isBusy}
-        error={signingOut.problem?.message}
-        onConfirm={signOutOthers}
+        request={signingOut.run}
+        onDone={() => toast('Your other devices are signed out')}
         onClose={() => setAsking(false)}
-        onHidden={signingOut.clearProblem}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type AuthMethod, hasAnotherMethod } from '../../../domain';
 import { linkWithProof } from '../../api/signIn';
 import { useProof } from '../../auth/useProof';
-import { Button, Dialog, ProblemNotice, toast } from '../../components';
+import { Button, ProblemNotice, RequestDialog, toast } from '../../components';
 import type { Provider } from '../../services/identity';
 import { useAction } from '../../store';
 import { methodLooks } from './methodLooks';
@@ -20,13 +20,6 @@ export function ProviderRow({ provider, linked }: Props) {
   async function link() {
     if ((await linking.run(provider)).reply) {
       toast(`${name} is linked`);
-    }
-  }
-
-  async function remove() {
-    if (!(await removal.run({ provider })).problem) {
-      setAsking(false);
-      toast(`${name} is removed`);
     }
   }
 
@@ -54,18 +47,16 @@ export function ProviderRow({ provider, linked }: Props) {
         )}
       </MethodRow>
       <ProblemNotice problem={linking.problem} />
-      <Dialog
+      <RequestDialog
         visible={isAsking}
         icon={icon}
         title={`Remove ${name}?`}
         message={`You’ll sign in another way. If ${name} has this account’s email address, signing in with it links it again.`}
         confirmLabel="Remove"
         destructive
-        busy={removal.isBusy}
-        error={removal.problem?.message}
-        onConfirm={remove}
+        request={() => removal.run({ provider })}
+        onDone={() => toast(`${name} is removed`)}
         onClose={() => setAsking(false)}
-        onHidden={removal.clearProblem}
       />
     </>
   );
