@@ -92,6 +92,7 @@ export async function startGoogleStandIn({
     now,
   };
   const routes = express()
+    .disable('etag')
     .use(express.json())
     .use('/control', controlRoute(world))
     .use(['/v1', '/maps'], delay(world))

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { type Group, MAX_DATES_AHEAD } from '../../domain';
-import { Button, EmptyState, Loaded, Screen } from '../components';
+import { Button, EmptyState, Loaded, Screen, Stack } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { GoogleCredit, usePlace } from '../places';
+import { spacing } from '../theme';
 import { DateCard } from './components/DateCard';
 import { useComingDates } from './useDates';
 
@@ -13,11 +15,22 @@ export function PlansTab({ group }: { group: Group }) {
   const navigation = useAppNavigation();
   const [perPlan, setPerPlan] = useState(DATES_AT_A_TIME);
   const source = useComingDates(group.id, perPlan);
-  const next = source.data?.find(({ dinner }) => !dinner.isSkipped);
+  const dates = source.data ?? [];
+  const next = dates.find(({ dinner }) => !dinner.isSkipped);
   const pictured = usePlace(next?.dinner.placeId).data;
+  const repeatsLater =
+    perPlan < MAX_DATES_AHEAD &&
+    dates.some(({ plan }) => plan.repeat !== 'none');
+
+  function showLater() {
+    setPerPlan(Math.min(perPlan + DATES_AT_A_TIME, MAX_DATES_AHEAD));
+    source.loadMore();
+  }
 
   return (
     <Screen
+      scroll={false}
+      padded={false}
       footer={
         <Button
           label="Plan a dinner"
@@ -28,40 +41,49 @@ export function PlansTab({ group }: { group: Group }) {
         />
       }
     >
-      <Loaded
-        source={source}
-        empty={
-          <EmptyState
-            dish="calendar"
-            title="Nothing planned yet"
-            hint="Set a date, just once or every week, and vote on the place nearer the time."
-          />
-        }
-      >
-        {dates => (
-          <>
-            {dates.map(date => (
-              <DateCard
-                key={date.dinner.id}
-                group={group}
-                date={date}
-                isNext={date === next}
+      <FlatList
+        data={dates}
+        keyExtractor={({ dinner }) => dinner.id}
+        renderItem={({ item }) => (
+          <DateCard group={group} date={item} isNext={item === next} />
+        )}
+        // A row that is drawn may cost a Google look-up.
+        initialNumToRender={6}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Loaded
+            source={source}
+            empty={
+              <EmptyState
+                dish="calendar"
+                title="Nothing planned yet"
+                hint="Set a date, just once or every week, and vote on the place nearer the time."
               />
-            ))}
-            {perPlan < MAX_DATES_AHEAD &&
-              dates.some(({ plan }) => plan.repeat !== 'none') && (
-                <Button
-                  variant="link"
-                  label="Show later dates"
-                  onPress={() => setPerPlan(perPlan + DATES_AT_A_TIME)}
-                />
-              )}
+            }
+          >
+            {() => null}
+          </Loaded>
+        }
+        ListFooterComponent={
+          <Stack>
+            {(source.hasMore || repeatsLater) && (
+              <Button
+                variant="link"
+                label="Show later dates"
+                onPress={showLater}
+              />
+            )}
             {dates.some(({ dinner }) => dinner.placeId) && (
               <GoogleCredit place={pictured} align="center" />
             )}
-          </>
-        )}
-      </Loaded>
+          </Stack>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});

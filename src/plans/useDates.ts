@@ -13,7 +13,14 @@ import {
 } from '../../domain';
 import { dinnerFeed, dinnersFromFeed } from '../api/dinners';
 import { myRsvpsFeed, plansFeed } from '../api/plans';
-import { gather, type Source, useFeed, useNow, useUserId } from '../store';
+import {
+  type FeedSource,
+  gather,
+  type Source,
+  useFeed,
+  useNow,
+  useUserId,
+} from '../store';
 import { usePlan } from './usePlan';
 
 // A plan's day can be a day behind UTC's, and its meal can then be put earlier.
@@ -82,19 +89,22 @@ function dateIn(
 export function useComingDates(
   groupId: string,
   perPlan: number,
-): Source<PlanDate[]> {
+): FeedSource<PlanDate[]> {
   const now = useNow();
   const { plans, agenda } = useAgenda(groupId);
   const known = agenda.data;
   if (plans.data?.length === 0) {
     return { ...plans, data: [] };
   }
+  // A plan that is yet to be read may have a date at any time after the last one read.
+  const knownUntil = (plans.hasMore && plans.data?.at(-1)?.nextAt) || Infinity;
   const dates = known?.plans.flatMap(plan =>
-    comingDates(plan, now, perPlan).map(time =>
-      dateIn(known, plan, planDayAt(plan, time), now),
-    ),
+    comingDates(plan, now, perPlan)
+      .filter(time => time <= knownUntil)
+      .map(time => dateIn(known, plan, planDayAt(plan, time), now)),
   );
   return {
+    ...plans,
     ...agenda,
     data: dates && sortBy(compact(dates), [({ dinner }) => dinner.mealAt]),
   };

@@ -5,7 +5,7 @@ import {
   type TestPerson,
   type TestServer,
 } from '../../../dev/testing';
-import { meterFirestore } from '../../../dev/testing/meterFirestore';
+import { meterTriggers } from '../../../dev/testing/meterTriggers';
 import type { VoteKey } from '../../../domain';
 import { dinnerFeed } from '../../../src/api/dinners';
 import { myGroupsFeed } from '../../../src/api/groups';
@@ -19,7 +19,7 @@ import {
 import { meterFeed } from '../../../dev/testing/meterFeed';
 import { crowdOf, openVote } from './openVote';
 
-/** The listeners of a phone on the vote's screen, with the Votes tab and Home still open beneath it. */
+/** The listeners of a phone on the vote's screen, with the Votes tab and Home beneath it. The vote's bench counts them on real phones. */
 async function openScreens({ uid, backend }: TestPerson, key: VoteKey) {
   const phone = await backend();
   const feeds = {
@@ -57,17 +57,17 @@ async function openScreens({ uid, backend }: TestPerson, key: VoteKey) {
 /** Firestore use from the first ballot until every phone shows the winner, when people vote in turn. */
 export async function costOfVote(server: TestServer, size: number) {
   const people = await crowdOf(server, size);
-  const { key, cast, yesTo, fireTrigger } = await openVote(server, people);
+  const { key, cast, yesTo } = await openVote(server, people);
   const phones = await Promise.all(
     people.map(person => openScreens(person, key)),
   );
 
-  const byFunctions = await meterFirestore(async () => {
-    for (const [index, person] of people.entries()) {
-      await cast(person, yesTo(0, index));
-      await fireTrigger(person);
-    }
-  });
+  const triggers = await meterTriggers(server);
+  for (const [index, person] of people.entries()) {
+    await cast(person, yesTo(0, index));
+    await triggers.run();
+  }
+  const byFunctions = triggers.usage.others;
   const deliveries = await Promise.all(
     phones.map(readsUntilWinner => readsUntilWinner()),
   );

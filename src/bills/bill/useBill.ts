@@ -5,14 +5,16 @@ import {
   type Split,
   type SplitKey,
 } from '../../../domain';
-import { paymentsFeed, splitFeed } from '../../api/bills';
+import { splitFeed } from '../../api/bills';
 import { useGroup } from '../../groups/useGroup';
 import { gather, useFeed, type Source } from '../../store';
+import { type ShowMark, usePayments } from './usePayments';
 
 export interface Bill {
   group: Group;
   split: Split;
   payments: Payment[];
+  showMark: ShowMark;
 }
 
 /** A split with its paid marks laid over it, so that a mark shows without waiting for the server's copy. */
@@ -21,11 +23,14 @@ export function useBill(key: SplitKey): Source<Bill | null> {
     group: useGroup(key.groupId),
     split: useFeed(splitFeed(key)),
   });
-  const payments = useFeed(paymentsFeed(key)).data ?? [];
+  const { payments, showMark } = usePayments(key);
   if (!source.data) {
     return { ...source, data: source.data };
   }
   const { group, split } = source.data;
   const shares = withPayments(split.shares, payments);
-  return { ...source, data: { group, payments, split: { ...split, shares } } };
+  return {
+    ...source,
+    data: { group, payments, showMark, split: { ...split, shares } },
+  };
 }

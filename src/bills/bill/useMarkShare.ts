@@ -5,12 +5,12 @@ import { useAction, useRequest, useUserId } from '../../store';
 import type { Bill } from './useBill';
 
 /** Marks a share paid or unpaid, and offers to undo it. */
-export function useMarkShare({ group, split }: Bill) {
+export function useMarkShare({ group, split, showMark }: Bill) {
   const myId = useUserId();
   const asDebtor = useRequest(markOwnShare);
   const asPayee = useAction('markShare');
 
-  async function save(userId: string, paid: boolean) {
+  async function send(userId: string, paid: boolean) {
     const { run } = userId === myId ? asDebtor : asPayee;
     const { problem } = await run({
       groupId: group.id,
@@ -23,6 +23,9 @@ export function useMarkShare({ group, split }: Bill) {
     }
     return !problem;
   }
+
+  const save = (userId: string, paid: boolean) =>
+    showMark({ userId, paid, markedBy: myId }, () => send(userId, paid));
 
   return async (userId: string, paid: boolean) => {
     if (await save(userId, paid)) {
