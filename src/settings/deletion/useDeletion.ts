@@ -21,16 +21,22 @@ export function useDeletion() {
   const [appleCode, setAppleCode] = useState<string>();
 
   async function revokeApple() {
-    const code = appleCode ?? (await identity.prove('apple'))?.code;
-    if (code) {
-      await identity.revokeApple(await appleGrantFor(backend, code));
+    const proof = appleCode
+      ? { code: appleCode }
+      : await identity.prove('apple');
+    if (proof?.code) {
+      await identity.revokeApple(await appleGrantFor(backend, proof.code));
     }
+    return proof ? 'revoked' : 'backedOut';
   }
 
   const deletion = useRequest(async () => {
-    if (methods.includes('apple')) {
-      // Trouble at Apple must not keep anyone from leaving.
-      await revokeApple().catch(console.warn);
+    // Closing Apple's sheet is a change of mind, but trouble at Apple must not keep anyone from leaving.
+    if (
+      methods.includes('apple') &&
+      (await revokeApple().catch(console.warn)) === 'backedOut'
+    ) {
+      return;
     }
     dispatch(tokenAwaited(true));
     try {

@@ -1,5 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import {
+  type PropsWithChildren,
+  useCallback,
+  useSyncExternalStore,
+} from 'react';
 import type { AuthMethod } from '../../../domain';
+import { onTokenChange } from '../../api/network';
 import { addressFor } from '../../api/signIn';
 import { ListRow, Text } from '../../components';
 import { useServices } from '../../context/ServicesContext';
@@ -10,13 +15,17 @@ type Props = PropsWithChildren<{ method: AuthMethod; isLinked: boolean }>;
 export function MethodRow({ method, isLinked, children }: Props) {
   const { backend } = useServices();
   const { name, icon } = methodLooks[method];
+  const address = useSyncExternalStore(
+    useCallback(notify => onTokenChange(backend, notify), [backend]),
+    () => addressFor(backend, method),
+  );
   return (
     <ListRow
       icon={icon}
       title={name}
       subtitle={
         <Text tone="muted" numberOfLines={1} ellipsizeMode="middle">
-          {isLinked ? (addressFor(backend, method) ?? 'Linked') : 'Not linked'}
+          {isLinked ? (address ?? 'Linked') : 'Not linked'}
         </Text>
       }
       accessory={children}
