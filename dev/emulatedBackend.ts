@@ -15,12 +15,13 @@ export function emulatedBackend(
   phoneName: string,
   { projectId, functionsUrl }: ServerAddress,
   persistence: Persistence,
+  firestorePort = ports.firestore,
 ): Backend {
   const app = initializeApp({ projectId, apiKey: 'emulated' }, phoneName);
   const auth = initializeAuth(app, { persistence });
   connectAuthEmulator(auth, origins.auth, { disableWarnings: true });
   const db = getFirestore(app);
-  connectFirestoreEmulator(db, HOST, ports.firestore);
+  connectFirestoreEmulator(db, HOST, firestorePort);
   return { auth, db, functions: getFunctions(app, functionsUrl) };
 }
 

@@ -1,9 +1,8 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { collections, type ReadMark, Refusal } from '../../domain';
+import { collections, type ReadMark } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed } from './feeds';
-import { problemFrom } from './problems';
-import { deleteRecord, readRecord, writeRecord } from './records';
+import { deleteRecord, writeRecord, writeRecordOnce } from './records';
 
 export const CHAT_PAGE_SIZE = 50;
 
@@ -42,31 +41,25 @@ interface MessageKey {
 }
 
 /** Safe to repeat. Resolves once the server holds the message. */
-export async function sendMessage(
+export const sendMessage = (
   backend: Backend,
   userId: string,
   { groupId, messageId, body }: MessageKey & { body: string },
-) {
-  const messages = collections.messages(groupId);
-  try {
-    await writeRecord(backend, messages, messageId, {
+) =>
+  writeRecordOnce(
+    backend,
+    collections.messages(groupId),
+    messageId,
+    {
       id: messageId,
       groupId,
       senderId: userId,
       kind: 'text',
       body,
       createdAt: serverTimestamp(),
-    });
-  } catch (error) {
-    if (problemFrom(error).reason !== 'notAllowed') {
-      throw error;
-    }
-    // A message cannot be changed, so the rules also refuse one that arrived while its reply was lost.
-    if (!(await readRecord(backend, messages, messageId))) {
-      throw new Refusal('messageRefused');
-    }
-  }
-}
+    },
+    { refusal: 'messageRefused' },
+  );
 
 export const deleteMessage = (
   backend: Backend,

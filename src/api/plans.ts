@@ -10,7 +10,7 @@ import {
 } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
-import { changeRecord, writeRecord } from './records';
+import { changeRecord, writeRecord, writeRecordOnce } from './records';
 
 type Chosen = PlanFields & Pick<Plan, 'placeId'>;
 
@@ -18,6 +18,8 @@ type Chosen = PlanFields & Pick<Plan, 'placeId'>;
 export const plansFeed = (groupId: string) =>
   listFeed(collections.events(groupId), {
     where: [['nextAt', '>', 0]],
+    orderBy: ['nextAt', 'asc'],
+    pageSize: 10,
     keep: true,
   });
 
@@ -37,7 +39,7 @@ export const createPlan = (
   backend: Backend,
   plan: Chosen & Pick<Plan, 'id' | 'groupId' | 'authorId' | 'timeZone'>,
 ) =>
-  writeRecord(backend, collections.events(plan.groupId), plan.id, {
+  writeRecordOnce(backend, collections.events(plan.groupId), plan.id, {
     ...plan,
     skippedDays: [],
     nextAt: plan.startsAt,

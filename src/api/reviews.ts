@@ -8,7 +8,12 @@ import {
 } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
-import { changeRecord, deleteRecord, readRecord, writeRecord } from './records';
+import {
+  changeRecord,
+  deleteRecord,
+  readRecord,
+  writeRecordOnce,
+} from './records';
 
 export const REVIEWS_PER_PAGE = 10;
 
@@ -37,15 +42,23 @@ export async function saveReview(
     throw new Refusal('signedOut');
   }
   const change = { ...verdict, updatedAt: serverTimestamp() };
+  const isDone = ({ stars, text }: Verdict) =>
+    stars === verdict.stars && text === verdict.text;
   await (earlier
     ? changeRecord(backend, collections.reviews(), id, change)
-    : writeRecord(backend, collections.reviews(), id, {
-        ...key,
-        ...change,
+    : writeRecordOnce(
+        backend,
+        collections.reviews(),
         id,
-        authorName: author.displayName,
-        createdAt: serverTimestamp(),
-      }));
+        {
+          ...key,
+          ...change,
+          id,
+          authorName: author.displayName,
+          createdAt: serverTimestamp(),
+        },
+        { isDone },
+      ));
 }
 
 export const deleteReview = (backend: Backend, key: ReviewKey) =>

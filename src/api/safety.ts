@@ -2,7 +2,7 @@ import { serverTimestamp } from 'firebase/firestore';
 import { collections, type Person } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed } from './feeds';
-import { deleteRecord, writeRecord } from './records';
+import { deleteRecord, writeRecordOnce } from './records';
 
 export const blocksFeed = (userId: string) =>
   listFeed(collections.blocks(userId), {
@@ -15,7 +15,7 @@ export const blockPerson = (
   userId: string,
   { id, name }: Pick<Person, 'id' | 'name'>,
 ) =>
-  writeRecord(backend, collections.blocks(userId), id, {
+  writeRecordOnce(backend, collections.blocks(userId), id, {
     id,
     blockedId: id,
     name,

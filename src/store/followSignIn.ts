@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { onSignInChange } from '../api/network';
 import type { Services } from '../services';
 import { linkArrived } from './device';
@@ -21,16 +22,22 @@ export function followSignIn(
   // Firebase asks its server before it names the user. The phone's own note lets Home draw first.
   let current = storage.getItem(LAST_USER_KEY).then(open);
 
+  /** The note changes last, so a wipe that is cut short is done again at the next start. */
+  async function forget(session: Session, nextUserId: string | null) {
+    await session.wipe();
+    await (nextUserId
+      ? storage.setItem(LAST_USER_KEY, nextUserId)
+      : storage.removeItem(LAST_USER_KEY));
+  }
+
   async function switchTo(userId: string | null, session: Session) {
     if (userId === session.userId) {
       return session;
     }
     onSession(undefined);
     await session.close();
-    await session.wipe();
-    await (userId
-      ? storage.setItem(LAST_USER_KEY, userId)
-      : storage.removeItem(LAST_USER_KEY));
+    // Storage that is full must not leave the phone with no session.
+    await forget(session, userId).catch(noop);
     return open(userId);
   }
 

@@ -58,8 +58,9 @@ export async function openSession(services: Services, userId: string | null) {
 
     async close() {
       stops.forEach(stop => stop());
-      await persistor.flush();
+      // Paused first, or a late reply would be written after a sign-out has wiped the account.
       persistor.pause();
+      await persistor.flush();
     },
 
     /** Removes everything that the phone stored for this account. */

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { omitBy } from 'es-toolkit';
+import { omitBy, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { choiceSchema, DAY } from '../../../domain';
 import { groupForgotten } from '../../store/events';
@@ -37,7 +37,7 @@ export const castBallotsSlice = createSlice({
     builder
       .addCase(parcelQueued, (state, { payload: { id, parcel } }) => {
         if (parcel.kind === 'ballot') {
-          state.byParcel[id] = parcel;
+          state.byParcel[id] = pick(parcel, ['groupId', 'choice', 'castAt']);
         }
       })
       .addCase(parcelRefused, (state, { payload: { id } }) => {

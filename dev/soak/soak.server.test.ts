@@ -1,0 +1,24 @@
+import { MINUTE } from '../../domain';
+import { startTestServer } from '../testing';
+import { soak } from '.';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+test(
+  'twenty phones on bad connections lose nothing, double nothing and agree at the end',
+  async () => {
+    const { faults, counts } = await soak(server, {
+      seed: 'short',
+      turns: 250,
+      within: MINUTE,
+    });
+
+    expect(faults).toEqual([]);
+    expect(counts.acknowledged).toBeGreaterThan(counts.turns / 4);
+  },
+  5 * MINUTE,
+);
