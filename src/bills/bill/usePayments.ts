@@ -3,7 +3,7 @@ import type { Payment, SplitKey } from '../../../domain';
 import { paymentsFeed } from '../../api/bills';
 import { useFeed } from '../../store';
 
-/** Shows a mark at once, and takes it back unless `save` succeeds. A share takes one mark at a time. */
+/** Shows a mark at once, and takes it back unless `save` succeeds. Marks are saved in the order made. */
 export type ShowMark = (
   mark: Payment,
   save: () => Promise<boolean>,
@@ -13,21 +13,20 @@ export type ShowMark = (
 export function usePayments(key: SplitKey) {
   const stored = useFeed(paymentsFeed(key)).data;
   const [mine, setMine] = useState<Payment[]>([]);
-  const saving = useRef(new Set<string>()).current;
+  const saving = useRef(new Set<Payment>()).current;
+  const lastInLine = useRef(Promise.resolve(true));
 
   // A save can be answered before the listener has heard of it, so a mark stays until the listener next speaks.
   useEffect(() => {
-    setMine(marks => marks.filter(({ userId }) => saving.has(userId)));
+    setMine(marks => marks.filter(mark => saving.has(mark)));
   }, [saving, stored]);
 
   const showMark: ShowMark = async (mark, save) => {
-    if (saving.has(mark.userId)) {
-      return false;
-    }
-    saving.add(mark.userId);
+    saving.add(mark);
     setMine(marks => [mark, ...marks]);
-    const isSaved = await save();
-    saving.delete(mark.userId);
+    lastInLine.current = lastInLine.current.then(save);
+    const isSaved = await lastInLine.current;
+    saving.delete(mark);
     if (!isSaved) {
       setMine(marks => marks.filter(each => each !== mark));
     }
