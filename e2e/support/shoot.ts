@@ -21,9 +21,8 @@ const settle = (page: Page) =>
 
 /** Grows the type scale as a phone's text size setting would, though past the caps that some labels set. */
 const enlargeText = (page: Page) =>
-  page.evaluateHandle(scale => {
-    const larger = document.createElement('style');
-    larger.textContent = [...document.styleSheets]
+  page.evaluate(scale => {
+    const rules = [...document.styleSheets]
       .flatMap(sheet => [...sheet.cssRules])
       .filter(rule => rule instanceof CSSStyleRule)
       .flatMap(({ selectorText, style }) =>
@@ -35,7 +34,9 @@ const enlargeText = (page: Page) =>
           ),
       )
       .join('\n');
-    return document.head.appendChild(larger);
+    const larger = new CSSStyleSheet();
+    larger.replaceSync(rules);
+    document.adoptedStyleSheets = [larger];
   }, LARGE_TEXT);
 
 /** Saves the screen in each look to build/screens, and checks access in light and contrast in dark. */
@@ -55,9 +56,9 @@ export async function shoot({ page }: Phone, name: string) {
   await save('430');
   await page.setViewportSize(phoneSizes.usual);
 
-  const largeText = await enlargeText(page);
+  await enlargeText(page);
   await save('large-text');
-  await largeText.evaluate(style => style.remove());
+  await page.evaluate(() => (document.adoptedStyleSheets = []));
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await save('dark');
