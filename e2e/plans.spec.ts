@@ -26,6 +26,7 @@ test('acceptance 8: a monthly plan on 31 January next meets on the last day of F
   await openPlans(page);
   await tap(page, 'Plan a dinner');
   await radio(page, 'Monthly').click();
+  await titleField(page).clear();
   await tap(page, 'Save the plan');
   await expect(words(page, 'Give your plan a title')).toBeVisible();
   await titleField(page).fill('  Supper club ');

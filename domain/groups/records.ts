@@ -29,7 +29,7 @@ export interface Group {
   lastFilters: Filter;
   lastMode: VoteMode;
   /** The last three, newest first. */
-  recentWinners: { voteId: string; placeId: string }[];
+  recentWinners: { voteId: string; placeId: string; mealAt: number }[];
   createdAt: number;
 }
 

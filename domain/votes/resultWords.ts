@@ -1,3 +1,4 @@
+import { countWords, listWords } from '../core';
 import { personIn } from '../groups/people';
 import type { Group } from '../groups/records';
 import type { TieBreak, Vote } from './records';
@@ -24,9 +25,7 @@ export function namesOf(
           `${names.length - NAMES_LISTED + 1} others`,
         ]
       : names;
-  return [listed.slice(0, -1).join(', '), listed.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
+  return listWords(listed);
 }
 
 /** "3 of 4", "18 points" */
@@ -37,7 +36,7 @@ export const scoreWords = (
 ) =>
   mode === 'swipe'
     ? `${Math.round(score * ballotCount)} of ${ballotCount}`
-    : `${score} ${score === 1 ? 'point' : 'points'}`;
+    : countWords(score, 'point');
 
 /** A score as a part of the most that a place could have had. */
 export const barLength = (
@@ -87,7 +86,7 @@ export function whyItWon(vote: Vote, count: Count) {
     count.standings.find(({ placeId }) => placeId === vote.winnerPlaceId)
       ?.score ?? 0;
   const scored = scoreWords(vote, score, count.ballotCount);
-  const ballots = `${count.ballotCount} ${count.ballotCount === 1 ? 'ballot' : 'ballots'}`;
+  const ballots = countWords(count.ballotCount, 'ballot');
   const support =
     lackOfSupport(vote, count) ??
     (vote.mode === 'swipe'

@@ -31,7 +31,11 @@ test('Home', async ({ server, openPhone }) => {
   await server.group([maya, alex], { name: 'Date night', type: 'date' });
   const crew = await server.group(people);
   await maya.call('closeVote', (await openVoteIn(server, family.id, maya)).key);
-  await shootAt(phone, 'Last time:', 'home-no-vote');
+  await shootAt(phone, 'Let’s go', 'home-decided');
+  const stored = server.db.groups().doc(family.id);
+  const [winner] = (await stored.get()).data().recentWinners;
+  await stored.update({ recentWinners: [{ ...winner, mealAt: 0 }] });
+  await shootAt(phone, 'Getting hungry?', 'home-no-vote');
   await tap(page, 'New vote');
   await shootAt(phone, 'Who’s eating?', 'home-which-group');
   await tap(page, 'Close');

@@ -21,6 +21,7 @@ test('plans', async ({ server, openPhone }) => {
   await shootOn('Nothing planned yet', 'plans-empty');
   await tap(page, 'Plan a dinner');
   await radio(page, 'Every other week').click();
+  await page.getByRole('textbox', { name: 'Title' }).clear();
   await tap(page, 'Save the plan');
   await shootOn('Give your plan a title', 'plan-editor');
   await tap(page, 'Close');

@@ -41,7 +41,9 @@ test('the last ballot closes the vote, and the dinner, the group and the chat fo
     { placeId: placeIds[1], score: 0.5 },
   ]);
   expect(await stored.dinner()).toMatchObject(winner);
-  expect((await stored.group()).recentWinners).toEqual([winner]);
+  expect((await stored.group()).recentWinners).toEqual([
+    { ...winner, mealAt: vote.mealAt },
+  ]);
   expect(await stored.news('winner')).toMatchObject([
     { senderId: null, news: { ...winner, how: 'count' } },
   ]);

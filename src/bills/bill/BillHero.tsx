@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { GradientHeader, Stack, Text } from '../../components';
 import { useNow, useUserId } from '../../store';
+import { spacing } from '../../theme';
 import { dayWords } from '../../time';
 import { stakeWords } from '../billWords';
 import { useBillTitle } from '../useBillTitle';
@@ -27,6 +29,7 @@ export function BillHero({ bill }: { bill: Bill }) {
         aria-label={`${headline} ${figure}`}
         gap="none"
         align="center"
+        style={styles.stake}
       >
         <Text variant="lead" tone="white" align="center">
           {headline}
@@ -43,3 +46,5 @@ export function BillHero({ bill }: { bill: Bill }) {
     </GradientHeader>
   );
 }
+
+const styles = StyleSheet.create({ stake: { paddingTop: spacing.sm } });

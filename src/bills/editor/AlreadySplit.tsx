@@ -2,7 +2,7 @@ import { personIn, type Group } from '../../../domain';
 import { dinnerSplitsFeed } from '../../api/bills';
 import { Notice } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useFeed } from '../../store';
+import { useFeed, useUserId } from '../../store';
 
 /** Warns before the same dinner is charged twice. */
 export function AlreadySplit({
@@ -14,11 +14,12 @@ export function AlreadySplit({
 }) {
   const navigation = useAppNavigation();
   const split = useFeed(dinnerSplitsFeed(group.id, dinnerId)).data?.[0];
+  const isMine = useUserId() === split?.creatorId;
   return (
     split && (
       <Notice
         tone="warning"
-        message={`${personIn(group, split.creatorId).name} has already split a bill for this meal.`}
+        message={`${isMine ? 'You’ve' : `${personIn(group, split.creatorId).name} has`} already split a bill for this meal.`}
         action={{
           label: 'See that split',
           onPress: () =>

@@ -46,7 +46,7 @@ export function PlanForm({ params, plan, obstacle }: Props) {
           label="Title"
           placeholder="Thursday dinner"
           counter={MAX_PLAN_TITLE}
-          autoFocus={!plan && !params.title}
+          selectTextOnFocus
           autoCapitalize="sentences"
           returnKeyType="done"
         />

@@ -27,7 +27,7 @@ const fieldsOf = (plan: Plan, now: number): PlanFields => ({
 });
 
 export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
-  const { groupId, title = '', ownPlaceIds } = params;
+  const { groupId, title = 'Dinner', ownPlaceIds } = params;
   const navigation = useAppNavigation();
   const authorId = useUserId();
   const now = useNow();
