@@ -38,13 +38,13 @@ export default function DeleteAccountScreen() {
       header={<Header title="Delete account" />}
       footer={<DeleteBar key={awaitedEmail} />}
     >
-      <Facts title="What goes for good" facts={going} />
-      <Facts title="What stays" facts={staying} />
       <Notice
         tone="warning"
         title="Paying for Premium?"
         message="Cancel it in your app store too. Deleting your account doesn’t."
       />
+      <Facts title="What goes for good" facts={going} />
+      <Facts title="What stays" facts={staying} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ const mine: Fact[] = [
   [
     'heart-outline',
     'Favourites and history',
-    'With your votes and reviews, they shape your picks. The area you asked about is kept for a short while.',
+    'With your votes and reviews, they shape your picks. The area you asked about is kept for a day.',
   ],
   [
     'key-outline',
