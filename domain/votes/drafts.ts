@@ -56,7 +56,7 @@ export const rankingIn = (
 ) => union(intersection(ranking, placeIds), placeIds);
 
 /** A list is always in some order, so only swiping can be unfinished. */
-export const isFinished = (
+const isFinished = (
   vote: Pick<Vote, 'mode' | 'placeIds'>,
   draft: Pick<Draft, 'swipes'>,
 ) => vote.mode === 'rank' || cardsLeft(vote, draft).length === 0;

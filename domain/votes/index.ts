@@ -1,5 +1,6 @@
 export * from './closing';
 export * from './drafts';
+export * from './howItWon';
 export * from './powers';
 export * from './recentWinners';
 export * from './records';

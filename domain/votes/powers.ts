@@ -6,7 +6,7 @@ import type { RefusalReason } from '../refusals';
 import type { Vote } from './records';
 import { candidatesAfterClose } from './ties';
 
-export const SETTLE_WINDOW = 10 * MINUTE;
+const SETTLE_WINDOW = 10 * MINUTE;
 
 /** What the starter's powers depend on. The app shows a button by the same rule that the server obeys it by. */
 export interface VoteState {

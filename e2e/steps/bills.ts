@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TestServer } from '../../dev/testing';
 import { grantPremium } from '../../dev/testing/premium';
 import { openChat } from './chat';
-import { checkbox, field, tap } from './controls';
+import { field, tap } from './controls';
 
 /** Maya owns the group, and only Jonas has Premium. */
 export async function tableOfThree(server: TestServer) {

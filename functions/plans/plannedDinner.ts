@@ -8,6 +8,7 @@ import {
   Refusal,
 } from '../../domain';
 import type { Server } from '../core/server';
+import { readIn } from '../core/readIn';
 
 /** One date of a plan. Most are stored only once something happens to them, which `change` sees to. */
 export async function findPlannedDinner(
@@ -19,8 +20,8 @@ export async function findPlannedDinner(
   const planRef = db.events(groupId).doc(date.eventId);
   const ref = db.dinners(groupId).doc(plannedDinnerId(date));
   const [planDoc, stored] = await Promise.all([
-    tx ? tx.get(planRef) : planRef.get(),
-    tx ? tx.get(ref) : ref.get(),
+    readIn(tx, planRef),
+    readIn(tx, ref),
   ]);
   const plan = planDoc.data();
   const dinner = plan && dinnerOn(plan, date.day, stored.data(), now());

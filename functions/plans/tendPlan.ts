@@ -16,7 +16,7 @@ import type { Chore } from '../core/feature';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
 import { whenWritten } from '../core/triggers';
-import { followDinner } from '../votes/followDinner';
+import { keepVoteInStep } from '../votes/keepVoteInStep';
 import { openVotesOf } from '../votes/voteState';
 import { findPlannedDinner } from './plannedDinner';
 
@@ -87,7 +87,7 @@ export const tendPlan = (server: Server, { groupId, eventId }: PlanKey) =>
       changeDinner(server, tx, stored, dinner);
       openVotes
         .filter(vote => vote.dinnerId === dinner.id)
-        .forEach(vote => followDinner(server, tx, vote, dinner));
+        .forEach(vote => keepVoteInStep(server, tx, vote, dinner));
     }
   });
 

@@ -18,6 +18,7 @@ import { readGroupAs } from '../groups/readGroupAs';
 import { readPlannedDinner } from '../plans/plannedDinner';
 import { sitOut } from './followRsvp';
 import { openVotesOf } from './voteState';
+import { readIn } from '../core/readIn';
 
 /** The starter's group, and this vote or a rival if one has opened already. */
 export async function checkStart(server: Server, vote: Vote, tx?: Transaction) {
@@ -25,8 +26,8 @@ export async function checkStart(server: Server, vote: Vote, tx?: Transaction) {
   const openVotes = openVotesOf(server, vote.groupId);
   const [group, stored, open] = await Promise.all([
     readGroupAs(server, vote.groupId, vote.starterId, tx),
-    tx ? tx.get(ref) : ref.get(),
-    tx ? tx.get(openVotes) : openVotes.get(),
+    readIn(tx, ref),
+    readIn(tx, openVotes),
   ]);
 
   const same = stored.data();

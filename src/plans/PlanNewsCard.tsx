@@ -1,11 +1,12 @@
-import { type Group, nextMeetingAt, personIn } from '../../domain';
+import { type Group, nextMeetingAt } from '../../domain';
 import { Card, ListRow } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useNow, useUserId } from '../store';
+import { useNow } from '../store';
 import { dayAndTimeWords } from '../time';
 import { DateTile } from './components/DateTile';
 import { repeatWords } from './planWords';
 import { usePlan } from './usePlan';
+import { useNameOf } from '../groups/useNameOf';
 
 /** A new plan in the chat. It shows the plan as it is today, and opens its next date. */
 export function PlanNewsCard({
@@ -16,7 +17,7 @@ export function PlanNewsCard({
   eventId: string;
 }) {
   const navigation = useAppNavigation();
-  const userId = useUserId();
+  const nameOf = useNameOf(group);
   const now = useNow();
   const key = { groupId: group.id, eventId };
   const plan = usePlan(key).data;
@@ -37,13 +38,12 @@ export function PlanNewsCard({
 
   const at = nextMeetingAt(plan, now) ?? plan.startsAt;
   const when = dayAndTimeWords(at, now);
-  const author =
-    plan.authorId === userId ? 'You' : personIn(group, plan.authorId).name;
+
   return (
     <Card tone="tint" padding="md">
       <ListRow
         leading={<DateTile at={at} ground="card" />}
-        overline={`${author} made a plan`}
+        overline={`${nameOf(plan.authorId)} made a plan`}
         title={plan.title}
         subtitle={
           plan.repeat === 'none'

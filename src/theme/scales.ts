@@ -25,7 +25,11 @@ export const radii = {
 /** The smallest side of anything that can be tapped. */
 export const touchSize = 44;
 
-export const durations = { change: 250, entrance: 500 } as const;
+export const durations = {
+  change: 250,
+  entrance: 500,
+  doubleTap: 350,
+} as const;
 
 export const typeScale = {
   figure: {

@@ -1,8 +1,5 @@
 import moment from 'moment';
-import { HOUR, MINUTE, SECOND } from '../../domain';
-
-const counted = (count: number, unit: string) =>
-  `${count} ${unit}${count === 1 ? '' : 's'}`;
+import { countWords, HOUR, MINUTE, SECOND } from '../../domain';
 
 /** "7 PM", "7:30 PM" */
 export function timeWords(at: number | moment.Moment) {
@@ -33,13 +30,13 @@ export const agoWords = (at: number, now: number) =>
 export function lengthWords(length: number) {
   const span = moment.duration(Math.ceil(length / MINUTE), 'minutes');
   const hours = Math.floor(span.asHours());
-  const minutes = counted(span.minutes(), 'minute');
+  const minutes = countWords(span.minutes(), 'minute');
   if (hours === 0) {
     return minutes;
   }
   return span.minutes() === 0
-    ? counted(hours, 'hour')
-    : `${counted(hours, 'hour')} ${minutes}`;
+    ? countWords(hours, 'hour')
+    : `${countWords(hours, 'hour')} ${minutes}`;
 }
 
 /** "08:12" within the last hour, "5h 08m" before it. */

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useUserId } from '../../store';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { transferFor } from './transferFor';
 import type { Bill } from './useBill';
 import { useMarkShare } from './useMarkShare';

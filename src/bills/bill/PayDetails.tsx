@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import { compact } from 'es-toolkit';
 import { personIn, plainAmount } from '../../../domain';
 import { Card, Icon, ListRow, Notice, SectionHeader } from '../../components';

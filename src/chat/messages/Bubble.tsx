@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, Touchable } from '../../components';
 import { makeStyles, radii, spacing } from '../../theme';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { piecesOf } from './piecesOf';
 
 type Props = {

@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import type { Group, Message } from '../../../domain';
@@ -6,7 +5,7 @@ import { Card, type MenuAction, MenuSheet, Text } from '../../components';
 import { useSafetyMenu } from '../../safety';
 import { useNow, useUserId } from '../../store';
 import { dayAndTimeWords } from '../../time';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { senderOf } from '../senderOf';
 import type { Post } from './conversation';
 import { DeleteMessageDialog } from './DeleteMessageDialog';

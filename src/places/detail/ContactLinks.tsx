@@ -1,6 +1,6 @@
 import { callUrl, type Place, webUrl } from '../../../domain';
 import { IconButton } from '../../components';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 
 /** Call and Website, where the place has them; its parent lays them out. */
 export function ContactLinks({ place }: { place: Place }) {

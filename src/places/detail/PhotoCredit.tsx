@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { type Place, webUrl } from '../../../domain';
 import { Pill, Touchable } from '../../components';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { usePlacePhoto } from '../usePlacePhoto';
 
 /** Who took a photo, leading to it on Google Maps where Google gives a link. */

@@ -3,7 +3,7 @@ import { Button, Loaded, Notice, SkeletonRows, Text } from '../../components';
 import { FavouriteButton } from '../../favourites/FavouriteButton';
 import type { ScreenProps } from '../../types/navigation';
 import { OnTheBallot } from '../../votes/components/OnTheBallot';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { PlacePhoto } from '../components/PlacePhoto';
 import { AboutPlace } from '../detail/AboutPlace';
 import { FromMembers } from '../detail/FromMembers';

@@ -41,9 +41,7 @@ export function AbsentPlan({
             {isDeleted && <CalendarCard planKey={planKey} plan={null} />}
           </>
         }
-      >
-        {() => null}
-      </Loaded>
+      />
     </Screen>
   );
 }

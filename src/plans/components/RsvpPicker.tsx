@@ -5,8 +5,6 @@ import { useRequest, useUserId } from '../../store';
 import { answerWords } from '../planWords';
 import { dateKeyOf, type PlanDate } from '../useDates';
 
-type Tap = { answer: RsvpAnswer; at: number };
-
 const options = (['going', 'maybe', 'notGoing'] as const).map(value => ({
   value,
   label: answerWords[value],
@@ -15,10 +13,7 @@ const options = (['going', 'maybe', 'notGoing'] as const).map(value => ({
 export function RsvpPicker({ date }: { date: PlanDate }) {
   const userId = useUserId();
   const { groupId, ...day } = dateKeyOf(date);
-  // Each tap is its own request, or in Going, Maybe, Going the last would join the first and be lost.
-  const sending = useRequest((backend, { answer }: Tap) =>
-    sendRsvp(backend, groupId, { ...day, userId, answer }),
-  );
+  const sending = useRequest(sendRsvp);
 
   return (
     <>
@@ -27,7 +22,7 @@ export function RsvpPicker({ date }: { date: PlanDate }) {
         options={options}
         value={date.dinner.rsvps[userId]}
         onChange={(answer: RsvpAnswer) =>
-          sending.run({ answer, at: Date.now() })
+          sending.run(groupId, { ...day, userId, answer })
         }
       />
       {sending.problem && <FieldError message={sending.problem.message} />}

@@ -1,9 +1,10 @@
-import { type Group, personIn } from '../../../domain';
+import type { Group } from '../../../domain';
 import { setSkipped } from '../../api/plans';
-import { Button, Card, EmptyState, Notice } from '../../components';
+import { Button, Card, EmptyState, ProblemNotice } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRequest, useUserId } from '../../store';
 import type { PlanDate } from '../useDates';
+import { useNameOf } from '../../groups/useNameOf';
 
 /** A date that was skipped, or that its plan has moved away from. */
 export function CalledOff({
@@ -17,7 +18,7 @@ export function CalledOff({
   const isAuthor = useUserId() === plan.authorId;
   const restoring = useRequest(setSkipped);
   const isSkipped = plan.skippedDays.includes(day);
-  const author = isAuthor ? 'You' : personIn(group, plan.authorId).name;
+  const nameOf = useNameOf(group);
 
   return (
     <Card>
@@ -27,13 +28,11 @@ export function CalledOff({
         title={isSkipped ? 'This date is skipped' : 'This date is off'}
         hint={
           isSkipped
-            ? `${author} called this one off. The other dates stay.`
+            ? `${nameOf(plan.authorId)} called this one off. The other dates stay.`
             : 'The plan has changed since.'
         }
       />
-      {restoring.problem && (
-        <Notice tone="error" message={restoring.problem.message} />
-      )}
+      <ProblemNotice problem={restoring.problem} />
       {isSkipped && isAuthor && (
         <Button
           icon="arrow-undo"

@@ -1,15 +1,15 @@
-import { type Group, personIn } from '../../../domain';
+import type { Group } from '../../../domain';
 import { GradientHeader, Pill, Row, Stack, Text } from '../../components';
-import { useNow, useUserId } from '../../store';
+import { useNow } from '../../store';
 import { planTimeWords, repeatWords, whenWords } from '../planWords';
 import type { PlanDate } from '../useDates';
 import { PlanMenu } from './PlanMenu';
+import { useNameOf } from '../../groups/useNameOf';
 
 export function DateHero({ group, date }: { group: Group; date: PlanDate }) {
   const now = useNow();
   const { plan, dinner } = date;
-  const author =
-    useUserId() === plan.authorId ? 'you' : personIn(group, plan.authorId).name;
+  const nameOf = useNameOf(group);
   const planTime = planTimeWords(plan, dinner.mealAt);
 
   return (
@@ -38,7 +38,7 @@ export function DateHero({ group, date }: { group: Group; date: PlanDate }) {
           <Pill
             tone="overGradient"
             icon="person"
-            label={`Planned by ${author}`}
+            label={`Planned by ${nameOf(plan.authorId, 'you')}`}
           />
         </Row>
       </Stack>

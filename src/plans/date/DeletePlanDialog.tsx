@@ -1,5 +1,5 @@
 import type { Plan } from '../../../domain';
-import { Dialog, toast } from '../../components';
+import { RequestDialog, toast } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAction } from '../../store';
 import { useCalendarCopy } from '../calendar/useCalendarCopy';
@@ -12,17 +12,16 @@ export function DeletePlanDialog({ plan, ...dialog }: Props) {
   const key = { groupId: plan.groupId, eventId: plan.id };
   const { isAdded } = useCalendarCopy(key, plan);
 
-  async function deletePlan() {
-    const { problem } = await deleting.run(key);
+  function leave() {
     // With a copy in the calendar the screen stays, and offers to remove that too.
-    if (!problem && !isAdded && navigation.isFocused()) {
+    if (!isAdded && navigation.isFocused()) {
       toast('Plan deleted');
       navigation.goBack();
     }
   }
 
   return (
-    <Dialog
+    <RequestDialog
       {...dialog}
       destructive
       icon="trash-outline"
@@ -33,9 +32,8 @@ export function DeletePlanDialog({ plan, ...dialog }: Props) {
           : 'Every coming date goes for everyone, with any vote that’s running. Past dinners stay in Memory.'
       }
       confirmLabel="Delete for everyone"
-      error={deleting.problem?.message}
-      onConfirm={deletePlan}
-      onHidden={deleting.clearProblem}
+      request={() => deleting.run(key)}
+      onDone={leave}
     />
   );
 }

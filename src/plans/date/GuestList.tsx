@@ -1,6 +1,6 @@
 import { type Group, personIn } from '../../../domain';
 import { Faces, Row, Stack, Text } from '../../components';
-import { useUserId } from '../../store';
+import { useNameOf } from '../../groups/useNameOf';
 
 type Props = {
   group: Group;
@@ -11,14 +11,12 @@ type Props = {
 
 /** Everyone who gave one answer, by name: whoever books the table needs them all. */
 export function GuestList({ group, title, userIds, isPresent }: Props) {
-  const userId = useUserId();
+  const nameOf = useNameOf(group);
   const people = userIds.map(id => ({
     ...personIn(group, id),
     dimmed: !isPresent,
   }));
-  const names = people
-    .map(({ id, name }) => (id === userId ? 'You' : name))
-    .join(', ');
+  const names = userIds.map(id => nameOf(id)).join(', ');
   return (
     people.length > 0 && (
       <Row accessible role="group" aria-label={`${title}: ${names}`}>

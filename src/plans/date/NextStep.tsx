@@ -3,7 +3,7 @@ import { useNewSplit } from '../../bills/useNewSplit';
 import { Button } from '../../components';
 import { usePlace } from '../../places';
 import { useNow } from '../../store';
-import { useOpenLink } from '../../votes/components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import type { PlanDate } from '../useDates';
 import { usePlaceVote } from './usePlaceVote';
 

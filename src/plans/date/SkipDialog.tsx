@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { setSkipped } from '../../api/plans';
-import { Dialog } from '../../components';
+import { RequestDialog } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNow, useRequest } from '../../store';
 import { dateWords } from '../planWords';
@@ -15,16 +15,14 @@ export function SkipDialog({ date: { plan, day, dinner }, ...dialog }: Props) {
   const vote = useDateVote(dinner);
   const skipping = useRequest(setSkipped);
 
-  async function skip() {
+  function skip() {
     // A screen that shows the plan's next date would otherwise jump to the one after.
     navigation.dispatch(CommonActions.setParams({ day }));
-    if (!(await skipping.run(plan, day, true)).problem) {
-      dialog.onClose();
-    }
+    return skipping.run(plan, day, true);
   }
 
   return (
-    <Dialog
+    <RequestDialog
       {...dialog}
       icon="play-skip-forward"
       title={`Skip ${dateWords(dinner.mealAt, now)}?`}
@@ -34,9 +32,7 @@ export function SkipDialog({ date: { plan, day, dinner }, ...dialog }: Props) {
           : 'It’s off for everyone until you bring it back. The other dates stay.'
       }
       confirmLabel="Skip it"
-      error={skipping.problem?.message}
-      onConfirm={skip}
-      onHidden={skipping.clearProblem}
+      request={skip}
     />
   );
 }

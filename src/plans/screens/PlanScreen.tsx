@@ -10,7 +10,7 @@ import { CalledOff } from '../date/CalledOff';
 import { DateHero } from '../date/DateHero';
 import { GuestsCard } from '../date/GuestsCard';
 import { NextStep } from '../date/NextStep';
-import { PlaceCard } from '../date/PlaceCard';
+import { DatePlaceCard } from '../date/DatePlaceCard';
 import { useDate } from '../useDates';
 
 export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
@@ -32,7 +32,7 @@ export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
     </Screen>
   ) : (
     <Screen hero={hero} footer={<NextStep group={group} date={date} />}>
-      <PlaceCard date={date} />
+      <DatePlaceCard date={date} />
       <GuestsCard group={group} date={date} />
       {!isDinnerOver(date.dinner, now) && (
         <CalendarCard planKey={params} plan={date.plan} />

@@ -1,13 +1,12 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const DOUBLE_TAP_MS = 350;
+import { durations } from '../../theme';
 
 /** One step of a vote. It ignores touches at first, so that a double tap on the last step's button cannot press one of its own. */
 export function Stage({ name, children }: PropsWithChildren<{ name: string }>) {
   const [awake, setAwake] = useState(name);
   useEffect(() => {
-    const timer = setTimeout(() => setAwake(name), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setAwake(name), durations.doubleTap);
     return () => clearTimeout(timer);
   }, [name]);
   return (

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { type Group, personIn } from '../../../domain';
+import type { Group } from '../../../domain';
 import { pastVotesFeed } from '../../api/votes';
 import {
   Button,
@@ -14,18 +14,19 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit } from '../../places';
-import { useFeed, useIsOnline, useUserId } from '../../store';
+import { useFeed, useIsOnline } from '../../store';
 import { spacing } from '../../theme';
 import { OpenVoteCard } from './OpenVoteCard';
 import { PastVoteRow } from './PastVoteRow';
 import { useMyOpenVotes, useRunningVote } from './useMyOpenVotes';
+import { useNameOf } from '../../groups/useNameOf';
 
 /** A group's open votes, over its past winners. */
 export function VotesTab({ group }: { group: Group }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const groupId = group.id;
-  const userId = useUserId();
+  const nameOf = useNameOf(group);
   const open = useMyOpenVotes(groupId);
   const openVotes = open.data ?? [];
   const past = useFeed(pastVotesFeed(groupId));
@@ -68,7 +69,7 @@ export function VotesTab({ group }: { group: Group }) {
                 key={vote.id}
                 group={group}
                 vote={vote}
-                title={`Started by ${vote.starterId === userId ? 'you' : personIn(group, vote.starterId).name}`}
+                title={`Started by ${nameOf(vote.starterId, 'you')}`}
               />
             ))}
             {open.status === 'error' && (

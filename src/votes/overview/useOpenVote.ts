@@ -4,10 +4,11 @@ import { useFeed } from '../../store';
 import { useCloseAtDeadline } from '../useCloseAtDeadline';
 import { useMyBallot } from '../useMyBallot';
 import { turnWords } from './turnWords';
+import { voteKeyOf } from '../voteKeyOf';
 
 /** Watches all that the ballot screen needs, so the phone holds a copy should it go offline. */
 export function useOpenVote(vote: Vote) {
-  const key = { groupId: vote.groupId, voteId: vote.id };
+  const key = voteKeyOf(vote);
   useFeed(voteFeed(key));
   const deck = useFeed(deckFeed(key)).data;
   const ballots = useFeed(ballotsFeed(key)).data;

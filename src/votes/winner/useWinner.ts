@@ -17,7 +17,7 @@ import { ballotsFeed } from '../../api/votes';
 import { toast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useFeed, useNow, useUserId } from '../../store';
-import { useOpenLink } from '../components/useOpenLink';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { supportersOf } from '../results/supportersOf';
 import { useVotePlace } from '../useVotePlace';
 import { voteKeyOf } from '../voteKeyOf';

@@ -6,8 +6,7 @@ import { Button, Icon, Notice, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsOnline, useUserId } from '../../../store';
 import type { NewVote } from '../useNewVote';
-
-const DOUBLE_TAP_MS = 350;
+import { durations } from '../../../theme';
 
 type Props = { vote: NewVote; group: Group; needs: string };
 
@@ -20,7 +19,7 @@ export function StartBar({ vote, group, needs }: Props) {
   // Start appears right under the button that led here, so a double tap on that would start a vote unseen.
   const [isSettledIn, setSettledIn] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledIn(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSettledIn(true), durations.doubleTap);
     return () => clearTimeout(timer);
   }, []);
 

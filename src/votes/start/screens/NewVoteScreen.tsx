@@ -19,9 +19,7 @@ export default function NewVoteScreen({ route }: ScreenProps<'NewVote'>) {
       <Loaded
         source={group}
         empty={<EmptyState dish="wave" title="This group is gone" />}
-      >
-        {() => null}
-      </Loaded>
+      />
     </Screen>
   );
 }

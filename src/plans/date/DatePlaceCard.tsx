@@ -20,7 +20,7 @@ import { useDatePlacePicker } from './useDatePlacePicker';
 import { usePlaceVote } from './usePlaceVote';
 
 /** Where this date is, or how that is being decided. */
-export function PlaceCard({ date }: { date: PlanDate }) {
+export function DatePlaceCard({ date }: { date: PlanDate }) {
   const navigation = useAppNavigation();
   const isOver = isDinnerOver(date.dinner, useNow());
   const { running, canStart, start, open } = usePlaceVote(date);

@@ -3,7 +3,7 @@ import type { Dinner, Vote } from '../../domain';
 import type { Server } from '../core/server';
 
 /** Keeps an open vote in step with its planned dinner: it ends before the meal, and goes if the meal does. */
-export function followDinner(
+export function keepVoteInStep(
   { db }: Server,
   tx: Transaction,
   vote: Vote,

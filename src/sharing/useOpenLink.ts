@@ -1,5 +1,5 @@
-import { toast } from '../../components';
-import { useServices } from '../../context/ServicesContext';
+import { toast } from '../components';
+import { useServices } from '../context/ServicesContext';
 
 export function useOpenLink() {
   const { links } = useServices();

@@ -1,0 +1,16 @@
+import type { Vote } from './records';
+import { whyItWon } from './resultWords';
+import type { Count } from './ties';
+
+/** `whyItWon` in a few words, for a row of past votes. */
+export function howItWon(vote: Vote, count: Count) {
+  if (vote.passedOver.length > 0) {
+    return 'The runner-up';
+  }
+  if (vote.status === 'settled') {
+    return 'Settled';
+  }
+  return vote.mode === 'rank' && count.ballotCount > 0
+    ? 'Ranked first'
+    : whyItWon(vote, count).support;
+}
