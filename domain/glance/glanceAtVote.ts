@@ -23,7 +23,7 @@ const STANDINGS_SHOWN = 3;
 /** A vote as one member finds it. */
 export interface VoteScene {
   userId: string;
-  group: Pick<Group, 'name' | 'members'>;
+  group: Pick<Group, 'name' | 'members' | 'memberIds'>;
   vote: Vote;
   cards: BallotCard[];
   ballots: Ballot[];

@@ -24,6 +24,10 @@ export interface AwaitedVoter {
   draft?: Pick<Draft, 'swipes'>;
 }
 
+export const voteStartId = (voteId: string) => `voteStarted/${voteId}`;
+export const nudgeId = (voteId: string) => `nudge/${voteId}`;
+export const lastCallId = (voteId: string) => `lastCall/${voteId}`;
+
 const lines = (...each: (string | undefined)[]) => compact(each).join('\n');
 
 const cardWords = ({ name, facts, caution }: GlanceCard, credit?: string) =>
@@ -74,7 +78,7 @@ export function aboutVoteStart(subject: VoteSubject): Announcement {
   return {
     note: askToVote(
       subject,
-      `voteStarted/${vote.id}`,
+      voteStartId(vote.id),
       `${starter.name} started a vote.`,
     ),
     topic: 'votes',
@@ -83,8 +87,6 @@ export function aboutVoteStart(subject: VoteSubject): Announcement {
     memberIds: group.memberIds,
   };
 }
-
-export const lastCallId = (voteId: string) => `lastCall/${voteId}`;
 
 export const hasLastCall = ({ deadline, createdAt }: Vote) =>
   deadline - createdAt >= SHORTEST_WITH_LAST_CALL;
@@ -113,7 +115,7 @@ export const aboutNudge = (
 ): Announcement => ({
   note: askToVote(
     subject,
-    `nudge/${subject.vote.id}`,
+    nudgeId(subject.vote.id),
     `${personIn(subject.group, actorId).name} is waiting for your vote.`,
     draft,
   ),

@@ -16,7 +16,12 @@ import { blocksFeed } from '../api/safety';
 import type { AppStore } from '../store/createStore';
 import { serverNow } from '../store/device';
 import { selectFeed, watchFeed } from '../store/feeds/useFeed';
-import { type Earshot, eventsIn, remindersIn } from './overhear';
+import {
+  awaitedVoteIds,
+  type Earshot,
+  eventsIn,
+  remindersIn,
+} from './overhear';
 
 /** What the app catches up on after a spell in the background is no longer news. */
 const FRESH_FOR = 2 * MINUTE;
@@ -27,6 +32,7 @@ const LOOK_AFTER = 100;
 interface Heard {
   events: Announcement[];
   reminders: Reminder[];
+  awaitedIds: string[];
   isForMe(announcement: Announcement): boolean;
 }
 
@@ -95,6 +101,7 @@ export function followNews(
       report({
         events: eventsIn(earshot),
         reminders: remindersIn(earshot),
+        awaitedIds: awaitedVoteIds(earshot),
         isForMe,
       });
     }

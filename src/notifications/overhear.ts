@@ -79,6 +79,12 @@ function whoChoseWinner({ group, vote }: VoteSubject) {
   return wasChosen ? deciderOf({ group, vote }) : null;
 }
 
+// A switch to the runner-up has no time of its own.
+const wasJustDecided = (
+  { isFresh }: Earshot,
+  { passedOver, draw, result }: Vote,
+) => passedOver.length > 0 || isFresh(draw?.drawnAt ?? result?.closedAt ?? 0);
+
 const winnerNews = (earshot: Earshot, group: Group) =>
   group.recentWinners
     .filter(({ voteId, placeId }) =>
@@ -87,7 +93,9 @@ const winnerNews = (earshot: Earshot, group: Group) =>
     .map(({ voteId, placeId }) => {
       const vote = earshot.read(voteFeed({ groupId: group.id, voteId }));
       const subject =
-        vote?.winnerPlaceId === placeId && subjectOf(earshot, group, vote);
+        vote?.winnerPlaceId === placeId &&
+        wasJustDecided(earshot, vote) &&
+        subjectOf(earshot, group, vote);
       return subject && aboutWinner(subject, placeId, whoChoseWinner(subject));
     });
 
@@ -129,3 +137,6 @@ export const remindersIn = (earshot: Earshot): Reminder[] =>
     ),
     ...(earshot.read(questionsFeed(earshot.userId)) ?? []).map(aboutVisit),
   ]);
+
+export const awaitedVoteIds = (earshot: Earshot) =>
+  awaitingMe(earshot).map(([{ vote }]) => vote.id);

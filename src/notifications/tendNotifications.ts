@@ -1,5 +1,5 @@
-import { isEqual } from 'es-toolkit';
-import type { Note, Reminder } from '../../domain';
+import { difference, isEqual } from 'es-toolkit';
+import { type Note, nudgeId, type Reminder, voteStartId } from '../../domain';
 import type { Services } from '../services';
 import type { AppStore } from '../store/createStore';
 import { followNews } from './followNews';
@@ -53,6 +53,14 @@ export function tendNotifications(
     tray.cancel(id).catch(console.warn);
   }
 
+  let awaitedBefore: string[] = [];
+  function withdrawRequests(awaitedIds: string[]) {
+    difference(awaitedBefore, awaitedIds)
+      .flatMap(voteId => [voteStartId(voteId), nudgeId(voteId)])
+      .forEach(id => tray.cancel(id).catch(console.warn));
+    awaitedBefore = awaitedIds;
+  }
+
   const stops = [
     keepToken(services, userId),
     push.onMessage(({ userId: addressee, ...note }) => {
@@ -61,7 +69,8 @@ export function tendNotifications(
         handle(note, true);
       }
     }),
-    followNews(store, userId, ({ events, reminders, isForMe }) => {
+    followNews(store, userId, ({ events, reminders, awaitedIds, isForMe }) => {
+      withdrawRequests(awaitedIds);
       events.forEach(event => handle(event.note, isForMe(event)));
       const wanted = reminders.filter(isForMe);
       Object.keys(ledger().scheduled)

@@ -1,4 +1,5 @@
 import { PaymentNamesRow } from '../../bills/PaymentNamesRow';
+import { NotificationsRow } from '../../notifications/NotificationsRow';
 import { SubscriptionRow } from '../../premium/SubscriptionRow';
 import { BlockedPeopleRow } from '../../safety/BlockedPeopleRow';
 import { ListRow, Loaded, Screen } from '../../components';
@@ -31,6 +32,7 @@ export default function ProfileScreen() {
                 onPress={() => navigation.navigate('Preferences')}
               />
               <PaymentNamesRow />
+              <NotificationsRow />
             </SettingsGroup>
             <SettingsGroup title="Account">
               <SubscriptionRow />
