@@ -5,12 +5,12 @@ export interface Person {
   name: string;
   photoUrl: string | null;
   /** The group's members, from whom this face must stand apart. */
-  among: readonly string[];
+  among?: readonly string[];
 }
 
 /** Records hold ids, never names: this is the one place where an id becomes somebody. */
 export function personIn(
-  group: Pick<Group, 'members' | 'memberIds'>,
+  group: Pick<Group, 'members'> & Partial<Pick<Group, 'memberIds'>>,
   id: string,
 ): Person {
   const member = group.members[id];

@@ -10,7 +10,7 @@ const NAMES_LISTED = 3;
 
 /** "Maya", "You and Maya", "Maya, Jonas and 3 others" */
 export function namesOf(
-  group: Pick<Group, 'members' | 'memberIds'>,
+  group: Pick<Group, 'members'>,
   userIds: string[],
   me: { id: string; called: string },
 ) {

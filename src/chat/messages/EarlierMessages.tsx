@@ -18,7 +18,7 @@ export function EarlierMessages({
         tone="error"
         title="Earlier messages didn’t load."
         message={problem.message}
-        action={{ label: 'Try again', onPress: retry }}
+        action={{ label: 'Retry', onPress: retry }}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { avatarColors } from '../../theme/colors';
+import { avatarColors } from '../../theme';
 import { pickBySeed } from '../art/pickBySeed';
 
 /** A person's own colour, unless someone before them in `among` has it and another is still free. */
