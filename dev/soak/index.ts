@@ -60,7 +60,7 @@ async function soakIn(world: World, options: SoakOptions) {
   async function deliverMeanwhile() {
     while (isPlaying) {
       await triggers.deliverSome();
-      await delay(5 * BREATH);
+      await delay(10 * BREATH);
     }
   }
   const [turns] = await Promise.all([
