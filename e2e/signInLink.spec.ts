@@ -15,7 +15,7 @@ async function linkAskedForElsewhere(server, { email }) {
   return linkMailedTo(server, email);
 }
 
-test('a link from the inbox survives a scanner and a restart, and signs in once', async ({
+test('a link from the inbox survives a scanner and a restart, and signs in once @stack', async ({
   server,
   openPhone,
 }) => {

@@ -1,0 +1,42 @@
+import { basename, dirname } from 'node:path';
+import { delay, noop } from 'es-toolkit';
+import { SECOND } from '../../domain';
+import { triggers } from '../../functions/features';
+import type { TestServer } from './startTestServer';
+import { watchTrigger } from './watchTrigger';
+
+const SWEEP_EVERY = 3 * SECOND;
+
+/** Has a test server's triggers and sweep run by themselves, as they do when deployed. Returns how to stop. */
+export function runUnattended(server: TestServer) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  let deliveries = Promise.resolve();
+  for (const trigger of triggers) {
+    const look = watchTrigger(server, trigger);
+    const collection = basename(dirname(trigger.document));
+    const stop = server.db.firestore
+      .collectionGroup(collection)
+      .onSnapshot(() => {
+        deliveries = deliveries.then(async () => {
+          for (const deliver of signal.aborted ? [] : await look()) {
+            await deliver();
+          }
+        });
+      });
+    signal.addEventListener('abort', stop);
+  }
+
+  async function keepSweeping() {
+    while (!signal.aborted) {
+      await delay(SWEEP_EVERY, { signal }).then(server.sweep, noop);
+    }
+  }
+  const sweeping = keepSweeping();
+
+  return () => {
+    stopping.abort();
+    return Promise.all([deliveries, sweeping]);
+  };
+}
