@@ -9,7 +9,7 @@ import { standings, topCard, voteAmong, words } from './steps/voting';
 const passOn = (page: Page) =>
   page.evaluate(() => window.phone.surfaces.readPass());
 
-test('a swipe ballot and a ranking cast through the endpoint alone show on another member’s phone', async ({
+test('a swipe ballot and a ranking cast through the endpoint alone show on another member’s phone @stack', async ({
   server,
   openPhone,
 }) => {
@@ -46,7 +46,7 @@ test('a swipe ballot and a ranking cast through the endpoint alone show on anoth
   await expect(words(phone.page, 'Waiting for Priya')).toBeVisible();
 });
 
-test('the app goes on where its widget left off, and signing out ends the widget’s token', async ({
+test('the app goes on where its widget left off, and signing out ends the widget’s token @stack', async ({
   server,
   openPhone,
 }) => {
