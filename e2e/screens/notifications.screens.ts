@@ -22,6 +22,6 @@ test('notifications', async ({ server, openPhone }) => {
   await button(phone.page, 'Open Settings').waitFor();
   await shoot(phone, 'notifications-denied');
   await phone.page.getByRole('switch', { name: GROUP_NAME }).click();
-  await words(phone.page, 'Muted').waitFor();
+  await words(phone.page, 'Muted').evaluate(row => row.scrollIntoView());
   await shoot(phone, 'notifications-muted');
 });

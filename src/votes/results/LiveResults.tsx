@@ -101,7 +101,7 @@ export function LiveResults({
       {!isOver && (
         <PermissionOffer
           title="No need to wait here."
-          message="We can tell you how it ends."
+          message="We’ll tell you where you’re eating as soon as it’s decided."
         />
       )}
       <GoogleCredit />

@@ -1,8 +1,12 @@
 import { difference } from 'es-toolkit';
+import { useWindowDimensions } from 'react-native';
 import { type Group, namesOf, personIn, type Vote } from '../../../domain';
 import { Faces, ListRow } from '../../components';
 import { useUserId } from '../../store';
 import { NudgeButton } from './NudgeButton';
+
+// On a narrower phone, the faces and Nudge would leave no room for the words.
+const FITS_ALL_FACES = 375;
 
 interface Props {
   vote: Vote;
@@ -12,6 +16,7 @@ interface Props {
 }
 
 export function Turnout({ vote, group, awaitedIds, isOver }: Props) {
+  const isNarrow = useWindowDimensions().width < FITS_ALL_FACES;
   const me = { id: useUserId(), called: 'you' };
   const voters = difference(vote.memberIds, awaitedIds).map(id =>
     personIn(group, id),
@@ -25,6 +30,7 @@ export function Turnout({ vote, group, awaitedIds, isOver }: Props) {
       leading={
         <Faces
           size={24}
+          max={isNarrow ? 2 : undefined}
           people={[...voters, ...awaited]}
           label={`Voted: ${voters.map(({ name }) => name).join(', ') || 'nobody yet'}`}
         />
