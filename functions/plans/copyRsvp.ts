@@ -9,8 +9,9 @@ export const copyRsvp = whenWritten<Rsvp>()(
   'groups/{groupId}/rsvps/{rsvpId}',
   (server, { params: { groupId, rsvpId } }) =>
     server.db.transaction(async tx => {
-      const rsvp = (await tx.get(server.db.rsvps(groupId).doc(rsvpId))).data();
-      if (!rsvp) {
+      const stored = await tx.get(server.db.rsvps(groupId).doc(rsvpId));
+      const rsvp = stored.data();
+      if (!rsvp || !stored.updateTime) {
         return;
       }
       const { userId, answer } = rsvp;
@@ -29,7 +30,13 @@ export const copyRsvp = whenWritten<Rsvp>()(
 
       const rsvps = { ...dinner.rsvps, [userId]: answer };
       if (before === 'notGoing' || answer === 'notGoing') {
-        await followRsvp(server, tx, group, { ...dinner, rsvps }, userId);
+        await followRsvp(
+          server,
+          tx,
+          group,
+          { ...dinner, rsvps },
+          { userId, answeredAt: stored.updateTime.toMillis() },
+        );
       }
       date.change(tx, { rsvps });
     }),

@@ -1,3 +1,4 @@
+import { rsvpIdOf } from '../../domain';
 import moment from 'moment';
 import { startTestServer } from '../../dev/testing';
 import { DAY, defaultFilters, HOUR, isOpenAt, MINUTE } from '../../domain';
@@ -149,6 +150,18 @@ test('"Not going" after voting takes that ballot out of the count', async () => 
     ballotCount: 2,
     closedBy: 'everyone',
   });
+});
+
+test('a ballot cast after "Not going" stands, however late that answer is acted on', async () => {
+  const vote = await voteOn(first, japanese);
+  const rsvp = { ...first.date, userId: priya.uid, answer: 'notGoing' };
+  const params = { groupId: vote.key.groupId, rsvpId: rsvpIdOf(rsvp) };
+  await server.db.rsvps(params.groupId).doc(params.rsvpId).set(rsvp);
+  await vote.cast(priya, vote.yesTo(0));
+  await server.fire('copyRsvp', params);
+
+  expect((await first.dinner()).rsvps).toEqual({ [priya.uid]: 'notGoing' });
+  expect(await vote.stored.ballots()).toMatchObject([vote.yesTo(0)]);
 });
 
 test('a date that nobody is going to has no vote', async () => {

@@ -39,7 +39,7 @@ export async function followRsvp(
   tx: Transaction,
   group: Group,
   dinner: Dinner,
-  userId: string,
+  { userId, answeredAt }: { userId: string; answeredAt: number },
 ) {
   const { db } = server;
   const vote = recordsOf(await tx.get(openVotesOf(server, group.id))).find(
@@ -56,7 +56,10 @@ export async function followRsvp(
 
   const castAt = ballot.data()?.castAt;
   if (dinner.rsvps[userId] === 'notGoing') {
-    sitOut(server, tx, vote, userId, castAt && castAt + 1);
+    // This may run late, and a ballot cast since the answer is their last word.
+    if ((ballot.data()?.submittedAt ?? 0) <= answeredAt) {
+      sitOut(server, tx, vote, userId, castAt && castAt + 1);
+    }
   } else if (castAt === NEVER_CAST) {
     tx.delete(ballot.ref);
   }

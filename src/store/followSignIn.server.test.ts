@@ -78,3 +78,23 @@ test('a phone whose storage is full still signs in', async () => {
   await start();
   expect(session.store.getState().session.userId).toBe(maya.uid);
 });
+
+test('an outbox that cannot be read at one start is still there at the next', async () => {
+  async function unsentAfterRun(storage, action?) {
+    const run = await openSession({ ...services, storage }, maya.uid);
+    run.store.dispatch(action ?? { type: 'nothing' });
+    await run.close();
+    return run.store.getState().outbox.items;
+  }
+  const queued = await unsentAfterRun(
+    services.storage,
+    queueMessage('crew', 'Unsent'),
+  );
+  await unsentAfterRun({
+    ...services.storage,
+    getItem: () => Promise.reject(new Error('Busy')),
+  });
+
+  expect(queued).toHaveLength(1);
+  expect(await unsentAfterRun(services.storage)).toEqual(queued);
+});

@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import type { Reducer } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer } from 'redux-persist';
 import type { z } from 'zod';
@@ -26,6 +27,27 @@ export const storageKey = (
   userId: string | null,
 ) => (per === 'device' ? `device/${name}` : `account/${userId}/${name}`);
 
+/** redux-persist takes a failed read for an empty one, and would write over what it could not read. */
+function writingOnlyWhatWasRead(storage: KeyValueStorage): KeyValueStorage {
+  let wasRead = false;
+  return {
+    async getItem(key) {
+      const stored = await retry(() => storage.getItem(key), {
+        retries: 3,
+        delay: 100,
+      });
+      wasRead = true;
+      return stored;
+    },
+    async setItem(key, value) {
+      if (wasRead) {
+        await storage.setItem(key, value);
+      }
+    },
+    removeItem: key => storage.removeItem(key),
+  };
+}
+
 export function keptReducer(
   reducer: Reducer,
   { schema, migrations = [], throttle }: Keeping,
@@ -36,7 +58,7 @@ export function keptReducer(
     {
       key,
       keyPrefix: '',
-      storage,
+      storage: writingOnlyWhatWasRead(storage),
       throttle,
       version: migrations.length,
       // Giving up on slow storage would start empty and then write that over an unsent ballot.
