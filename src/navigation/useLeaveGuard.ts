@@ -16,9 +16,6 @@ export function useLeaveGuard(hasChanges: boolean) {
   );
 
   return {
-    release() {
-      isReleased.current = true;
-    },
     leave(exit: () => void) {
       // A slow save can outlast its screen, and `exit` would then close or replace another.
       if (navigation.isFocused()) {

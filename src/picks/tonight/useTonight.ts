@@ -3,7 +3,7 @@ import { HOUR, roundCenter } from '../../../domain';
 import { useSearchCenter } from '../../location';
 import { useAnswer, useNow } from '../../store';
 import { useMyTastes } from '../useMyTastes';
-import { tonightAt } from './tonightAt';
+import { tonightAt } from '../../time/mealTimes';
 
 export function useTonight() {
   const where = useSearchCenter();

@@ -16,8 +16,8 @@ import { toast } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useAction, useNow, useRequest, useUserId } from '../../store';
-import { suggestMealTime } from '../../votes/start/mealTime';
 import type { PlanRoutes } from '../routes';
+import { suggestMealTime } from '../../time/mealTimes';
 
 /** A series is shown at its next date. */
 const fieldsOf = (plan: Plan, now: number): PlanFields => ({
@@ -59,8 +59,7 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
       placeId,
     };
     if (!(await creating.run(made)).problem) {
-      guard.release();
-      navigation.replace('Plan', { groupId, eventId });
+      guard.leave(() => navigation.replace('Plan', { groupId, eventId }));
     }
   }
 
@@ -77,13 +76,12 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
     ) {
       return;
     }
-    guard.release();
     toast('Plan saved');
-    if (dirtyFields.startsAt || dirtyFields.repeat) {
-      navigation.popTo('Plan', date);
-    } else {
-      navigation.goBack();
-    }
+    guard.leave(() =>
+      dirtyFields.startsAt || dirtyFields.repeat
+        ? navigation.popTo('Plan', date)
+        : navigation.goBack(),
+    );
   }
 
   const save = form.handleSubmit(fields =>

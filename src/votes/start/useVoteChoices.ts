@@ -3,14 +3,16 @@ import {
   type Filter,
   type Group,
   groupPresets,
+  mealTimeProblem,
   needsMealTime,
+  refusals,
   scheduleVote,
   type VoteMode,
 } from '../../../domain';
 import { useNow } from '../../store';
-import { mealTimeWarning, suggestMealTime } from './mealTime';
 import type { HeadStart } from './routes';
 import { LENGTHS, lengthsWithin, suggestLength } from './voteLengths';
+import { suggestMealTime } from '../../time/mealTimes';
 
 const USUAL_MINUTES = 30;
 
@@ -70,8 +72,10 @@ export function useVoteChoices(group: Group, headStart: HeadStart) {
       })),
     changeMinutes: (minutes: number) =>
       change({ minutes, mealAt: mealTimeFor(minutes) }),
-    problemWithMealAt: (mealAt: number | undefined) =>
-      mealTimeWarning({ minutes: choices.minutes, mealAt }, now),
+    problemWithMealAt(mealAt: number | undefined) {
+      const reason = mealTimeProblem({ minutes: choices.minutes, mealAt }, now);
+      return reason && refusals[reason];
+    },
     reset: () =>
       setChoices({
         ...timing,

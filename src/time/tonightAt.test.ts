@@ -1,4 +1,4 @@
-import { tonightAt } from './tonightAt';
+import { tonightAt } from './mealTimes';
 
 const at = (hour, minute = 0) => new Date(2027, 0, 8, hour, minute).getTime();
 

@@ -1,4 +1,4 @@
-import { suggestMealTime } from './mealTime';
+import { suggestMealTime } from './mealTimes';
 
 const at = (day, hour, minute = 0) =>
   new Date(2027, 0, day, hour, minute).getTime();
