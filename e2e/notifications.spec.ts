@@ -23,7 +23,7 @@ const expectTokens = (server, { uid }, count) =>
     .poll(async () => (await server.db.deviceTokens(uid).get()).size)
     .toBe(count);
 
-test('a nudge reaches whoever has not voted, who says yes on the notification and taps through to the ballot', async ({
+test('a nudge reaches whoever has not voted, who says yes on the notification and taps through to the ballot @stack', async ({
   server,
   openPhone,
 }) => {

@@ -24,7 +24,7 @@ const device = deviceServices(stackAddress.linkOrigin);
 const services: Services = {
   ...device,
   backend: emulatedBackend('phone', stackAddress, keychainPersistence),
-  push: { ...device.push, ...createPushVendor(controls, device.device) },
+  push: { ...device.push, ...createPushVendor(device.device) },
   identity: createIdentity(controls),
   billing: createBilling(controls, device.storage),
   RadiusMap: mapboxPublicToken

@@ -8,7 +8,6 @@ import type { Controls } from './controls';
 
 /** The vendor's half: a token for the phone, and the pushes that the stack's relay holds for it. */
 export function createPushVendor(
-  controls: Controls,
   device: ThisDevice,
 ): Pick<Push, 'getToken' | 'onMessage'> {
   const readToken = async () => `push-${(await device.describe()).id}`;
@@ -18,7 +17,7 @@ export function createPushVendor(
   return {
     async getToken() {
       const token = await readToken();
-      controls.record('registered for push', token);
+      console.info(`This phone’s push token is ${token}`);
       return token;
     },
     onMessage(listener) {

@@ -42,7 +42,7 @@ export function browserServices(
     surfaces,
     push: {
       ...createPushPermission(controls, storage),
-      ...createPushVendor(controls, device),
+      ...createPushVendor(device),
     },
     tray: createTray(controls, surfaces),
   };
