@@ -16,7 +16,8 @@ interface Props {
 }
 
 export function Turnout({ vote, group, awaitedIds, isOver }: Props) {
-  const isNarrow = useWindowDimensions().width < FITS_ALL_FACES;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FITS_ALL_FACES;
   const me = { id: useUserId(), called: 'you' };
   const voters = difference(vote.memberIds, awaitedIds).map(id =>
     personIn(group, id),
