@@ -2,8 +2,8 @@ import { initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
   initializeAuth,
-  type Persistence,
   signInWithCustomToken,
+  type Persistence,
 } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';

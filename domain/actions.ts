@@ -1,21 +1,21 @@
-import { type VisitReplies, visitRequests } from './visits/requests';
-import { type SafetyReplies, safetyRequests } from './safety/requests';
-import { type PremiumReplies, premiumRequests } from './premium/requests';
-import { type PollReplies, pollRequests } from './polls/requests';
-import { type PlanReplies, planRequests } from './plans/requests';
-import { type PickReplies, pickRequests } from './picks/requests';
-import {
-  type NotificationReplies,
-  notificationRequests,
-} from './notifications/requests';
-import { type GlanceReplies, glanceRequests } from './glance/requests';
-import { type BillReplies, billRequests } from './bills/requests';
 import { z } from 'zod';
-import { type AccountReplies, accountRequests } from './accounts/requests';
+import { accountRequests, type AccountReplies } from './accounts/requests';
+import { billRequests, type BillReplies } from './bills/requests';
 import type { Done } from './core';
-import { type GroupReplies, groupRequests } from './groups/requests';
-import { type PlaceReplies, placeRequests } from './places/requests';
-import { type VoteReplies, voteRequests } from './votes/requests';
+import { glanceRequests, type GlanceReplies } from './glance/requests';
+import { groupRequests, type GroupReplies } from './groups/requests';
+import {
+  notificationRequests,
+  type NotificationReplies,
+} from './notifications/requests';
+import { pickRequests, type PickReplies } from './picks/requests';
+import { placeRequests, type PlaceReplies } from './places/requests';
+import { planRequests, type PlanReplies } from './plans/requests';
+import { pollRequests, type PollReplies } from './polls/requests';
+import { premiumRequests, type PremiumReplies } from './premium/requests';
+import { safetyRequests, type SafetyReplies } from './safety/requests';
+import { visitRequests, type VisitReplies } from './visits/requests';
+import { voteRequests, type VoteReplies } from './votes/requests';
 
 /** Everything the app can ask of the server. Forms and functions check with the same schema. */
 export const requests = {

@@ -1,13 +1,13 @@
-import { visitRefusals } from './visits/requests';
-import { safetyRefusals } from './safety/requests';
-import { premiumRefusals } from './premium/requests';
-import { pollRefusals } from './polls/requests';
-import { planRefusals } from './plans/requests';
-import { chatRefusals } from './chat/refusals';
-import { billRefusals } from './bills/requests';
 import { accountRefusals } from './accounts/requests';
+import { billRefusals } from './bills/requests';
+import { chatRefusals } from './chat/refusals';
 import { groupRefusals } from './groups/requests';
 import { placeRefusals } from './places/requests';
+import { planRefusals } from './plans/requests';
+import { pollRefusals } from './polls/requests';
+import { premiumRefusals } from './premium/requests';
+import { safetyRefusals } from './safety/requests';
+import { visitRefusals } from './visits/requests';
 import { voteRefusals } from './votes/requests';
 
 /** Every reason for saying no, in the words that people read. */

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { button, heading } from './steps/controls';
 import {
   drag,
   enterVote,
@@ -10,7 +10,7 @@ import {
   voteAmong,
   words,
 } from './steps/voting';
-import { button, heading } from './steps/controls';
+import { expect, expectAccessible, test } from './support';
 
 test('acceptance 4: the place that all three swipe yes to wins', async ({
   server,

@@ -7,11 +7,11 @@ import {
   startSplitFromChat,
   tableOfThree,
 } from './steps/bills';
+import { checkbox, choose, field, heading, tap } from './steps/controls';
 import { groupRow } from './steps/groups';
 import { subscribe } from './steps/premium';
-import { expect, expectAccessible, test } from './support';
 import { enterResult, voteAmong, words } from './steps/voting';
-import { checkbox, choose, field, heading, tap } from './steps/controls';
+import { expect, expectAccessible, test } from './support';
 
 test('acceptance 7: 100.00 with a 10% tip among three is 36.68, 36.66 and 36.66', async ({
   server,

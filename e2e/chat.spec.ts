@@ -13,9 +13,9 @@ import {
   openChat,
   say,
 } from './steps/chat';
+import { tap } from './steps/controls';
 import { groupRow, memberRows } from './steps/groups';
 import { expect, expectAccessible, test } from './support';
-import { tap } from './steps/controls';
 
 const storedOn = page => page.evaluate(() => JSON.stringify(sessionStorage));
 

@@ -1,6 +1,6 @@
+import { voteAmong } from './steps/voting';
 import { expect, test } from './support';
 import { measureDrags } from './support/dragCost';
-import { voteAmong } from './steps/voting';
 
 test('a dragged card renders nothing until it is released, and the next photo is already loaded', async ({
   server,

@@ -3,8 +3,8 @@ import { appLinkTo } from '../domain';
 import { passFor } from '../functions/glance/testing/passFor';
 import { fetchGlance, sendAnswer } from '../src/api/glance';
 import { askToSignOut } from './steps/signIn';
-import { expect, test } from './support';
 import { standings, topCard, voteAmong, words } from './steps/voting';
+import { expect, test } from './support';
 
 const passOn = (page: Page) =>
   page.evaluate(() => window.phone.surfaces.readPass());

@@ -1,4 +1,5 @@
 import { openVoteIn } from '../functions/votes/testing/openVote';
+import { tap } from './steps/controls';
 import {
   chooseGroupOption,
   expectGroupOpen,
@@ -8,7 +9,6 @@ import {
   openMembers,
 } from './steps/groups';
 import { expect, test } from './support';
-import { tap } from './steps/controls';
 
 let maya, jonas, priya, group;
 test.beforeEach(async ({ server }) => {

@@ -1,4 +1,5 @@
 import { inviteAppLink, inviteLink } from '../domain';
+import { tap } from './steps/controls';
 import {
   codeField,
   expectGroupOpen,
@@ -7,7 +8,6 @@ import {
 } from './steps/groups';
 import { continueToStep } from './steps/signIn';
 import { expect, expectAccessible, test } from './support';
-import { tap } from './steps/controls';
 
 let maya, jonas, group, link;
 test.beforeEach(async ({ server }) => {

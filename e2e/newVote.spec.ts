@@ -6,7 +6,7 @@ import {
   MINUTE,
   roundCenter,
 } from '../domain';
-import { expect, expectAccessible, test } from './support';
+import { button, checkbox, radio, sheet } from './steps/controls';
 import {
   addMatch,
   hungryCrew,
@@ -15,7 +15,7 @@ import {
   runningVote,
   search,
 } from './steps/newVote';
-import { button, checkbox, radio, sheet } from './steps/controls';
+import { expect, expectAccessible, test } from './support';
 
 test('acceptance 3: with fast food set to only, every card is fast food', async ({
   server,

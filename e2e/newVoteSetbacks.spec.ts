@@ -1,5 +1,5 @@
 import { openVoteIn } from '../functions/votes/testing/openVote';
-import { expect, test } from './support';
+import { button, radio } from './steps/controls';
 import {
   addOwnPlace,
   hungryCrew,
@@ -7,7 +7,7 @@ import {
   openNewVote,
   runningVote,
 } from './steps/newVote';
-import { button, radio } from './steps/controls';
+import { expect, test } from './support';
 
 const NO_MATCH = { name: 'No places match—loosen filters' };
 

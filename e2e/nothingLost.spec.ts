@@ -1,5 +1,5 @@
 import { HOUR, SECOND } from '../domain';
-import { expect, test } from './support';
+import { button, heading } from './steps/controls';
 import {
   enterResult,
   enterVote,
@@ -10,7 +10,7 @@ import {
   voteAmong,
   words,
 } from './steps/voting';
-import { button, heading } from './steps/controls';
+import { expect, test } from './support';
 
 test('acceptance 6: a ballot submitted after the deadline gets "Vote closed" and is not stored', async ({
   server,

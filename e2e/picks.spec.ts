@@ -1,8 +1,8 @@
 import { grantPremium } from '../dev/testing/premium';
+import { button, tab } from './steps/controls';
+import { runningVote, search } from './steps/newVote';
 import { crewWithTastes, pickCards, pickNames } from './steps/picks';
 import { expect, expectAccessible, test } from './support';
-import { runningVote, search } from './steps/newVote';
-import { button, tab } from './steps/controls';
 
 test.use({ ownServer: true });
 

@@ -1,4 +1,6 @@
 import { storeReviews } from '../functions/reviews/testing/storeReviews';
+import { button, checkbox, radio } from './steps/controls';
+import { hungryCrew, openNewVote, runningVote, search } from './steps/newVote';
 import {
   giveFavourites,
   openPlace,
@@ -7,10 +9,8 @@ import {
   reviewText,
   wellKnownPlaces,
 } from './steps/places';
-import { expect, expectAccessible, test } from './support';
-import { hungryCrew, openNewVote, runningVote, search } from './steps/newVote';
 import { words } from './steps/voting';
-import { button, checkbox, radio } from './steps/controls';
+import { expect, expectAccessible, test } from './support';
 
 // Reviews are public, so these keep theirs from other journeys.
 test.use({ ownServer: true });

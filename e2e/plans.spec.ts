@@ -1,16 +1,16 @@
 import moment from 'moment';
 import { makePlan } from '../functions/plans/testing/makePlan';
 import { openVoteIn } from '../functions/votes/testing/openVote';
+import { radio, tap } from './steps/controls';
+import { addMatch, hungryCrew, runningVote, search } from './steps/newVote';
 import {
   choosePlanOption,
   dateRows,
   openPlans,
   titleField,
 } from './steps/plans';
-import { expect, expectAccessible, test } from './support';
-import { addMatch, hungryCrew, runningVote, search } from './steps/newVote';
 import { enterVote, expectWinner, tapThrough, words } from './steps/voting';
-import { radio, tap } from './steps/controls';
+import { expect, expectAccessible, test } from './support';
 
 test('acceptance 8: a monthly plan on 31 January next meets on the last day of February', async ({
   server,

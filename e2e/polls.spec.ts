@@ -2,10 +2,10 @@ import { postPoll } from '../dev/testing/polls';
 import { grantPremium } from '../dev/testing/premium';
 import { followUpIdOf } from '../domain';
 import { openChat } from './steps/chat';
+import { button, choose, field, radio, tap } from './steps/controls';
+import { hungryCrew, runningVote } from './steps/newVote';
 import { startPoll } from './steps/premium';
 import { expect, expectAccessible, test } from './support';
-import { hungryCrew, runningVote } from './steps/newVote';
-import { button, choose, field, radio, tap } from './steps/controls';
 
 test('acceptance 11: a closed poll’s winner card opens New vote for the group', async ({
   server,

@@ -1,9 +1,9 @@
 import { fakeReceipt, newSubscription } from '../dev/standIns/receipts';
 import { openChat } from './steps/chat';
+import { choose, field, tap } from './steps/controls';
 import { expectGroupOpen, groupRow, nameField } from './steps/groups';
 import { paywall, startPoll, subscribe } from './steps/premium';
 import { expect, expectAccessible, test } from './support';
-import { choose, field, tap } from './steps/controls';
 
 const openProfile = page => page.getByRole('tab', { name: 'Profile' }).click();
 const premiumRow = page => page.getByRole('button', { name: /^Premium, / });

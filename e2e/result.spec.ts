@@ -1,5 +1,5 @@
 import { directionsUrl } from '../domain';
-import { expect, expectAccessible, test } from './support';
+import { button, heading } from './steps/controls';
 import {
   confirm,
   enterResult,
@@ -9,7 +9,7 @@ import {
   voteAmong,
   words,
 } from './steps/voting';
-import { button, heading } from './steps/controls';
+import { expect, expectAccessible, test } from './support';
 
 test('acceptance 5: Settle It draws one of two places tied on score and rating, and every phone shows that draw once', async ({
   server,

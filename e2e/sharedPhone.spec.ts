@@ -4,8 +4,8 @@ import {
   button,
   leaveBallotUnsent,
 } from './steps/signIn';
-import { expect, test } from './support';
 import { enterVote, GROUP_NAME, topCard, voteAmong } from './steps/voting';
+import { expect, test } from './support';
 
 test('a second person on the same phone sees and sends nothing of the first’s', async ({
   server,

@@ -1,10 +1,10 @@
 import { HOUR, MINUTE } from '../domain';
 import { tableAt, totalsOf } from '../functions/visits/testing/dinnerTable';
 import { openVoteIn } from '../functions/votes/testing/openVote';
+import { button, radio, sheet } from './steps/controls';
+import { hungryCrew, runningVote, townPlaces } from './steps/newVote';
 import { costField, openHistory, openMemory, pastDinner } from './steps/visits';
 import { expect, expectAccessible, test } from './support';
-import { hungryCrew, runningVote, townPlaces } from './steps/newVote';
-import { button, radio, sheet } from './steps/controls';
 
 async function decideDinner(server, group, starter) {
   const { key, stored } = await openVoteIn(server, group.id, starter, {

@@ -1,12 +1,12 @@
 import { openVoteIn } from '../functions/votes/testing/openVote';
-import { expect, test } from './support';
+import { button } from './steps/controls';
 import {
   addPastWinners,
   hungryCrew,
   openGroup,
   townPlaces,
 } from './steps/newVote';
-import { button } from './steps/controls';
+import { expect, test } from './support';
 
 test('Home follows an open vote’s turnout, and keeps its ballot for an offline start', async ({
   server,

@@ -2,10 +2,10 @@ import { once } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import {
-  type CallableRequest,
   HttpsError,
   onCall,
   onRequest,
+  type CallableRequest,
 } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { plainJson, recordFrom, Refusal } from '../domain';

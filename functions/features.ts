@@ -1,17 +1,17 @@
-import { visits } from './visits';
-import { safety } from './safety';
-import { reviews } from './reviews';
-import { premium } from './premium';
-import { polls } from './polls';
-import { plans } from './plans';
-import { picks } from './picks';
-import { notifications } from './notifications';
-import { glance } from './glance';
-import { bills } from './bills';
 import { accounts } from './accounts';
+import { bills } from './bills';
 import { defineAction, type Feature } from './core/feature';
+import { glance } from './glance';
 import { groups } from './groups';
+import { notifications } from './notifications';
+import { picks } from './picks';
 import { places } from './places';
+import { plans } from './plans';
+import { polls } from './polls';
+import { premium } from './premium';
+import { reviews } from './reviews';
+import { safety } from './safety';
+import { visits } from './visits';
 import { votes } from './votes';
 
 // Every answer carries the server's time, so this action has nothing to add.

@@ -1,10 +1,10 @@
-import { acceptNoReceipt } from './premium/services';
 import { initializeApp } from 'firebase-admin/app';
 import { logger, setGlobalOptions } from 'firebase-functions';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { smtpMailer } from './accounts/smtpMailer';
 import { createFunctions } from './createFunctions';
 import { createGoogleClient, googleOrigins } from './google/client';
+import { acceptNoReceipt } from './premium/services';
 
 const googleKey = defineSecret('GOOGLE_MAPS_API_KEY');
 const smtpUrl = defineSecret('SMTP_URL');

@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 import execa from 'execa';
 import { command, Obstacle } from '../dev/stack/command';
 import { inProject } from '../dev/stack/folders';
-import { type Bundle, findLeaks } from './findLeaks';
+import { findLeaks, type Bundle } from './findLeaks';
 import { prepareFunctionsBundle } from './functionsBundle';
 
 type Built = Promise<Bundle & { file: string }>;

@@ -1,4 +1,4 @@
-import { type ActionName, defaultFilters, type RequestOf } from '../../domain';
+import { defaultFilters, type ActionName, type RequestOf } from '../../domain';
 
 type Gate = 'anyone' | 'account' | 'member' | 'owner';
 

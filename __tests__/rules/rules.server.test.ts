@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { isEqual, isUndefined, mapValues, omitBy } from 'es-toolkit';
 import {
   deleteDoc,
@@ -7,7 +8,6 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
-import { readdirSync } from 'node:fs';
 import { collections } from '../../domain';
 import { actors, openWorld } from './testing/world';
 

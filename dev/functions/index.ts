@@ -2,9 +2,9 @@ import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/https';
 import { createFunctions } from '../../functions/createFunctions';
 import type { GoogleSettings } from '../../functions/google/client';
+import { outlastLockTimeouts } from './outlastLockTimeouts';
 import { sharedClock } from './sharedClock';
 import { stackServices } from './stackServices';
-import { outlastLockTimeouts } from './outlastLockTimeouts';
 
 const functions = createFunctions(() => {
   const stack: { clockFile: string; google: GoogleSettings } = JSON.parse(

@@ -1,10 +1,10 @@
-import { verifyFakeReceipt } from '../standIns/receipts';
 import { smtpMailer } from '../../functions/accounts/smtpMailer';
 import {
   createGoogleClient,
   type GoogleSettings,
 } from '../../functions/google/client';
 import { HOST, origins, ports } from '../addresses';
+import { verifyFakeReceipt } from '../standIns/receipts';
 import { sampleApps } from './sampleApps';
 import { sendToRelay } from './sendToRelay';
 

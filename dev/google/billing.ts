@@ -3,13 +3,24 @@ import { ApiError } from './errors';
 
 /** Google's tiers, cheapest first, with list prices in dollars per 1,000 requests. */
 const tiers = [
-  { name: 'IDs Only', search: 0, details: 0, fields: 'id name attributions photos' },
-  { name: 'Essentials', search: 32, details: 5, fields: 'location formattedAddress types' },
+  {
+    name: 'IDs Only',
+    search: 0,
+    details: 0,
+    fields: 'id name attributions photos',
+  },
+  {
+    name: 'Essentials',
+    search: 32,
+    details: 5,
+    fields: 'location formattedAddress types',
+  },
   {
     name: 'Pro',
     search: 32,
     details: 17,
-    fields: 'displayName businessStatus primaryType googleMapsUri utcOffsetMinutes timeZone',
+    fields:
+      'displayName businessStatus primaryType googleMapsUri utcOffsetMinutes timeZone',
   },
   {
     name: 'Enterprise',
@@ -34,8 +45,16 @@ export interface Charge {
   perThousand: number;
 }
 
-export const photoCharge: Charge = { kind: 'photos', sku: 'Place Photos', perThousand: 7 };
-export const geocodeCharge: Charge = { kind: 'geocodes', sku: 'Geocoding', perThousand: 5 };
+export const photoCharge: Charge = {
+  kind: 'photos',
+  sku: 'Place Photos',
+  perThousand: 7,
+};
+export const geocodeCharge: Charge = {
+  kind: 'geocodes',
+  sku: 'Geocoding',
+  perThousand: 5,
+};
 
 /** The dearest field in the mask sets the price. */
 export function chargeFor(

@@ -34,4 +34,6 @@ export const foodTypes = [
 ];
 
 export const foodTypeNamed = (word: string) =>
-  [`${word}_restaurant`, `${word}_shop`, word].find(type => foodTypes.includes(type));
+  [`${word}_restaurant`, `${word}_shop`, word].find(type =>
+    foodTypes.includes(type),
+  );

@@ -1,9 +1,9 @@
 import { memoize, sortBy } from 'es-toolkit';
 import { distanceKm, hasAnyType, isOpenAt, type Point } from '../../domain';
 import {
+  priceLevelNames,
   type Area,
   type NearbyRequest,
-  priceLevelNames,
   type TextRequest,
 } from './searchRequests';
 import type { Listing } from './towns/town';
@@ -88,7 +88,8 @@ export function matchNearby(world: World, request: NearbyRequest) {
 }
 
 export function matchText(world: World, request: TextRequest) {
-  const { includedType, locationRestriction, locationBias, priceLevels } = request;
+  const { includedType, locationRestriction, locationBias, priceLevels } =
+    request;
   const area = locationRestriction ?? locationBias;
   const center = area ? centerOf(area) : world.town.center;
   const query = plainWords(request.textQuery).map(word =>

@@ -37,7 +37,10 @@ export function photoRoutes({ town, album, conditions }: World) {
       const { placeId, ref } = request.params;
       const picture = pictureAt(request.params);
       if (!picture) {
-        throw new ApiError(400, 'The photo resource in the request is invalid.');
+        throw new ApiError(
+          400,
+          'The photo resource in the request is invalid.',
+        );
       }
       conditions.charges.push(photoCharge);
       const photoUri = `http://${request.host}/images/${placeId}/${ref}`;

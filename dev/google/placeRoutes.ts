@@ -4,7 +4,7 @@ import { hashOf } from '../../functions/core/secrets';
 import { chargeFor } from './billing';
 import { ApiError } from './errors';
 import { matchNearby, matchText } from './matching';
-import { nearbyRequest, type TextRequest, textRequest } from './searchRequests';
+import { nearbyRequest, textRequest, type TextRequest } from './searchRequests';
 import { readMask, wirePlace, wirePlaces } from './wirePlace';
 import type { World } from './world';
 

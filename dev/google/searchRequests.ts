@@ -2,9 +2,12 @@ import { intersection } from 'es-toolkit';
 import { z } from 'zod';
 import { foodTypes } from './foodTypes';
 
-export const priceLevelNames = ['INEXPENSIVE', 'MODERATE', 'EXPENSIVE', 'VERY_EXPENSIVE'].map(
-  level => `PRICE_LEVEL_${level}`,
-);
+export const priceLevelNames = [
+  'INEXPENSIVE',
+  'MODERATE',
+  'EXPENSIVE',
+  'VERY_EXPENSIVE',
+].map(level => `PRICE_LEVEL_${level}`);
 
 const point = z
   .strictObject({
@@ -14,7 +17,10 @@ const point = z
   .transform(({ latitude, longitude }) => ({ lat: latitude, lng: longitude }));
 
 const circle = z.strictObject({
-  circle: z.strictObject({ center: point, radius: z.number().min(0).max(50_000) }),
+  circle: z.strictObject({
+    center: point,
+    radius: z.number().min(0).max(50_000),
+  }),
 });
 
 const rectangle = z.strictObject({
@@ -44,7 +50,8 @@ export const nearbyRequest = z
   .refine(
     request =>
       intersection(request.includedTypes, request.excludedTypes).length === 0 &&
-      intersection(request.includedPrimaryTypes, request.excludedPrimaryTypes).length === 0,
+      intersection(request.includedPrimaryTypes, request.excludedPrimaryTypes)
+        .length === 0,
     'A type is both included and excluded.',
   );
 

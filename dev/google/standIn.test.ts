@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { startGoogleStandIn } from '.';
 import { HOUR, pickBallot } from '../../domain';
 import {
   aWish,
@@ -6,7 +7,6 @@ import {
   fridayAtSeven,
   period,
 } from '../../domain/places/testing/samplePlaces';
-import { startGoogleStandIn } from '.';
 import { periodsFromOsm } from './towns/osmHours';
 
 const circle = (radius = 2000) => ({

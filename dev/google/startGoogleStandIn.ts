@@ -1,5 +1,5 @@
 import cors from 'cors';
-import express, { type RequestHandler, Router } from 'express';
+import express, { Router, type RequestHandler } from 'express';
 import { serve } from '../stack/serve';
 import { emptyAlbum, readAlbum } from './album';
 import { usageOf } from './billing';

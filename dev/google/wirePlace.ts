@@ -19,7 +19,10 @@ export function readMask(request: Request, prefix = '', others: string[] = []) {
   const paths = mask === '*' ? known : mask.split(',');
   const unknown = paths.find(path => !known.includes(path));
   if (unknown !== undefined) {
-    throw new ApiError(400, `Cannot find matching fields for path '${unknown}'.`);
+    throw new ApiError(
+      400,
+      `Cannot find matching fields for path '${unknown}'.`,
+    );
   }
   return {
     paths,
@@ -74,5 +77,8 @@ export function wirePlace(
   return conditions.fault === 'sparse' ? pick(masked, sparseFields) : masked;
 }
 
-export const wirePlaces = (world: World, listings: Listing[], fields: string[]) =>
-  unlessEmpty(listings.map(listing => wirePlace(world, listing, fields)));
+export const wirePlaces = (
+  world: World,
+  listings: Listing[],
+  fields: string[],
+) => unlessEmpty(listings.map(listing => wirePlace(world, listing, fields)));

@@ -1,5 +1,5 @@
-import type { Conditions } from './controls';
 import type { Album } from './album';
+import type { Conditions } from './controls';
 import type { Town } from './towns/town';
 
 export const STAND_IN_KEY = 'stand-in-google-key';

@@ -1,4 +1,3 @@
-import { createBilling } from '../standIns/billing';
 import { AppRegistry, DevSettings } from 'react-native';
 import App from '../../App';
 import { name } from '../../app.json';
@@ -11,6 +10,7 @@ import { createRadiusMap } from '../../src/services/native/RadiusMap';
 import { stackAddress } from '../addresses';
 import { emulatedBackend, signInAs } from '../emulatedBackend';
 import { logins } from '../seed/logins';
+import { createBilling } from '../standIns/billing';
 import { createControls } from '../standIns/controls';
 import { createIdentity } from '../standIns/identity';
 import { createPushVendor } from '../standIns/push';

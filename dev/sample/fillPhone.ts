@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import { pick } from 'es-toolkit';
 import { HOUR } from '../../domain';
 import { messagesFeed } from '../../src/api/chat';
-import { type Feed, keyOf } from '../../src/api/feeds';
+import { keyOf, type Feed } from '../../src/api/feeds';
 import { myGroupsFeed } from '../../src/api/groups';
 import { plansFeed } from '../../src/api/plans';
 import { deckFeed, myOpenVotesFeed } from '../../src/api/votes';

@@ -2,10 +2,10 @@ import assert from 'node:assert';
 import {
   DAY,
   MINUTE,
-  type Plan,
   planDayAt,
-  type Tastes,
   visitIdOf,
+  type Plan,
+  type Tastes,
 } from '../../domain';
 import { splitAmong } from '../../functions/bills/testing/splitAmong';
 import { passFor } from '../../functions/glance/testing/passFor';

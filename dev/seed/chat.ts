@@ -1,4 +1,4 @@
-import { type Group, MINUTE } from '../../domain';
+import { MINUTE, type Group } from '../../domain';
 import type { TestPerson } from '../testing/people';
 import { storeMessages } from '../testing/storeMessages';
 import type { Cast } from './cast';

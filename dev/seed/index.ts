@@ -1,17 +1,17 @@
-import { seedPlaces } from './places';
-import { seedPicks } from './picks';
-import { seedVisits } from './visits';
-import { seedPremium } from './premium';
-import { seedPlans } from './plans';
-import { seedBills } from './bills';
-import { seedPolls } from './polls';
-import { seedChat } from './chat';
 import type { Point } from '../../domain';
 import type { GoogleSettings } from '../../functions/google/client';
 import { origins, stackAddress } from '../addresses';
 import { stackServices } from '../functions/stackServices';
 import { openServer } from '../testing/openServer';
-import { type Cast, seedCast } from './cast';
+import { seedBills } from './bills';
+import { seedCast, type Cast } from './cast';
+import { seedChat } from './chat';
+import { seedPicks } from './picks';
+import { seedPlaces } from './places';
+import { seedPlans } from './plans';
+import { seedPolls } from './polls';
+import { seedPremium } from './premium';
+import { seedVisits } from './visits';
 import { seedVotes } from './votes';
 
 const parts: ((cast: Cast) => Promise<void>)[] = [

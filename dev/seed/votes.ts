@@ -1,10 +1,10 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { partition } from 'es-toolkit';
+import { Timestamp } from 'firebase-admin/firestore';
 import {
   defaultFilters,
+  MINUTE,
   type Filter,
   type Group,
-  MINUTE,
   type VoteKey,
   type VoteMode,
 } from '../../domain';

@@ -1,5 +1,5 @@
 import { countBy, isEqual, sumBy, xor } from 'es-toolkit';
-import { type Group, hasOpened, plannedDinnerId } from '../../domain';
+import { hasOpened, plannedDinnerId, type Group } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
 import type { Server } from '../../functions/core/server';
 import { auditVotes } from './auditVotes';

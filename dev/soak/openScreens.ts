@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { myOpenSplitsFeed } from '../../src/api/bills';
 import { messagesFeed } from '../../src/api/chat';
-import { type Feed, keyOf } from '../../src/api/feeds';
+import { keyOf, type Feed } from '../../src/api/feeds';
 import { myGroupsFeed } from '../../src/api/groups';
 import { myOpenVotesFeed } from '../../src/api/votes';
 import type { AppStore } from '../../src/store/createStore';

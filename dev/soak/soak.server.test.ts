@@ -1,6 +1,6 @@
+import { soak } from '.';
 import { MINUTE, SECOND } from '../../domain';
 import { startTestServer } from '../testing';
-import { soak } from '.';
 
 let server;
 beforeAll(async () => {

@@ -3,7 +3,7 @@ import { delay, retry } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import type { ActionName, RequestOf } from '../../domain';
 import type { Feed } from '../../src/api/feeds';
-import { isPassing, type Problem, problemFrom } from '../../src/api/problems';
+import { isPassing, problemFrom, type Problem } from '../../src/api/problems';
 import type { Backend } from '../../src/services';
 import type { AppDispatch } from '../../src/store/createStore';
 import { groupForgotten } from '../../src/store/events';

@@ -4,7 +4,7 @@ import type { Dice } from '../google/towns/dice';
 import type { TestServer } from '../testing';
 import { grantGroupPremium } from '../testing/premium';
 import { createLedger } from './ledger';
-import { type SoakPhone, soakPhone } from './soakPhone';
+import { soakPhone, type SoakPhone } from './soakPhone';
 
 const PHONES = 20;
 

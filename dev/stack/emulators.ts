@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import execa from 'execa';
-import { HOST, type PortName, ports, PROJECT_ID } from '../addresses';
+import { HOST, ports, PROJECT_ID, type PortName } from '../addresses';
 import { atEnd, fail, Obstacle } from './command';
 import { inProject, inStack } from './folders';
 import { findFirebase, findJava, requireFreePorts } from './prerequisites';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import which from 'which';
-import { HOST, type PortName, ports } from '../addresses';
+import { HOST, ports, type PortName } from '../addresses';
 import { Obstacle } from './command';
 
 function findProgram(names: string[], whenMissing: string) {

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit';
-import { type CalendarEntry, onPlanClock } from '../../domain';
+import { onPlanClock, type CalendarEntry } from '../../domain';
 import type { Calendar } from '../../src/services/calendar';
 import type { Controls } from './controls';
 

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { type PushMessage, SECOND } from '../../domain';
+import { SECOND, type PushMessage } from '../../domain';
 import type { KeyValueStorage } from '../../src/services';
 import type { Push } from '../../src/services/push';
 import type { ThisDevice } from '../../src/services/surfaces';

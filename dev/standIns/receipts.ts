@@ -5,11 +5,11 @@ import { z } from 'zod';
 import {
   entitlementStatuses,
   idSchema,
-  type ProductId,
   productIds,
   productTerms,
-  type Statement,
   timeSchema,
+  type ProductId,
+  type Statement,
 } from '../../domain';
 import type { ReceiptVerifier } from '../../functions/premium/services';
 

@@ -1,4 +1,4 @@
-import { type Note, noteAfterAnswer } from '../../domain';
+import { noteAfterAnswer, type Note } from '../../domain';
 import type { DrawnSurfaces } from '../../src/glance/drawnSurfaces';
 import type { Tray } from '../../src/services/push';
 import type { Controls } from './controls';

@@ -1,6 +1,6 @@
-import { createCalendar } from '../standIns/calendar';
 import type { Backend, KeyValueStorage, Services } from '../../src/services';
 import { stackAddress } from '../addresses';
+import { createCalendar } from '../standIns/calendar';
 import { createConnection } from '../standIns/connection';
 import { createControls } from '../standIns/controls';
 import { createLinks } from '../standIns/links';

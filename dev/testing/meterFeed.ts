@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { isEqual, uniqBy, xorWith } from 'es-toolkit';
-import { type Feed, listenTo } from '../../src/api/feeds';
+import { listenTo, type Feed } from '../../src/api/feeds';
 import type { Backend } from '../../src/services';
 
 const recordsIn = (data: unknown) => [data ?? []].flat() as { id: string }[];

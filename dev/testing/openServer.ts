@@ -1,4 +1,3 @@
-import { verifyFakeReceipt } from '../standIns/receipts';
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -10,11 +9,12 @@ import {
 import { sweep } from '../../functions/core/sweep';
 import { chores, triggers } from '../../functions/features';
 import { emulatorEnv, PROJECT_ID, type ServerAddress } from '../addresses';
+import { outlastLockTimeouts } from '../functions/outlastLockTimeouts';
 import { sampleApps } from '../functions/sampleApps';
+import { verifyFakeReceipt } from '../standIns/receipts';
 import { createClock } from './clock';
 import { createGroupOf } from './groups';
 import { createPeople } from './people';
-import { outlastLockTimeouts } from '../functions/outlastLockTimeouts';
 
 const openProject = (projectId: string) =>
   initializeApp({ projectId }, randomUUID());

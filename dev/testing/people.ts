@@ -3,10 +3,10 @@ import { once } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import {
+  SECOND,
   type ActionName,
   type ReplyOf,
   type RequestOf,
-  SECOND,
   type Tastes,
 } from '../../domain';
 import type { IncomingCall } from '../../functions/core/answerCall';

@@ -1,9 +1,9 @@
+import { eventually, headlessPhone, startTestServer } from '.';
 import { collections, HOUR } from '../../domain';
 import { callServer } from '../../src/api/callServer';
 import { problemFrom } from '../../src/api/problems';
 import { readRecord } from '../../src/api/records';
 import { openSession } from '../../src/store/openSession';
-import { eventually, headlessPhone, startTestServer } from '.';
 
 let server;
 beforeAll(async () => {

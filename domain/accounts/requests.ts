@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { type Done, idSchema } from '../core';
-import { type Face, providers } from './records';
+import { idSchema, type Done } from '../core';
+import { providers, type Face } from './records';
 import { emailSchema, SIGN_IN_LINK_MINUTES } from './signInLink';
 
 const mailedLinkSchema = z.object({

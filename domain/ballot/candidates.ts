@@ -6,7 +6,7 @@ import { kindOf } from '../places/kindOf';
 import { isTrading } from '../places/placeTypes';
 import type { Place } from '../places/records';
 import { conflictsWithNeeds } from './cautions';
-import { type Outing, passesFilters, widen } from './failedFilters';
+import { passesFilters, widen, type Outing } from './failedFilters';
 import { countNeeds } from './needs';
 
 export const BALLOT_SIZE = 10;

@@ -1,6 +1,6 @@
+import { omit } from 'es-toolkit';
 import type { Place } from '../places/records';
 import type { FilterName } from './filters';
-import { omit } from 'es-toolkit';
 
 export interface Caution {
   severity: 'warning' | 'conflict';

@@ -1,9 +1,9 @@
 import { upperFirst } from 'es-toolkit';
-import { hasAnyType, restaurants } from '../places/placeTypes';
 import { typesOfCuisine } from '../places/cuisines';
+import { hasAnyType, restaurants } from '../places/placeTypes';
 import type { Place } from '../places/records';
 import type { Caution } from './card';
-import { isDiet, type Need, type NeedCounts, needsIn } from './needs';
+import { isDiet, needsIn, type Need, type NeedCounts } from './needs';
 
 interface NeedTypes {
   /** The menu is built on what the person must avoid. */

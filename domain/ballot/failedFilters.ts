@@ -3,7 +3,7 @@ import { distanceKm } from '../places/geography';
 import { isOpenAt } from '../places/openingHours';
 import { isFastFood } from '../places/placeTypes';
 import type { Place, Point } from '../places/records';
-import { type Filter, type FilterName, filterNames } from './filters';
+import { filterNames, type Filter, type FilterName } from './filters';
 
 /** What, where and when a group wants to eat. */
 export interface Outing {

@@ -3,12 +3,12 @@ import { cuisinesOf } from '../places/cuisines';
 import { distanceKm } from '../places/geography';
 import { isTrading } from '../places/placeTypes';
 import type { Place } from '../places/records';
-import { failedFilters, type Outing, widen } from './failedFilters';
+import { failedFilters, widen, type Outing } from './failedFilters';
 import {
-  type Filter,
-  type FilterName,
   filterNames,
   RADIUS_KM,
+  type Filter,
+  type FilterName,
 } from './filters';
 
 type Changes = Record<FilterName, Partial<Filter>>;

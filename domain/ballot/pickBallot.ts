@@ -5,11 +5,11 @@ import type { Place } from '../places/records';
 import { appealOf } from './appeal';
 import {
   BALLOT_SIZE,
-  type BallotWish,
-  type Candidate,
   candidatesFor,
   measuredFrom,
   serveSameFood,
+  type BallotWish,
+  type Candidate,
 } from './candidates';
 import type { BallotCard } from './card';
 import { cautionsFor } from './cautions';

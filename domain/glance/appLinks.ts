@@ -2,7 +2,7 @@ import { compact, isEqual, kebabCase, zipObject } from 'es-toolkit';
 import { z } from 'zod';
 import { idSchema } from '../core';
 import { planKeySchema } from '../plans/records';
-import { type VoteKey, voteKeySchema } from '../votes/records';
+import { voteKeySchema, type VoteKey } from '../votes/records';
 
 /**
  * The screens that a link opens, by route name. Their parameters are text, and make

@@ -10,7 +10,7 @@ import { stillToVote } from '../votes/closing';
 import { cardsLeft, rankingIn } from '../votes/drafts';
 import type { Ballot, Draft, Vote } from '../votes/records';
 import { barLength, namesOf, scoreWords, whyItWon } from '../votes/resultWords';
-import { type Count, countVote } from '../votes/ties';
+import { countVote, type Count } from '../votes/ties';
 import { openDraft } from './answers';
 import { appLinkTo, votePath } from './appLinks';
 import type { Glance, GlanceCard } from './contract';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Done, idSchema, textSchema } from '../core';
+import { idSchema, textSchema, type Done } from '../core';
 import { devicePlatforms } from './records';
 
 export const glanceRequests = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Done, idSchema, textSchema } from '../core';
+import { idSchema, textSchema, type Done } from '../core';
 import { FREE_GROUP_LIMIT, GROUP_NAME_LIMIT, MEMBER_LIMIT } from './limits';
 import { groupTypes } from './records';
 

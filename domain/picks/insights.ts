@@ -1,6 +1,6 @@
 import { groupBy, meanBy, orderBy } from 'es-toolkit';
 import type { Dinner } from '../dinners/records';
-import { type Cuisine, cuisines } from '../places/cuisines';
+import { cuisines, type Cuisine } from '../places/cuisines';
 import type { Palate } from './learnPalate';
 
 /** Costs per person in one currency, in minor units. */

@@ -1,8 +1,8 @@
 import { meanBy, orderBy, sumBy } from 'es-toolkit';
 import type { Tastes } from '../accounts/records';
-import { type Cuisine, cuisines, cuisinesOf } from '../places/cuisines';
+import { cuisines, cuisinesOf, type Cuisine } from '../places/cuisines';
 import type { Place } from '../places/records';
-import { type DiningHistory, freshnessOf, opinionIn } from './history';
+import { freshnessOf, opinionIn, type DiningHistory } from './history';
 import { priceTraitsOf, traitsOf } from './lessonFrom';
 
 type Opinion = { liking: number; weight: number };

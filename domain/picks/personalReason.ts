@@ -1,5 +1,5 @@
 import { union } from 'es-toolkit';
-import { cuisineLabel, type Cuisine, servesCuisine } from '../places/cuisines';
+import { cuisineLabel, servesCuisine, type Cuisine } from '../places/cuisines';
 import type { Place } from '../places/records';
 import type { PastBallot, Trace } from './history';
 import type { KnownDiner, Palate } from './learnPalate';

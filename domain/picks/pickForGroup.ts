@@ -1,5 +1,5 @@
 import { maxBy, mean, orderBy, sumBy, uniqBy } from 'es-toolkit';
-import { type BallotWish, foodOf } from '../ballot/candidates';
+import { foodOf, type BallotWish } from '../ballot/candidates';
 import type { BallotCard } from '../ballot/card';
 import { cuisineLabel, cuisinesOf, servesAnyCuisine } from '../places/cuisines';
 import type { Place } from '../places/records';

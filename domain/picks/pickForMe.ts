@@ -1,10 +1,10 @@
 import { groupBy, orderBy } from 'es-toolkit';
-import { type BallotWish, foodOf } from '../ballot/candidates';
+import { foodOf, type BallotWish } from '../ballot/candidates';
 import type { BallotCard } from '../ballot/card';
 import { defaultFilters } from '../ballot/filters';
 import type { Point } from '../places/records';
 import { opinionIn } from './history';
-import { type KnownDiner, learnedTastes, learnPalate } from './learnPalate';
+import { learnedTastes, learnPalate, type KnownDiner } from './learnPalate';
 import { personalReason } from './personalReason';
 import { suitableCards } from './suitableCards';
 

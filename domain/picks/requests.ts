@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { tastesSchema } from '../accounts/records';
 import type { BallotCard } from '../ballot/card';
-import { type Done, idSchema, timeSchema } from '../core';
+import { idSchema, timeSchema, type Done } from '../core';
 import { pointSchema } from '../places/records';
-import type { GroupPicks } from './pickForGroup';
 import type { Insights } from './insights';
+import type { GroupPicks } from './pickForGroup';
 
 /** The tastes are part of the question, so a phone never shows an answer from before a new allergy. */
 const dinerSchema = z.object({ center: pointSchema, tastes: tastesSchema });

@@ -1,5 +1,5 @@
 import { appealOf } from '../ballot/appeal';
-import { type BallotWish, candidatesFor } from '../ballot/candidates';
+import { candidatesFor, type BallotWish } from '../ballot/candidates';
 import { cautionsFor, withoutConflicts } from '../ballot/cautions';
 import { countNeeds } from '../ballot/needs';
 import { reasonFor } from '../ballot/reasonFor';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../core';
-import { type Credit, type Place, type Point, pointSchema } from './records';
+import { pointSchema, type Credit, type Place, type Point } from './records';
 
 export const PLACES_PER_LOAD = 20;
 

@@ -1,10 +1,10 @@
 import { DINNER_LASTS, hasBegun, isDinnerOver } from '../dinners/attendance';
-import { type Dinner, newDinner } from '../dinners/records';
+import { newDinner, type Dinner } from '../dinners/records';
 import { occurrenceOn, occurrencesFrom, planDayAt } from './occurrences';
 import {
-  type Plan,
   planDayOf,
   plannedDinnerId,
+  type Plan,
   type Schedule,
 } from './records';
 

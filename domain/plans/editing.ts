@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { DAY, textSchema, timeSchema } from '../core';
 import type { Group } from '../groups/records';
 import { occurrenceOn, onPlanClock, planDayAt } from './occurrences';
-import { type Plan, repeats, type Schedule } from './records';
+import { repeats, type Plan, type Schedule } from './records';
 
 export const MAX_PLAN_TITLE = 60;
 

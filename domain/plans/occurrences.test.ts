@@ -1,6 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
-import { execFileSync } from 'node:child_process';
 import { DAY, HOUR } from '../core';
 import {
   occurrenceOn,

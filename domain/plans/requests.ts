@@ -1,4 +1,4 @@
-import { type Done, idSchema } from '../core';
+import { idSchema, type Done } from '../core';
 import { planDaySchema, planKeySchema } from './records';
 
 export const planRequests = {

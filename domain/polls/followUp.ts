@@ -1,5 +1,5 @@
 import { deburr, lowerCase, uniq, words } from 'es-toolkit';
-import { type Cuisine, cuisinesOf, typesOfCuisine } from '../places/cuisines';
+import { cuisinesOf, typesOfCuisine, type Cuisine } from '../places/cuisines';
 
 /** The id of the vote or plan that a poll leads to, so that a second tap finds what the first made. */
 export const followUpIdOf = (pollId: string) => `poll-${pollId}`;

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import { type Done, idSchema, textSchema } from '../core';
+import { idSchema, textSchema, type Done } from '../core';
 import { followUps } from './records';
 
 export const POLL_QUESTION_LIMIT = 120;

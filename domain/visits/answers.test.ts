@@ -1,4 +1,3 @@
-import { currencies } from '../bills';
 import {
   answerFormSchema,
   answersOf,
@@ -6,6 +5,7 @@ import {
   noAnswers,
   summariseTotals,
 } from '.';
+import { currencies } from '../bills';
 
 const read = (cost, currency = 'USD') =>
   answerFormSchema.safeParse({ busy: null, noise: null, cost, currency });

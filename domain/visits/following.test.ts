@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '../core';
 import { isQuestionDue, newVisit, presumedDiners, visitFollowing } from '.';
+import { DAY, HOUR } from '../core';
 import { sampleDinner } from './testing/sampleDinner';
 
 const mealAt = 19 * HOUR;

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '../core';
 import { hasBegun, whoIsComing } from '../dinners/attendance';
 import type { Dinner } from '../dinners/records';
 import { hasAnswers, noAnswers } from './answers';
-import { type Visit, visitIdOf } from './records';
+import { visitIdOf, type Visit } from './records';
 
 const QUESTION_DELAY = 2 * HOUR;
 const QUESTION_WAITS = 7 * DAY;

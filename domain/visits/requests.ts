@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Done, idSchema } from '../core';
+import { idSchema, type Done } from '../core';
 
 export const visitRequests = {
   /** "I went". */

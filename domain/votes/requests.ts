@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { BallotFailure } from '../ballot/card';
-import { type FilterName, filterSchema } from '../ballot/filters';
+import { filterSchema, type FilterName } from '../ballot/filters';
 import type { NeedCounts } from '../ballot/needs';
-import { type Done, idSchema, timeSchema } from '../core';
+import { idSchema, timeSchema, type Done } from '../core';
 import { pointSchema } from '../places/records';
 import { planDayOf, planDaySchema } from '../plans/records';
 import { voteKeySchema, voteModes } from './records';

@@ -4,8 +4,8 @@ import {
   countBallots,
   rankPlaces,
   scoreVote,
-  type Tally,
   tieBreakBetween,
+  type Tally,
 } from './scoring';
 
 const CANDIDATES_WITHOUT_BALLOTS = 3;

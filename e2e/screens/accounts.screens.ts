@@ -11,8 +11,8 @@ import {
   submitEmail,
   tab,
 } from '../steps/signIn';
-import { expect, shoot, test } from '../support';
 import { voteAmong } from '../steps/voting';
+import { expect, shoot, test } from '../support';
 
 test.use({ ownServer: true });
 

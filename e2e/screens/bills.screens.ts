@@ -6,9 +6,9 @@ import {
   startSplitFromChat,
   tableOfThree,
 } from '../steps/bills';
+import { choose, field, tap } from '../steps/controls';
 import { shoot, test } from '../support';
 import { shootAt } from '../support/shootAt';
-import { choose, field, tap } from '../steps/controls';
 
 test('Splitting a bill', async ({ server, openPhone }) => {
   const { jonas } = await tableOfThree(server);

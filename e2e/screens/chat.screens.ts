@@ -8,8 +8,8 @@ import {
   openChat,
   say,
 } from '../steps/chat';
-import { expect, shoot, test } from '../support';
 import { tap } from '../steps/controls';
+import { expect, shoot, test } from '../support';
 
 const talk = (server, group, script, start = Date.now()) =>
   storeMessages(

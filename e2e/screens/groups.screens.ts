@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { inviteLink } from '../../domain';
 import { openVoteIn } from '../../functions/votes/testing/openVote';
+import { tap } from '../steps/controls';
 import {
   chooseGroupOption,
   codeField,
@@ -9,7 +10,6 @@ import {
 } from '../steps/groups';
 import { shoot, test } from '../support';
 import { shootAt } from '../support/shootAt';
-import { tap } from '../steps/controls';
 
 test('Home', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');

@@ -1,5 +1,5 @@
 import { openVoteIn } from '../../functions/votes/testing/openVote';
-import { expect, shoot, test } from '../support';
+import { button, checkbox, radio, sheet } from '../steps/controls';
 import {
   addMatch,
   addPastWinners,
@@ -10,7 +10,7 @@ import {
   search,
   townPlaces,
 } from '../steps/newVote';
-import { button, checkbox, radio, sheet } from '../steps/controls';
+import { expect, shoot, test } from '../support';
 
 async function shootAt(phone, locator, name) {
   await expect(locator.filter({ visible: true }).first()).toBeVisible();

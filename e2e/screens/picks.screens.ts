@@ -1,7 +1,7 @@
 import { grantPremium } from '../../dev/testing/premium';
+import { button, tab } from '../steps/controls';
 import { crewWithTastes, pickNames } from '../steps/picks';
 import { expect, shoot, test } from '../support';
-import { button, tab } from '../steps/controls';
 
 test.use({ ownServer: true });
 

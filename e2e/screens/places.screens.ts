@@ -2,6 +2,8 @@ import { freshId } from '../../dev/testing';
 import { aPlace } from '../../domain/places/testing/samplePlaces';
 import { cachePlaces } from '../../functions/places/placeCache';
 import { storeReviews } from '../../functions/reviews/testing/storeReviews';
+import { button, radio } from '../steps/controls';
+import { hungryCrew, openNewVote } from '../steps/newVote';
 import {
   giveFavourites,
   openPlace,
@@ -9,10 +11,8 @@ import {
   reviewCards,
   reviewText,
 } from '../steps/places';
-import { expect, shoot, test } from '../support';
-import { hungryCrew, openNewVote } from '../steps/newVote';
 import { words } from '../steps/voting';
-import { button, radio } from '../steps/controls';
+import { expect, shoot, test } from '../support';
 
 const reviews = [
   {

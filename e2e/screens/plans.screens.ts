@@ -2,11 +2,11 @@ import moment from 'moment-timezone';
 import { HOUR } from '../../domain';
 import { makePlan } from '../../functions/plans/testing/makePlan';
 import { openVoteIn } from '../../functions/votes/testing/openVote';
-import { dateRows, openPlans } from '../steps/plans';
-import { expect, shoot, test } from '../support';
-import { hungryCrew } from '../steps/newVote';
-import { enterVote, words } from '../steps/voting';
 import { radio, tap } from '../steps/controls';
+import { hungryCrew } from '../steps/newVote';
+import { dateRows, openPlans } from '../steps/plans';
+import { enterVote, words } from '../steps/voting';
+import { expect, shoot, test } from '../support';
 
 test('plans', async ({ server, openPhone }) => {
   const { maya, jonas, group } = await hungryCrew(server);

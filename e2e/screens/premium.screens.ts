@@ -1,11 +1,11 @@
 import { postPoll } from '../../dev/testing/polls';
 import { grantGroupPremium, grantPremium } from '../../dev/testing/premium';
 import { openChat } from '../steps/chat';
+import { choose, tap } from '../steps/controls';
 import { groupRow, openMembers } from '../steps/groups';
 import { startPoll } from '../steps/premium';
 import { test } from '../support';
 import { shootAt } from '../support/shootAt';
-import { choose, tap } from '../steps/controls';
 
 test('Paywall', async ({ server, openPhone }) => {
   const [maya, jonas] = await server.people('Maya', 'Jonas');

@@ -1,4 +1,6 @@
 import { storeReviews } from '../../functions/reviews/testing/storeReviews';
+import { button, radio, sheet } from '../steps/controls';
+import { townPlaces } from '../steps/newVote';
 import {
   costField,
   openHistory,
@@ -6,8 +8,6 @@ import {
   pastDinner,
 } from '../steps/visits';
 import { expect, shoot, test } from '../support';
-import { townPlaces } from '../steps/newVote';
-import { button, radio, sheet } from '../steps/controls';
 
 test('after dinner, history and Memory', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');

@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '../../domain';
-import { expect, shoot, test } from '../support';
+import { button, heading } from '../steps/controls';
 import {
   confirm,
   drag,
@@ -10,7 +10,7 @@ import {
   voteAmong,
   words,
 } from '../steps/voting';
-import { button, heading } from '../steps/controls';
+import { expect, shoot, test } from '../support';
 
 const crew = [
   { name: 'Maya', tastes: { cuisines: ['italian', 'japanese'] } },

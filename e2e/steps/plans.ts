@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { groupRow } from './groups';
 import { tap } from './controls';
+import { groupRow } from './groups';
 
 export async function openPlans(page: Page) {
   await groupRow(page).click();

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { inProject } from '../../dev/stack/folders';
-import type { Phone } from './phone';
 import {
   boxOf,
   drag,
   enterVote,
-  type TestVote,
   topCard,
+  type TestVote,
 } from '../steps/voting';
+import type { Phone } from './phone';
 
 const PHOTO_FOLDER = '/sample-photos/';
 const QUIET_FRAMES = 30;

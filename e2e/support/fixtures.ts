@@ -1,6 +1,6 @@
-import { runUnattended } from '../../dev/testing/runUnattended';
 import { test as base, expect, type TestInfo } from '@playwright/test';
 import { joinStack, startTestServer, type TestServer } from '../../dev/testing';
+import { runUnattended } from '../../dev/testing/runUnattended';
 import type { Launch } from '../../dev/web/phone/launch';
 import { launchPhone, type Phone } from './phone';
 

@@ -2,7 +2,7 @@ import type { Browser, ConsoleMessage } from '@playwright/test';
 import { origins } from '../../dev/addresses';
 import type { Signal, Switch } from '../../dev/standIns/controls';
 import type { TestServer } from '../../dev/testing';
-import { type Launch, phonePath } from '../../dev/web/phone/launch';
+import { phonePath, type Launch } from '../../dev/web/phone/launch';
 
 export const phoneSizes = {
   small: { width: 320, height: 568 },

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { inProject } from '../../dev/stack/folders';
 import { accessFindings, contrastFindings } from './expectAccessible';
-import { type Phone, phoneSizes } from './phone';
+import { phoneSizes, type Phone } from './phone';
 
 const LARGE_TEXT = 1.35;
 

@@ -24,15 +24,13 @@ async function documentsUnder(parent) {
   const lists = await parent.listCollections();
   const refs = await Promise.all(lists.map(list => list.listDocuments()));
   const found = await Promise.all(
-    refs
-      .flat()
-      .map(async ref => [
-        {
-          collection: ref.parent.id,
-          text: `${ref.path} ${JSON.stringify((await ref.get()).data())}`,
-        },
-        ...(await documentsUnder(ref)),
-      ]),
+    refs.flat().map(async ref => [
+      {
+        collection: ref.parent.id,
+        text: `${ref.path} ${JSON.stringify((await ref.get()).data())}`,
+      },
+      ...(await documentsUnder(ref)),
+    ]),
   );
   return found.flat();
 }

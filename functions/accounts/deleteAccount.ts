@@ -1,5 +1,5 @@
 import { MINUTE, Refusal } from '../../domain';
-import { type Chore, defineAction } from '../core/feature';
+import { defineAction, type Chore } from '../core/feature';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
 import { fates } from './fates';

@@ -3,11 +3,11 @@ import type { CollectionName } from '../../domain';
 import { forgetPaymentNames } from '../bills/paymentNames';
 import { changeAll, deleteAll } from '../core/batches';
 import {
-  type Erasure,
   forgetMailedLinks,
   handOverPlans,
   leaveEveryGroup,
   takeBackVisits,
+  type Erasure,
 } from './erasures';
 
 type Fate =

@@ -8,7 +8,7 @@ import {
   signInPath,
 } from '../../domain';
 import { defineAction } from '../core/feature';
-import { type RateLimit, spendAllowance } from '../core/rateLimit';
+import { spendAllowance, type RateLimit } from '../core/rateLimit';
 import { hashOf, newSecret } from '../core/secrets';
 import { signInMail } from './signInMail';
 

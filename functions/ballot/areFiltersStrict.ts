@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit';
-import { DAY, type Filter, HOUR, type Outing } from '../../domain';
+import { DAY, HOUR, type Filter, type Outing } from '../../domain';
 
 const STRICT_BELOW = 0.2;
 const shareAtEachPrice = [0.35, 0.45, 0.15, 0.05];

@@ -1,17 +1,17 @@
 import { logger } from 'firebase-functions';
 import {
-  type BallotCard,
-  type BallotFailure,
-  type BallotWish,
   failedFilters,
-  type FilterName,
   filterToLoosen,
   isTrading,
   pickBallot,
-  type Place,
   placeOnCard,
   Refusal,
   widen,
+  type BallotCard,
+  type BallotFailure,
+  type BallotWish,
+  type FilterName,
+  type Place,
 } from '../../domain';
 import type { Server } from '../core/server';
 import { cachePlaces } from '../places/placeCache';

@@ -1,14 +1,14 @@
 import { compact, isEqual, isSubset, uniqBy } from 'es-toolkit';
 import {
   BALLOT_SIZE,
-  type BallotWish,
   candidatesFor,
   countNeeds,
   pickBallot,
-  type Place,
   widen,
   WIDEN_BELOW,
   withoutConflicts,
+  type BallotWish,
+  type Place,
 } from '../../domain';
 import type { Server } from '../core/server';
 import { ignoreFailure } from '../google/failure';

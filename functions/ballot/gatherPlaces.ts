@@ -1,5 +1,5 @@
 import { unionBy } from 'es-toolkit';
-import { type BallotWish, widen, WIDEN_BELOW } from '../../domain';
+import { widen, WIDEN_BELOW, type BallotWish } from '../../domain';
 import type { Server } from '../core/server';
 import { readCachedArea } from '../places/placeCache';
 import { countCards, findPlaces } from './findPlaces';

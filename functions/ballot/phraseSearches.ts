@@ -1,12 +1,12 @@
 import { difference } from 'es-toolkit';
 import {
-  type BallotWish,
   conflictingTypes,
   countNeeds,
-  type Cuisine,
   FAST_FOOD,
   MINUTE,
   typesOfCuisine,
+  type BallotWish,
+  type Cuisine,
 } from '../../domain';
 import type { NearbySearch, TextSearch } from '../google/searches';
 import { sharePriced } from './areFiltersStrict';

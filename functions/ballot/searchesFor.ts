@@ -1,7 +1,7 @@
 import { intersection, uniq } from 'es-toolkit';
 import type { BallotWish } from '../../domain';
 import { areFiltersStrict } from './areFiltersStrict';
-import { type BallotSearch, phraseSearches } from './phraseSearches';
+import { phraseSearches, type BallotSearch } from './phraseSearches';
 import { mostPleasingFirst, shareOutCuisines } from './shareOutCuisines';
 
 const OPENING_SEARCHES = 3;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Answer, Refusal, requests, SECOND } from '../../domain';
+import { Refusal, requests, SECOND, type Answer } from '../../domain';
 import type { NamedAction } from './feature';
 import { spendAllowance } from './rateLimit';
 import type { Server } from './server';

@@ -7,11 +7,11 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import {
-  type Collection,
-  type CollectionName,
   collections,
   fieldsOf,
   recordFrom,
+  type Collection,
+  type CollectionName,
 } from '../../domain';
 
 type Collections = typeof collections;

@@ -1,12 +1,12 @@
-import type { PremiumServices } from '../premium/services';
 import type { App } from 'firebase-admin/app';
-import { type Auth, getAuth } from 'firebase-admin/auth';
+import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { AccountServices } from '../accounts/services';
 import type { GroupServices } from '../groups/services';
 import type { NotificationServices } from '../notifications/services';
 import type { PlaceServices } from '../places/services';
-import { type Database, openDatabase } from './database';
+import type { PremiumServices } from '../premium/services';
+import { openDatabase, type Database } from './database';
 
 /** What an entry point hands in. */
 export interface ServerServices

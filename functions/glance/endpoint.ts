@@ -1,17 +1,17 @@
 import type { Request } from 'express';
 import type { z } from 'zod';
 import {
-  type Glance,
   GLANCE_PATH,
   glanceAnswerSchema,
   MINUTE,
   Refusal,
-  type RefusalReason,
   restingGlances,
   voteKeySchema,
+  type Glance,
+  type RefusalReason,
 } from '../../domain';
 import type { Page } from '../core/pages';
-import { type RateLimit, spendAllowance } from '../core/rateLimit';
+import { spendAllowance, type RateLimit } from '../core/rateLimit';
 import type { Server } from '../core/server';
 import { readGlance } from './readGlance';
 import { takeAnswer } from './takeAnswer';

@@ -3,9 +3,9 @@ import {
   answerFits,
   choiceFrom,
   draftAfter,
-  type GlanceAnswer,
   isTakingBallots,
   Refusal,
+  type GlanceAnswer,
 } from '../../domain';
 import type { Server } from '../core/server';
 

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
-import { type AddressMatch, SECOND } from '../../domain';
+import { SECOND, type AddressMatch } from '../../domain';
 import { failureCodeIn, GoogleFailure, ignoreFailure } from './failure';
 import { photosFrom, placeFrom, placeMask, replies } from './replies';
 import { bodyOf, RESULTS_PER_SEARCH, type Search } from './searches';

@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { type Credit, idSchema, type Place, pointSchema } from '../../domain';
+import { idSchema, pointSchema, type Credit, type Place } from '../../domain';
 
 const PHOTOS_KEPT = 5;
 

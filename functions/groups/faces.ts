@@ -1,6 +1,6 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { type Face, type Member, Refusal, type User } from '../../domain';
+import { Refusal, type Face, type Member, type User } from '../../domain';
 import type { Server } from '../core/server';
 import { whenWritten } from '../core/triggers';
 

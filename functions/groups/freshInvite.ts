@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { drawInviteCode, type Group, INVITE_LIFETIME } from '../../domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import { drawInviteCode, INVITE_LIFETIME, type Group } from '../../domain';
 import type { Server } from '../core/server';
 
 export const groupsWithCode = ({ db }: Server, code: string) =>

@@ -5,7 +5,7 @@ import {
   readInviteCode,
   Refusal,
 } from '../../domain';
-import { type Caller, defineAction } from '../core/feature';
+import { defineAction, type Caller } from '../core/feature';
 import { spendAllowance } from '../core/rateLimit';
 import type { Server } from '../core/server';
 import { groupsWithCode } from './freshInvite';

@@ -4,9 +4,9 @@ import type { Group } from '../../domain';
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { closeFinishedVotes } from '../votes/closeFinishedVotes';
-import { followMembership } from './followMembership';
 import { clearContents, dissolve } from './dissolve';
 import { newMember } from './faces';
+import { followMembership } from './followMembership';
 import { findGroupAs } from './readGroupAs';
 
 type Changes = Partial<Pick<Group, 'ownerId' | 'inviteCode' | 'inviteExpires'>>;

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   FREE_GROUP_LIMIT,
-  type Group,
   hasRoomForGroup,
   Refusal,
+  type Group,
 } from '../../domain';
 import type { Server } from '../core/server';
 

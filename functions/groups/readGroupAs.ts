@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '../../domain';
-import type { Server } from '../core/server';
 import { readIn } from '../core/readIn';
+import type { Server } from '../core/server';
 
 /** The group, for one of its members. To anyone else a group that exists looks like one that does not. */
 export async function findGroupAs(

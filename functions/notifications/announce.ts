@@ -1,11 +1,11 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import {
-  type Announcement,
   audienceOf,
   DAY,
   hearEverything,
   isWanted,
   speakerOf,
+  type Announcement,
 } from '../../domain';
 import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';

@@ -1,6 +1,6 @@
 import { compact, maxBy } from 'es-toolkit';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { type DeviceToken, isStillSignedIn } from '../../domain';
+import { isStillSignedIn, type DeviceToken } from '../../domain';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
 

@@ -1,3 +1,4 @@
+import { notifications } from '.';
 import { freshId, startTestServer } from '../../dev/testing';
 import { meterFirestore } from '../../dev/testing/meterFirestore';
 import { DAY, hearEverything, HOUR, MINUTE, readAppLink } from '../../domain';
@@ -9,7 +10,6 @@ import { splitAmong } from '../bills/testing/splitAmong';
 import { postNews } from '../chat/postNews';
 import { passFor } from '../glance/testing/passFor';
 import { openVoteIn } from '../votes/testing/openVote';
-import { notifications } from '.';
 import { announceChat, giveToken, recordingSender } from './testing/pushes';
 
 const { sendPush, sentTo } = recordingSender();

@@ -1,12 +1,12 @@
 import {
   aboutLastCall,
   aboutVisit,
-  type Announcement,
-  type AwaitedVoter,
   hasLastCall,
   LAST_CALL,
   MINUTE,
   stillToVote,
+  type Announcement,
+  type AwaitedVoter,
   type Vote,
   type VoteSubject,
 } from '../../domain';

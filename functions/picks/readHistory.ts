@@ -1,4 +1,4 @@
-import { type DiningHistory, pastBallotsOf, type Trace } from '../../domain';
+import { pastBallotsOf, type DiningHistory, type Trace } from '../../domain';
 import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
 

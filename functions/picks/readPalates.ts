@@ -1,4 +1,4 @@
-import { type Group, learnPalate, pastBallotsOf } from '../../domain';
+import { learnPalate, pastBallotsOf, type Group } from '../../domain';
 import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
 import { readTastes } from '../votes/readTastes';

@@ -1,6 +1,5 @@
 import { isSubset, uniq } from 'es-toolkit';
 import {
-  type BallotWish,
   candidatesFor,
   countNeeds,
   DAY,
@@ -8,10 +7,11 @@ import {
   HOUR,
   needsIn,
   Refusal,
+  type BallotWish,
   type Shortlist,
 } from '../../domain';
 import { gatherPlaces } from '../ballot/gatherPlaces';
-import { type RateLimit, spendAllowance } from '../core/rateLimit';
+import { spendAllowance, type RateLimit } from '../core/rateLimit';
 import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';
 import { cachePlaces, readCachedPlaces } from '../places/placeCache';

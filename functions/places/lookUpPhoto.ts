@@ -1,8 +1,8 @@
 import { omit } from 'es-toolkit';
 import {
+  MINUTE,
   type CachedPlace,
   type CheckedRequest,
-  MINUTE,
   type ReplyOf,
 } from '../../domain';
 import { defineAction } from '../core/feature';

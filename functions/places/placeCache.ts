@@ -1,10 +1,10 @@
 import { omit } from 'es-toolkit';
 import {
   boxAround,
+  PLACE_LIFETIME,
   type CachedPlace,
   type Circle,
   type Place,
-  PLACE_LIFETIME,
 } from '../../domain';
 import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';

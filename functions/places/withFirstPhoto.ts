@@ -1,6 +1,6 @@
 import type { Place } from '../../domain';
-import { ignoreFailure } from '../google/failure';
 import type { GoogleClient } from '../google/client';
+import { ignoreFailure } from '../google/failure';
 
 /** Looks up the photo that a card leads with, once for everyone. A failure leaves it to `lookUpPhoto`. */
 export async function withFirstPhoto<Shown extends Place>(

@@ -1,14 +1,14 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
-  type Dinner,
   dinnerOn,
   isDinnerOver,
-  type PlanDay,
   plannedDinnerId,
   Refusal,
+  type Dinner,
+  type PlanDay,
 } from '../../domain';
-import type { Server } from '../core/server';
 import { readIn } from '../core/readIn';
+import type { Server } from '../core/server';
 
 /** One date of a plan. Most are stored only once something happens to them, which `change` sees to. */
 export async function findPlannedDinner(

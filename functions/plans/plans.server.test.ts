@@ -1,7 +1,13 @@
-import { rsvpIdOf } from '../../domain';
 import moment from 'moment';
 import { startTestServer } from '../../dev/testing';
-import { DAY, defaultFilters, HOUR, isOpenAt, MINUTE } from '../../domain';
+import {
+  DAY,
+  defaultFilters,
+  HOUR,
+  isOpenAt,
+  MINUTE,
+  rsvpIdOf,
+} from '../../domain';
 import {
   openVoteIn,
   recordsOfVote,

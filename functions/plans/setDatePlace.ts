@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { type Dinner, isSameMeal, Refusal } from '../../domain';
+import { isSameMeal, Refusal, type Dinner } from '../../domain';
 import { recordsOf } from '../core/database';
 import { defineAction } from '../core/feature';
 import type { Server } from '../core/server';

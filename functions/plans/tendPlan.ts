@@ -2,12 +2,12 @@ import { isEqual, pick } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   comingSkips,
-  type Dinner,
   DINNER_LASTS,
   followPlan,
   nextAtOf,
-  type Plan,
   planDayAt,
+  type Dinner,
+  type Plan,
   type PlanKey,
 } from '../../domain';
 import { postNews } from '../chat/postNews';

@@ -1,6 +1,6 @@
-import { leadingOptions, type Poll, Refusal, votesFrom } from '../../domain';
+import { leadingOptions, Refusal, votesFrom, type Poll } from '../../domain';
 import { recordsOf } from '../core/database';
-import { type Chore, defineAction } from '../core/feature';
+import { defineAction, type Chore } from '../core/feature';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
 import { readPollAs } from './readPollAs';

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { type PollKey, pollKeeperId, Refusal } from '../../domain';
+import { pollKeeperId, Refusal, type PollKey } from '../../domain';
+import { readIn } from '../core/readIn';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
-import { readIn } from '../core/readIn';
 
 export async function readPollAs(
   server: Server,

@@ -1,5 +1,5 @@
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
-import { type Entitlement, longestInForce, type Statement } from '../../domain';
+import { longestInForce, type Entitlement, type Statement } from '../../domain';
 import { recordsOf } from '../core/database';
 import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';

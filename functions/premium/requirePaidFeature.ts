@@ -1,8 +1,8 @@
 import {
-  type Group,
   mayUse,
-  type PaidFeature,
   Refusal,
+  type Group,
+  type PaidFeature,
   type User,
 } from '../../domain';
 import { recordsOf } from '../core/database';

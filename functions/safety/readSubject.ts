@@ -1,4 +1,4 @@
-import { type Report, type ReportSubject, reviewIdOf } from '../../domain';
+import { reviewIdOf, type Report, type ReportSubject } from '../../domain';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
 

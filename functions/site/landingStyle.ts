@@ -1,4 +1,4 @@
-import { type Colors, darkColors, lightColors } from '../../src/theme/colors';
+import { darkColors, lightColors, type Colors } from '../../src/theme/colors';
 import { gradients } from '../../src/theme/gradients';
 
 const variablesOf = (colors: Colors) =>

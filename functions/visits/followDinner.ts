@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import {
-  type Dinner,
   hasBegun,
   presumedDiners,
   whoIsComing,
   whoSaidGoing,
+  type Dinner,
 } from '../../domain';
 import { whenWritten } from '../core/triggers';
 import { awaitDinner } from './awaitedDinners';

@@ -2,8 +2,8 @@ import { isEqual } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import {
   answersOf,
-  type CountedAnswers,
   hasAnswers,
+  type CountedAnswers,
   type Visit,
 } from '../../domain';
 import type { Server } from '../core/server';

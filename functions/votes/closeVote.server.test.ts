@@ -1,6 +1,6 @@
+import { votes } from '.';
 import { freshId, startTestServer } from '../../dev/testing';
 import { MINUTE } from '../../domain';
-import { votes } from '.';
 import { openVote, openVoteIn, voteRequest } from './testing/openVote';
 
 let server;

@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 import {
+  whoMayCome,
   type Dinner,
   type Group,
   type Preferences,
-  whoMayCome,
 } from '../../domain';
 import type { Server } from '../core/server';
 

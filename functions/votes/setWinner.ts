@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { type News, rememberWinner, type Vote } from '../../domain';
+import { rememberWinner, type News, type Vote } from '../../domain';
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { seatDinner } from '../dinners/seatDinner';

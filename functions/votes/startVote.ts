@@ -1,23 +1,23 @@
 import {
-  type BallotFailure,
-  type CheckedRequest,
   DAY,
-  type Dinner,
   isTakingBallots,
   mealTimeProblem,
   PLACE_LIFETIME,
-  type Point,
   Refusal,
   roundCenter,
   scheduleVote,
   scheduleVoteFor,
+  whoMayCome,
+  type BallotFailure,
+  type CheckedRequest,
+  type Dinner,
+  type Point,
   type Vote,
   type VoteStart,
-  whoMayCome,
 } from '../../domain';
 import { buildBallot, type BuiltBallot } from '../ballot/buildBallot';
 import { defineAction } from '../core/feature';
-import { type RateLimit, spendAllowance } from '../core/rateLimit';
+import { spendAllowance, type RateLimit } from '../core/rateLimit';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
 import { readPlannedDinner } from '../plans/plannedDinner';

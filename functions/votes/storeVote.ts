@@ -2,23 +2,23 @@ import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   areRivalVotes,
-  type Deck,
-  type Group,
   hasOpened,
   planDayOf,
   Refusal,
+  whoAnswered,
+  type Deck,
+  type Group,
   type Vote,
   type VoteStart,
-  whoAnswered,
 } from '../../domain';
 import { postNews } from '../chat/postNews';
 import { recordsOf } from '../core/database';
+import { readIn } from '../core/readIn';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
 import { readPlannedDinner } from '../plans/plannedDinner';
 import { sitOut } from './followRsvp';
 import { openVotesOf } from './voteState';
-import { readIn } from '../core/readIn';
 
 /** The starter's group, and this vote or a rival if one has opened already. */
 export async function checkStart(server: Server, vote: Vote, tx?: Transaction) {

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   deciderOf,
-  type Group,
   hasOpened,
   Refusal,
+  type Group,
   type VoteKey,
   type VoteState,
 } from '../../domain';

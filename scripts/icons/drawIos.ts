@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { upperFirst } from 'es-toolkit';
 import {
-  type ColorName,
   darkColors,
   lightColors,
+  type ColorName,
 } from '../../src/theme/colors';
 import { gradients } from '../../src/theme/gradients';
 import {

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import type { Page } from '@playwright/test';
 import { markShape } from '../../src/components/art/markShape';
 import { lightColors } from '../../src/theme/colors';
 

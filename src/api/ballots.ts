@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { type Choice, collections, type VoteKey } from '../../domain';
+import { collections, type Choice, type VoteKey } from '../../domain';
 import type { Backend } from '../services';
 import { writeRecordOnce } from './records';
 

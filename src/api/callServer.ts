@@ -1,9 +1,9 @@
 import { httpsCallable } from 'firebase/functions';
 import {
+  plainJson,
   type ActionName,
   type Answer,
   type Call,
-  plainJson,
 } from '../../domain';
 import type { Backend } from '../services';
 

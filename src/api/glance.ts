@@ -1,10 +1,10 @@
 import {
-  type Glance,
-  type GlanceAnswer,
-  type GlancePass,
   glanceSchema,
   restingGlances,
   SECOND,
+  type Glance,
+  type GlanceAnswer,
+  type GlancePass,
   type VoteKey,
 } from '../../domain';
 

@@ -1,14 +1,14 @@
 import { serverTimestamp } from 'firebase/firestore';
 import {
   collections,
+  SECOND,
   type DeviceToken,
   type Message,
   type NotificationSettings,
-  SECOND,
   type VoteKey,
 } from '../../domain';
 import type { Backend } from '../services';
-import { type Feed, listFeed, recordFeed } from './feeds';
+import { listFeed, recordFeed, type Feed } from './feeds';
 import { writeRecord } from './records';
 
 export const notificationSettingsFeed = (userId: string) =>

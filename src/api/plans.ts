@@ -2,11 +2,11 @@ import { arrayRemove, arrayUnion } from 'firebase/firestore';
 import {
   collections,
   firstDateAfterEdit,
+  rsvpIdOf,
   type Plan,
   type PlanFields,
   type PlanKey,
   type Rsvp,
-  rsvpIdOf,
 } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';

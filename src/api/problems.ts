@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
-import { Refusal, type RefusalReason, refusals } from '../../domain';
+import { Refusal, refusals, type RefusalReason } from '../../domain';
 
 /** A failure, in the words that people read. */
 export interface Problem {

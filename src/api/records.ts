@@ -1,18 +1,18 @@
 import {
   deleteDoc,
   doc,
-  type DocumentData,
   getDocFromServer,
   setDoc,
   updateDoc,
+  type DocumentData,
   type UpdateData,
   type WithFieldValue,
 } from 'firebase/firestore';
 import {
-  type Collection,
   fieldsOf,
   recordFrom,
   Refusal,
+  type Collection,
   type RefusalReason,
 } from '../../domain';
 import type { Backend } from '../services';

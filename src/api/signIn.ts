@@ -10,7 +10,7 @@ import {
   signOut,
   unlink,
 } from 'firebase/auth';
-import { type AuthMethod, Refusal, type RefusalReason } from '../../domain';
+import { Refusal, type AuthMethod, type RefusalReason } from '../../domain';
 import type { Backend } from '../services';
 import type { Provider, ProviderProof } from '../services/identity';
 import { callServer } from './callServer';

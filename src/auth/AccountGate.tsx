@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { profileFeed } from '../api/accounts';
 import { useAppDispatch, useAppSelector, useFeed } from '../store';
 import { SignInLinkPrompt } from './components/SignInLinkPrompt';

@@ -5,8 +5,8 @@ import { useMyGroups } from '../groups/useMyGroups';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useFeed, useNow, useUserId } from '../store';
 import { dayWords } from '../time';
-import { stakeWords } from './billWords';
 import { AmountRow } from './AmountRow';
+import { stakeWords } from './billWords';
 
 /** What I owe and am owed in all my groups; nothing once it is all settled. */
 export function OpenBills() {

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { type Group, isUnreadBy } from '../../domain';
+import { isUnreadBy, type Group } from '../../domain';
 import { messagesFeed } from '../api/chat';
 import { useAnnouncement } from '../components';
 import { useBlocks } from '../safety';
-import { type FeedSource, useAppSelector, useFeed } from '../store';
+import { useAppSelector, useFeed, type FeedSource } from '../store';
 import { conversationOf } from './messages/conversation';
-import { type Line, timelineOf } from './messages/timeline';
+import { timelineOf, type Line } from './messages/timeline';
 import { senderOf } from './senderOf';
 import { useMarkRead } from './unread/useMarkRead';
 import { useReader } from './unread/useReader';

@@ -1,6 +1,6 @@
 import { orderBy } from 'es-toolkit';
 import type { Favourite, FavouriteChange } from '../../domain';
-import { type OutboxItem, parcelQueued } from '../store/outbox/outboxSlice';
+import { parcelQueued, type OutboxItem } from '../store/outbox/outboxSlice';
 
 export const favouriteParcelId = (placeId: string) => `favourite/${placeId}`;
 

@@ -1,8 +1,8 @@
 import {
+  glancePassSchema,
   type Glance,
   type GlanceAnswer,
   type GlancePass,
-  glancePassSchema,
 } from '../../domain';
 import { fetchGlance, sendAnswer } from '../api/glance';
 import type { KeyValueStorage } from '../services';

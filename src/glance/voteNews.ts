@@ -1,6 +1,6 @@
 import { LAST_CALL } from '../../domain';
 import { dinnerFeed } from '../api/dinners';
-import { type Feed, keyOf } from '../api/feeds';
+import { keyOf, type Feed } from '../api/feeds';
 import { myGroupsFeed } from '../api/groups';
 import { myOpenVotesFeed, voteFeed } from '../api/votes';
 import type { RootState } from '../store/createStore';

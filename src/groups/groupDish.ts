@@ -1,5 +1,5 @@
 import type { Group } from '../../domain';
-import { type DishName, isDishName, pickBySeed } from '../components';
+import { isDishName, pickBySeed, type DishName } from '../components';
 
 const byType = { custom: undefined, date: 'heart', family: 'house' } as const;
 

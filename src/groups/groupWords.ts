@@ -1,4 +1,4 @@
-import { DAY, type Group, HOUR } from '../../domain';
+import { DAY, HOUR, type Group } from '../../domain';
 
 export const sizeWords = ({ memberIds }: Pick<Group, 'memberIds'>) =>
   memberIds.length === 1 ? 'Just you so far' : `${memberIds.length} members`;

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef } from 'react';
-import { type GroupType, hasRoomForGroup } from '../../domain';
+import { hasRoomForGroup, type GroupType } from '../../domain';
 import { profileFeed } from '../api/accounts';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAction, useFeed, useNow, useUserId } from '../store';

@@ -1,6 +1,6 @@
 import type { Group } from '../../domain';
 import { groupFeed } from '../api/groups';
-import { type FeedSource, useFeed } from '../store';
+import { useFeed, type FeedSource } from '../store';
 import { useMyGroups } from './useMyGroups';
 
 /**

@@ -1,4 +1,4 @@
-import { type Group, personIn } from '../../domain';
+import { personIn, type Group } from '../../domain';
 import { useUserId } from '../store';
 
 /** Names a member in a sentence, where I am "You" or "you". */

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { type Group, HOUR } from '../../domain';
+import { HOUR, type Group } from '../../domain';
 
 const SHOWN_BEFORE = 12 * HOUR;
 /** Long enough to get there, eat and split the bill. */

@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import type { Group, Vote } from '../../domain';
 import { useMyGroups } from '../groups/useMyGroups';
-import { type Source, useUserId } from '../store';
+import { useUserId, type Source } from '../store';
 import { useMyOpenVotes } from '../votes/overview';
 
 export interface HomeGroup {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type AddressMatch, HOUR, requests } from '../../domain';
+import { HOUR, requests, type AddressMatch } from '../../domain';
 import {
   ListRow,
   Loaded,

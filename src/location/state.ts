@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { type AddressMatch, DAY, pointSchema } from '../../domain';
+import { DAY, pointSchema, type AddressMatch } from '../../domain';
 import { statePart } from '../store/statePart';
 
 /** Google lets geocoded coordinates be kept this long. */

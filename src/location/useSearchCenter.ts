@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { type AddressMatch, distanceKm } from '../../domain';
+import { distanceKm, type AddressMatch } from '../../domain';
 import { useServices } from '../context/ServicesContext';
 import type { Fix } from '../services/location';
 import { useAppDispatch, useAppSelector } from '../store';

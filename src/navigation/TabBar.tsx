@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, View } from 'react-native';
 import { View as AnimatableView } from 'react-native-animatable';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Icon, type IconName, Text } from '../components';
+import { Icon, Text, type IconName } from '../components';
 import { makeStyles, spacing } from '../theme';
 import type { TabRoutes } from '../types/navigation';
 

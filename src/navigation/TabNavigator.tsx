@@ -1,12 +1,12 @@
 import {
-  type BottomTabBarProps,
   createBottomTabNavigator,
+  type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import SavedScreen from '../favourites/screens/SavedScreen';
-import ForYouScreen from '../picks/screens/ForYouScreen';
 import { useAppLinks } from '../glance/useAppLinks';
 import HomeScreen from '../home/screens/HomeScreen';
 import { useNotifications } from '../notifications/useNotifications';
+import ForYouScreen from '../picks/screens/ForYouScreen';
 import ProfileScreen from '../settings/screens/ProfileScreen';
 import type { TabRoutes } from '../types/navigation';
 import { useRefusedBallotNews } from '../votes/useRefusedBallotNews';

@@ -1,6 +1,6 @@
 import {
-  type NavigationAction,
   usePreventRemove,
+  type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useAppNavigation } from './useAppNavigation';

@@ -1,15 +1,15 @@
 import {
-  type Announcement,
   audienceOf,
-  type Group,
   hearEverything,
   isWanted,
   MINUTE,
-  type Reminder,
   speakerOf,
   winnerNoteId,
+  type Announcement,
+  type Group,
+  type Reminder,
 } from '../../domain';
-import { type Feed, keyOf } from '../api/feeds';
+import { keyOf, type Feed } from '../api/feeds';
 import { myGroupsFeed } from '../api/groups';
 import { notificationSettingsFeed } from '../api/notifications';
 import { blocksFeed } from '../api/safety';
@@ -18,9 +18,9 @@ import { serverNow } from '../store/device';
 import { selectFeed, watchFeed } from '../store/feeds/useFeed';
 import {
   awaitedVoteIds,
-  type Earshot,
   eventsIn,
   remindersIn,
+  type Earshot,
 } from './overhear';
 
 /** What the app catches up on after a spell in the background is no longer news. */

@@ -6,20 +6,20 @@ import {
   aboutVisit,
   aboutVoteStart,
   aboutWinner,
-  type Announcement,
-  type AwaitedVoter,
   collections,
   deciderOf,
-  type Group,
   hasLastCall,
+  winnerNoteId,
+  type Announcement,
+  type AwaitedVoter,
+  type Group,
   type Message,
   type Reminder,
   type Vote,
   type VoteSubject,
-  winnerNoteId,
 } from '../../domain';
 import { splitFeed } from '../api/bills';
-import { type Feed, feedFrom } from '../api/feeds';
+import { feedFrom, type Feed } from '../api/feeds';
 import { freshNewsFeed, ownBallotFeed } from '../api/notifications';
 import { questionsFeed } from '../api/visits';
 import { deckFeed, myOpenVotesFeed, voteFeed } from '../api/votes';

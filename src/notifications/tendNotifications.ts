@@ -1,5 +1,5 @@
 import { difference, isEqual } from 'es-toolkit';
-import { type Note, nudgeId, type Reminder, voteStartId } from '../../domain';
+import { nudgeId, voteStartId, type Note, type Reminder } from '../../domain';
 import type { Services } from '../services';
 import type { AppStore } from '../store/createStore';
 import { followNews } from './followNews';

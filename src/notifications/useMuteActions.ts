@@ -1,5 +1,5 @@
 import type { Group } from '../../domain';
-import { type MenuAction, toast } from '../components';
+import { toast, type MenuAction } from '../components';
 import { useNotificationSettings } from './useNotificationSettings';
 
 /** Mute or Unmute for a group's menu, once the settings say which. */

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { type ActionName, MINUTE, type RequestOf } from '../../domain';
+import { MINUTE, type ActionName, type RequestOf } from '../../domain';
 import { useAnswer } from '../store';
 
 /** Long enough to look at a place and come back to the same list. */

@@ -6,12 +6,12 @@ import {
 import { keyBy, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
-  type Deck,
-  type Place,
   PLACE_LIFETIME,
   placeOnCard,
+  type Deck,
+  type Place,
 } from '../../domain';
-import { type Feed, feedFrom } from '../api/feeds';
+import { feedFrom, type Feed } from '../api/feeds';
 import type { Problem } from '../api/problems';
 import { feedDelivered } from '../store/feeds/liveFeeds';
 

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { kindOf, type Place, priceSigns } from '../../domain';
+import { kindOf, priceSigns, type Place } from '../../domain';
 import { formatDistance } from '../location/distance';
 
 /** A place, with its distance when it was found around a centre. */

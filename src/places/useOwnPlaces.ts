@@ -1,7 +1,7 @@
 import {
   CommonActions,
-  type RouteProp,
   useRoute,
+  type RouteProp,
 } from '@react-navigation/native';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 

@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Place } from '../../domain';
 import {
-  type Source,
   useAppDispatch,
   useAppSelector,
   useIsOnline,
+  type Source,
 } from '../store';
 import { statusOf } from '../store/source';
 import { wantPlaces } from './wantPlaces';

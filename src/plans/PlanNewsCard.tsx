@@ -1,12 +1,12 @@
-import { type Group, nextMeetingAt } from '../../domain';
+import { nextMeetingAt, type Group } from '../../domain';
 import { Card, ListRow } from '../components';
+import { useNameOf } from '../groups/useNameOf';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useNow } from '../store';
 import { dayAndTimeWords } from '../time';
 import { DateTile } from './components/DateTile';
 import { repeatWords } from './planWords';
 import { usePlan } from './usePlan';
-import { useNameOf } from '../groups/useNameOf';
 
 /** A new plan in the chat. It shows the plan as it is today, and opens its next date. */
 export function PlanNewsCard({

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { type Group, MAX_DATES_AHEAD } from '../../domain';
+import { MAX_DATES_AHEAD, type Group } from '../../domain';
 import { Button, EmptyState, Loaded, Screen, Stack } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { GoogleCredit, usePlace } from '../places';

@@ -1,13 +1,13 @@
 import { compact } from 'es-toolkit';
 import moment from 'moment';
 import {
+  onPlanClock,
+  whoAnswered,
   type Dinner,
   type Group,
-  onPlanClock,
   type Repeat,
   type RsvpAnswer,
   type Schedule,
-  whoAnswered,
 } from '../../domain';
 import { timeWords } from '../time/words';
 

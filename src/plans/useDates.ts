@@ -2,24 +2,24 @@ import { compact, sortBy } from 'es-toolkit';
 import moment from 'moment';
 import {
   comingDates,
-  type Dinner,
   dinnerOn,
   nextMeetingAt,
-  type Plan,
   planDayAt,
-  type PlanKey,
   plannedDinnerId,
+  type Dinner,
+  type Plan,
+  type PlanKey,
   type Rsvp,
 } from '../../domain';
 import { dinnerFeed, dinnersFromFeed } from '../api/dinners';
 import { myRsvpsFeed, plansFeed } from '../api/plans';
 import {
-  type FeedSource,
   gather,
-  type Source,
   useFeed,
   useNow,
   useUserId,
+  type FeedSource,
+  type Source,
 } from '../store';
 import { usePlan } from './usePlan';
 

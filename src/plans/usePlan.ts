@@ -1,6 +1,6 @@
 import type { Plan, PlanKey } from '../../domain';
 import { planFeed, plansFeed } from '../api/plans';
-import { type FeedSource, useFeed } from '../store';
+import { useFeed, type FeedSource } from '../store';
 
 /** A plan, or null when there is none. Only one that has no date to come costs a read of its own. */
 export function usePlan(key: PlanKey): FeedSource<Plan | null> {

@@ -1,4 +1,4 @@
-import { type Group, personIn, type Poll } from '../../domain';
+import { personIn, type Group, type Poll } from '../../domain';
 import { pollFeed } from '../api/polls';
 import { Card, Icon, Loaded, Row, Skeleton, Stack, Text } from '../components';
 import { useFeed, useUserId } from '../store';

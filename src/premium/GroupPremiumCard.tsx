@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { type Group, hasGroupPremium } from '../../domain';
+import { hasGroupPremium, type Group } from '../../domain';
 import { Card, Icon, Pill, Row, Stack, Text } from '../components';
 import { useNow, useUserId } from '../store';
 import { PaywallContext } from './PaywallContext';

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { Paywall } from './paywall/Paywall';
 import { PaywallContext, type Wish } from './PaywallContext';
 import { useStoreNews } from './useStoreNews';

@@ -1,10 +1,10 @@
 import moment from 'moment';
 import {
-  type Entitlement,
-  type Group,
   isInForce,
   personIn,
   productTerms,
+  type Entitlement,
+  type Group,
 } from '../../domain';
 
 export const tierNames = { premium: 'Premium', group: 'Group Premium' };

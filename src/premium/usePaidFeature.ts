@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { type Group, mayUse, type PaidFeature } from '../../domain';
+import { mayUse, type Group, type PaidFeature } from '../../domain';
 import { PaywallContext } from './PaywallContext';
 import { useAccess } from './useAccess';
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { type Verdict, verdictSchema } from '../../domain';
+import { verdictSchema, type Verdict } from '../../domain';
 import { saveReview } from '../api/reviews';
 import { toast } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';

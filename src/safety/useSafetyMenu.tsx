@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReportSubject } from '../../domain';
 import type { MenuAction } from '../components';
-import { type Author, BlockDialog } from './components/BlockDialog';
+import { BlockDialog, type Author } from './components/BlockDialog';
 import { ReportDialog } from './components/ReportDialog';
 
 /**

@@ -1,5 +1,5 @@
-import type { ProductId } from '../../domain';
 import type { Unsubscribe } from '.';
+import type { ProductId } from '../../domain';
 
 export interface Product {
   id: ProductId;

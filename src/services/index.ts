@@ -1,8 +1,8 @@
-import type { Calendar } from './calendar';
-import type { Billing } from './billing';
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
+import type { Billing } from './billing';
+import type { Calendar } from './calendar';
 import type { Identity } from './identity';
 import type { Locator, RadiusMap } from './location';
 import type { Push, Tray } from './push';

@@ -1,5 +1,5 @@
-import type { Note, PushMessage } from '../../domain';
 import type { Unsubscribe } from '.';
+import type { Note, PushMessage } from '../../domain';
 
 export type PushPermission = 'unasked' | 'granted' | 'denied';
 

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { useServices } from '../context/ServicesContext';

@@ -1,4 +1,4 @@
-import { type Persistor, persistStore } from 'redux-persist';
+import { persistStore, type Persistor } from 'redux-persist';
 import { disconnect, onTokenChange, reconnect } from '../api/network';
 import type { Services } from '../services';
 import { createStore } from './createStore';

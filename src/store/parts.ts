@@ -1,11 +1,12 @@
-import { visitState } from '../visits/state';
-import { premiumState } from '../premium/state';
-import { planState } from '../plans/state';
-import { notificationState } from '../notifications/state';
-import { glanceState } from '../glance/state';
-import { chatState } from '../chat/state';
 import { authState } from '../auth/state';
+import { chatState } from '../chat/state';
+import { glanceState } from '../glance/state';
+import { momentState } from '../moments/state';
+import { notificationState } from '../notifications/state';
 import { placeState } from '../places/state';
+import { planState } from '../plans/state';
+import { premiumState } from '../premium/state';
+import { visitState } from '../visits/state';
 import { voteState } from '../votes/state';
 import { deviceSchema, deviceSlice } from './device';
 import { keptFeedsSchema, keptFeedsSlice } from './feeds/keptFeeds';
@@ -14,7 +15,6 @@ import { outboxSchema, outboxSlice } from './outbox/outboxSlice';
 import { serverApi } from './server/serverApi';
 import { sessionSlice } from './session';
 import { statePart } from './statePart';
-import { momentState } from '../moments/state';
 
 export const parts = {
   session: statePart(sessionSlice),

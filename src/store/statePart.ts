@@ -1,6 +1,6 @@
-import { retry } from 'es-toolkit';
 import type { Reducer } from '@reduxjs/toolkit';
-import { type PersistedState, persistReducer } from 'redux-persist';
+import { retry } from 'es-toolkit';
+import { persistReducer, type PersistedState } from 'redux-persist';
 import type { z } from 'zod';
 import type { KeyValueStorage } from '../services';
 

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../../domain';
-import { Pill, type PillTone, Text, type TextProps } from '../components';
+import { Pill, Text, type PillTone, type TextProps } from '../components';
 import { useNow } from '../store';
 import { countdownWords, lengthWords } from './words';
 

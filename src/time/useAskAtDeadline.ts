@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { SECOND } from '../../domain';
-import { type AppThunk, useAppDispatch, useIsOnline } from '../store';
+import { useAppDispatch, useIsOnline, type AppThunk } from '../store';
 import { useHasPassed } from './useHasPassed';
 
 /** The phone's idea of the server's time can be a little ahead, so the first request may come too soon. */

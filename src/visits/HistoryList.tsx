@@ -2,10 +2,10 @@ import { useState } from 'react';
 import type { Visit } from '../../domain';
 import { historyFeed } from '../api/visits';
 import { EmptyState } from '../components';
+import { PlacePages } from '../places/components/PlacePages';
 import { useFeed, useUserId } from '../store';
 import { HistoryRow } from './history/HistoryRow';
 import { VisitMenu } from './history/VisitMenu';
-import { PlacePages } from '../places/components/PlacePages';
 
 /** Everywhere I have been, newest first. */
 export function HistoryList() {

@@ -2,11 +2,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Group } from '../../domain';
 import { EmptyState, Screen, SkeletonCard } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { PlacePages } from '../places/components/PlacePages';
 import { DinnerCard } from './memory/DinnerCard';
 import { PHOTO_HEIGHT } from './memory/DinnerPhoto';
 import { TimelineStop } from './memory/TimelineStop';
 import { useMemory } from './memory/useMemory';
-import { PlacePages } from '../places/components/PlacePages';
 
 /** A group's dinners as a timeline, newest first. */
 export function MemoryTab({ group }: { group: Group }) {

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { HOUR, type Visit } from '../../domain';
+import { useMyGroups } from '../groups/useMyGroups';
 import { PlaceRow, RETIRED_NOTE, usePlace } from '../places';
 import { useNow } from '../store';
 import { dayWords } from '../time';
-import { useMyGroups } from '../groups/useMyGroups';
 
 type Props = Omit<ComponentProps<typeof PlaceRow>, 'place' | 'subtitle'> & {
   visit: Visit;

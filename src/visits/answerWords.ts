@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import {
-  type BusyLevel,
   formatAmount,
+  type BusyLevel,
   type NoiseLevel,
   type VisitAnswers,
 } from '../../domain';

@@ -1,7 +1,7 @@
 import type { Choice, VoteKey } from '../../domain';
 import type { Problem } from '../api/problems';
 import { ballotsFeed } from '../api/votes';
-import { type OutboxItem, useAppSelector, useFeed, useUserId } from '../store';
+import { useAppSelector, useFeed, useUserId, type OutboxItem } from '../store';
 import { ballotParcelId } from './ballot/castBallots';
 
 export interface MyBallot {

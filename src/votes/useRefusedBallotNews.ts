@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { toast } from '../components';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { type OutboxItem, useAppDispatch, useAppSelector } from '../store';
 import { momentSeen } from '../moments/seenMoments';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useAppDispatch, useAppSelector, type OutboxItem } from '../store';
 
 const isBallot = (item: OutboxItem): item is OutboxItem<'ballot'> =>
   item.parcel.kind === 'ballot';

@@ -1,7 +1,7 @@
 import type { BallotCard, Place, Vote } from '../../domain';
 import { deckFeed } from '../api/votes';
 import { usePlace } from '../places';
-import { type Source, useFeed } from '../store';
+import { useFeed, type Source } from '../store';
 import { voteKeyOf } from './voteKeyOf';
 
 /** A place as its card shows it, or, once the vote's cards have expired, as Google has it now. */

@@ -1,5 +1,5 @@
 import { allergens, cuisines, diets } from '../../../domain';
-import { OWNER, type Rows, SIGNED_IN } from '../testing/row';
+import { OWNER, SIGNED_IN, type Rows } from '../testing/row';
 import { user } from '../testing/world';
 
 export const rows: Rows = {

@@ -1,5 +1,5 @@
 import { serverTimestamp, Timestamp } from 'firebase/firestore';
-import { MEMBERS, OWNER, type Rows, SIGNED_IN } from '../testing/row';
+import { MEMBERS, OWNER, SIGNED_IN, type Rows } from '../testing/row';
 
 export const rows: Rows = {
   messages: {

@@ -1,4 +1,4 @@
-import { OWNER, type Rows, SIGNED_IN } from '../testing/row';
+import { OWNER, SIGNED_IN, type Rows } from '../testing/row';
 
 export const rows: Rows = {
   favourites: {

@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { SECOND, topics } from '../../../domain';
-import { OWNER, type Rows, SIGNED_IN } from '../testing/row';
+import { OWNER, SIGNED_IN, type Rows } from '../testing/row';
 import { actors } from '../testing/world';
 
 const ownersAlone = {

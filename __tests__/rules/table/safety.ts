@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { OWNER, type Rows, SIGNED_IN } from '../testing/row';
+import { OWNER, SIGNED_IN, type Rows } from '../testing/row';
 
 export const rows: Rows = {
   blocks: {

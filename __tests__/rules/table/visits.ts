@@ -1,5 +1,5 @@
 import { noAnswers } from '../../../domain';
-import { OWNER, type Rows, SIGNED_IN } from '../testing/row';
+import { OWNER, SIGNED_IN, type Rows } from '../testing/row';
 
 const visit = (userId: string) => ({
   userId,

@@ -1,17 +1,17 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { mapValues } from 'es-toolkit';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
   doc,
-  type DocumentData,
-  type Firestore,
   getFirestore,
   setLogLevel,
   writeBatch,
+  type DocumentData,
+  type Firestore,
 } from 'firebase/firestore';
-import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { HOST, ports } from '../../../dev/addresses';
 import { DAY } from '../../../domain';
 

@@ -14,27 +14,29 @@ const weekTime = (date: Date) => ({
 });
 
 /** OpenStreetMap's opening hours as Google's periods. Hours that cannot be read are unknown. */
-export const periodsFromOsm = memoize((text: string): OpeningPeriod[] | undefined => {
-  const [, intervals] = attempt(() =>
-    new OpeningHours(text).getOpenIntervals(weekStart, weekEnd),
-  );
-  const spans = (intervals ?? [])
-    .filter(([, , isUncertain]) => !isUncertain)
-    .map(([from, to]) => ({ from, to }));
-  const first = spans[0];
-  const last = spans.at(-1);
-  if (!first || !last) {
-    return undefined;
-  }
-  const wraps = first.from <= weekStart && last.to >= weekEnd;
-  if (wraps && first === last) {
-    return alwaysOpen;
-  }
-  const whole = wraps
-    ? [...spans.slice(1, -1), { from: last.from, to: first.to }]
-    : spans;
-  return whole.map(({ from, to }) => ({
-    open: weekTime(from),
-    close: weekTime(to),
-  }));
-});
+export const periodsFromOsm = memoize(
+  (text: string): OpeningPeriod[] | undefined => {
+    const [, intervals] = attempt(() =>
+      new OpeningHours(text).getOpenIntervals(weekStart, weekEnd),
+    );
+    const spans = (intervals ?? [])
+      .filter(([, , isUncertain]) => !isUncertain)
+      .map(([from, to]) => ({ from, to }));
+    const first = spans[0];
+    const last = spans.at(-1);
+    if (!first || !last) {
+      return undefined;
+    }
+    const wraps = first.from <= weekStart && last.to >= weekEnd;
+    if (wraps && first === last) {
+      return alwaysOpen;
+    }
+    const whole = wraps
+      ? [...spans.slice(1, -1), { from: last.from, to: first.to }]
+      : spans;
+    return whole.map(({ from, to }) => ({
+      open: weekTime(from),
+      close: weekTime(to),
+    }));
+  },
+);

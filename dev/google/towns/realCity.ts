@@ -5,7 +5,12 @@ import { FAST_FOOD, pointSchema } from '../../../domain';
 import { diceFor } from './dice';
 import { typesFromOsm } from './osmCuisines';
 import { periodsFromOsm } from './osmHours';
-import { type Listing, madeUpReputation, type Town, withGeneralTypes } from './town';
+import {
+  madeUpReputation,
+  withGeneralTypes,
+  type Listing,
+  type Town,
+} from './town';
 
 const typesOfKind = { restaurant: [], fast_food: [FAST_FOOD], cafe: ['cafe'] };
 
@@ -33,7 +38,16 @@ export function readCity(file: string): Town {
     extractSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
 
   const listings = places.map(
-    ({ id, name, lat, lng, kind, cuisines, openingHours, address }): Listing => {
+    ({
+      id,
+      name,
+      lat,
+      lng,
+      kind,
+      cuisines,
+      openingHours,
+      address,
+    }): Listing => {
       const types = [...typesFromOsm(cuisines), ...typesOfKind[kind]];
       const street = compact([address.housenumber, address.street]).join(' ');
       return {

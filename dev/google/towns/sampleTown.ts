@@ -1,14 +1,14 @@
-import { kebabCase, deburr, memoize, range, round } from 'es-toolkit';
+import { deburr, kebabCase, memoize, range, round } from 'es-toolkit';
 import { computeDestinationPoint } from 'geolib';
 import { FAST_FOOD, type Point } from '../../../domain';
-import { type Dice, diceFor } from './dice';
+import { diceFor, type Dice } from './dice';
 import { sampleHours } from './sampleHours';
 import { sampleChains, sampleKitchens } from './sampleKitchens';
 import {
-  type Listing,
   madeUpReputation,
-  type Town,
   withGeneralTypes,
+  type Listing,
+  type Town,
 } from './town';
 
 const NAME = 'Larchmere';

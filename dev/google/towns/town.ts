@@ -16,7 +16,11 @@ export interface Town {
   listing(placeId: string): Listing | undefined;
 }
 
-const dearTypes = ['steak_house', 'french_restaurant', 'fine_dining_restaurant'];
+const dearTypes = [
+  'steak_house',
+  'french_restaurant',
+  'fine_dining_restaurant',
+];
 
 function priceShares(types: string[]) {
   if (types.includes(FAST_FOOD) || types.includes('cafe')) {
@@ -44,7 +48,9 @@ export function madeUpReputation(dice: Dice, types: string[]) {
   return {
     ...(!dice.chance(isLittleKnown ? 0.25 : 0) && { rating, ratingCount }),
     ...(!dice.chance(isLittleKnown ? 0.4 : 0.04) && { priceLevel }),
-    photoCount: dice.chance(isLittleKnown ? 0.25 : 0.01) ? 0 : dice.pick([3, 6, 10]),
+    photoCount: dice.chance(isLittleKnown ? 0.25 : 0.01)
+      ? 0
+      : dice.pick([3, 6, 10]),
   };
 }
 

@@ -1,10 +1,10 @@
 import {
   collections,
   DAY,
-  type Plan,
   planDayAt,
-  type Rsvp,
   rsvpIdOf,
+  type Plan,
+  type Rsvp,
 } from '../../../domain';
 import { messagesFeed } from '../../../src/api/chat';
 import { createPlan, sendRsvp } from '../../../src/api/plans';

@@ -1,8 +1,8 @@
 import {
-  type Choice,
   collections,
-  type Vote,
   voteModes,
+  type Choice,
+  type Vote,
 } from '../../../domain';
 import { voteRequest } from '../../../functions/votes/testing/openVote';
 import { myOpenVotesFeed } from '../../../src/api/votes';

@@ -2,9 +2,9 @@ import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { SECOND } from '../../../domain';
 import { stackAddress } from '../../addresses';
-import { changeDesk, type DeskState, readDesk } from '../../desk';
+import { changeDesk, readDesk, type DeskState } from '../../desk';
 import { logins } from '../../seed/logins';
-import { type PhoneHandle, phonePath } from '../phone/launch';
+import { phonePath, type PhoneHandle } from '../phone/launch';
 import { Activity } from './Activity';
 import { Inbox } from './Inbox';
 import { Logins } from './Logins';
@@ -12,7 +12,7 @@ import { Masthead } from './Masthead';
 import { Notifications } from './Notifications';
 import { Server } from './Server';
 import { Switches } from './Switches';
-import { type Side, sides } from './table';
+import { sides, type Side } from './table';
 import { Widgets } from './Widgets';
 
 const sections = [

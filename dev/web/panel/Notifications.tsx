@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { WatchedTray } from '../../standIns/tray';
 import './notifications.css';
-import { type Side, sides, type Table } from './table';
+import { sides, type Side, type Table } from './table';
 
 const SHOWN_PER_PHONE = 3;
 

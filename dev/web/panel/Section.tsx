@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { type Side, sides } from './table';
+import { sides, type Side } from './table';
 
 /** A line with one cell for each phone. */
 export function PerPhone({

@@ -1,4 +1,4 @@
-import { type Switch, switchLabels } from '../../standIns/controls';
+import { switchLabels, type Switch } from '../../standIns/controls';
 import { PerPhone, Section } from './Section';
 import type { Table } from './table';
 import { useControls } from './useControls';

@@ -3,7 +3,7 @@ import App from '../../../App';
 import { signInAs } from '../../emulatedBackend';
 import { createControls } from '../../standIns/controls';
 import { mount } from '../mount';
-import { type Launch, readLaunch } from './launch';
+import { readLaunch, type Launch } from './launch';
 import './phone.css';
 import { browserServices } from './services';
 

@@ -1,8 +1,8 @@
-import { createCalendar } from '../../standIns/calendar';
-import { createBilling } from '../../standIns/billing';
 import { browserSessionPersistence } from 'firebase/auth';
 import type { Services } from '../../../src/services';
 import { emulatedBackend } from '../../emulatedBackend';
+import { createBilling } from '../../standIns/billing';
+import { createCalendar } from '../../standIns/calendar';
 import { createConnection } from '../../standIns/connection';
 import type { Controls } from '../../standIns/controls';
 import { createIdentity } from '../../standIns/identity';

@@ -1,5 +1,5 @@
-import { type BallotWish, defaultFilters, type Filter } from '../../ballot';
 import type { Tastes } from '../../accounts';
+import { defaultFilters, type BallotWish, type Filter } from '../../ballot';
 import type { OpeningPeriod, Place } from '../records';
 
 const KM_PER_DEGREE = 111.32;

@@ -3,11 +3,11 @@ import { freshId, type TestPerson } from '../../../dev/testing/people';
 import {
   DAY,
   occurrences,
-  type Plan,
   planDayAt,
   plannedDinnerId,
-  type RsvpAnswer,
   rsvpIdOf,
+  type Plan,
+  type RsvpAnswer,
 } from '../../../domain';
 import type { Server } from '../../core/server';
 import { copyRsvp } from '../copyRsvp';

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { DAY, type Review, reviewIdOf } from '../../../domain';
+import { DAY, reviewIdOf, type Review } from '../../../domain';
 import type { Server } from '../../core/server';
 
 /** Gives a place these reviews, the first the newest. What they leave out is made up. */

@@ -1,11 +1,11 @@
 import type { openServer } from '../../../dev/testing/openServer';
 import { freshId } from '../../../dev/testing/people';
 import {
-  type Dinner,
   noAnswers,
   summariseTotals,
-  type VisitAnswers,
   visitIdOf,
+  type Dinner,
+  type VisitAnswers,
   type VisitKey,
 } from '../../../domain';
 import { sampleDinner } from '../../../domain/visits/testing/sampleDinner';

@@ -5,6 +5,7 @@ import {
   type TestPerson,
   type TestServer,
 } from '../../../dev/testing';
+import { meterFeed } from '../../../dev/testing/meterFeed';
 import { meterTriggers } from '../../../dev/testing/meterTriggers';
 import type { VoteKey } from '../../../domain';
 import { dinnerFeed } from '../../../src/api/dinners';
@@ -16,7 +17,6 @@ import {
   pastVotesFeed,
   voteFeed,
 } from '../../../src/api/votes';
-import { meterFeed } from '../../../dev/testing/meterFeed';
 import { crowdOf, openVote } from './openVote';
 
 /** The listeners of a phone on the vote's screen, with the Votes tab and Home beneath it. The vote's bench counts them on real phones. */

@@ -6,8 +6,8 @@ import {
   type TestServer,
 } from '../../../dev/testing';
 import {
-  type Choice,
   defaultFilters,
+  type Choice,
   type News,
   type RequestOf,
   type VoteKey,

@@ -2,18 +2,18 @@ import { uniqBy } from 'es-toolkit';
 import {
   collection,
   collectionGroup,
-  type DocumentSnapshot,
   endAt,
-  type Firestore,
   limit,
   onSnapshot,
   orderBy,
-  type Query,
   query,
-  type QueryConstraint,
   startAfter,
   Timestamp,
   where,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type QueryConstraint,
 } from 'firebase/firestore';
 import { recordFrom } from '../../../domain';
 import { problemFrom } from '../problems';

@@ -1,4 +1,4 @@
-import { doc, type Firestore, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot, type Firestore } from 'firebase/firestore';
 import { recordFrom } from '../../../domain';
 import { problemFrom } from '../problems';
 import type { FeedListener, FeedObserver } from './feed';

@@ -1,4 +1,4 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { isPassing } from '../../api/problems';
 import { Dialog, Text } from '../../components';
 import type { SignedOutRoutes } from '../routes';

@@ -8,11 +8,11 @@ import { NeedsFields } from '../../settings/tastes/NeedsFields';
 import { PriceField } from '../../settings/tastes/PriceField';
 import { Question } from '../components/Question';
 import {
-  type Introduction,
   introductionSchema,
+  steps,
+  type Introduction,
   type StepName,
   type StepRoutes,
-  steps,
 } from './introduction';
 import { NameQuestion } from './NameQuestion';
 import StepScreen from './StepScreen';

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import {
   Button,
   Header,
@@ -7,7 +7,7 @@ import {
   Screen,
 } from '../../components';
 import { SignOutDialog } from '../components/SignOutDialog';
-import { type StepName, steps } from './introduction';
+import { steps, type StepName } from './introduction';
 import { useStep } from './useStep';
 
 export default function StepScreen({

@@ -1,13 +1,13 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useFormContext } from 'react-hook-form';
 import { saveIntroduction } from '../../api/accounts';
 import { useAppDispatch, useRequest, useUserId } from '../../store';
 import { accountReadied } from '../state';
 import {
+  steps,
   type Introduction,
   type StepName,
   type StepRoutes,
-  steps,
 } from './introduction';
 
 export function useStep(step: StepName) {

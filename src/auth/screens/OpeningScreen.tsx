@@ -1,6 +1,6 @@
 import { refusals } from '../../../domain';
 import { Button, EmptyState, Screen } from '../../components';
-import { type Source, useAppDispatch } from '../../store';
+import { useAppDispatch, type Source } from '../../store';
 import { Waiting } from '../components/Waiting';
 import { signOut } from '../signInThunks';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components';
 import { useServices } from '../../context/ServicesContext';
-import { useUserId } from '../../store';
 import { useOpenLink } from '../../sharing/useOpenLink';
+import { useUserId } from '../../store';
 import { transferFor } from './transferFor';
 import type { Bill } from './useBill';
 import { useMarkShare } from './useMarkShare';

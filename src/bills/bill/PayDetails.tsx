@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 import { personIn, plainAmount } from '../../../domain';
 import { Card, Icon, ListRow, Notice, SectionHeader } from '../../components';
+import { copyText } from '../../sharing/copyText';
 import { transferFor } from './transferFor';
 import type { Bill } from './useBill';
-import { copyText } from '../../sharing/copyText';
 
 /** Everything that a Pay button fills in, for when the payment app drops some of it. */
 export function PayDetails({

@@ -8,7 +8,7 @@ import {
 import { splitFeed } from '../../api/bills';
 import { useGroup } from '../../groups/useGroup';
 import { gather, useFeed, type Source } from '../../store';
-import { type ShowMark, usePayments } from './usePayments';
+import { usePayments, type ShowMark } from './usePayments';
 
 export interface Bill {
   group: Group;

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { useFormState } from 'react-hook-form';
+import type { Problem } from '../../api/problems';
 import { Button, FieldError, ProblemNotice } from '../../components';
 import { ReceiptLine } from '../ReceiptLine';
 import { usePreview } from './splitForm';
-import type { Problem } from '../../api/problems';
 
 type Props = { isSending: boolean; problem?: Problem; onSend: () => void };
 

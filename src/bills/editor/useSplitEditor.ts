@@ -2,11 +2,11 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { likelySharers, type Dinner, type Group } from '../../../domain';
+import { localCurrency } from '../../money';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { usePaidFeature } from '../../premium/usePaidFeature';
 import { useAction, useUserId } from '../../store';
-import { localCurrency } from '../../money';
 import { usePaymentNames } from '../names/usePaymentNames';
 import { resolver } from './splitForm';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Group } from '../../../domain';
 import { useNewSplit } from '../../bills/useNewSplit';
-import { IconButton, type MenuAction, MenuSheet } from '../../components';
+import { IconButton, MenuSheet, type MenuAction } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNewPoll } from '../../polls/useNewPoll';
 

@@ -1,4 +1,4 @@
-import { type Group, MESSAGE_LIMIT } from '../../../domain';
+import { MESSAGE_LIMIT, type Group } from '../../../domain';
 import { FieldError, IconButton, Row, Stack, Text } from '../../components';
 import { AddMenu } from './AddMenu';
 import { MessageField } from './MessageField';

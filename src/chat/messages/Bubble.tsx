@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, Touchable } from '../../components';
-import { makeStyles, radii, spacing } from '../../theme';
 import { useOpenLink } from '../../sharing/useOpenLink';
+import { makeStyles, radii, spacing } from '../../theme';
 import { piecesOf } from './piecesOf';
 
 type Props = {

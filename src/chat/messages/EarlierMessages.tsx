@@ -1,7 +1,7 @@
 import type { Message } from '../../../domain';
 import { CHAT_PAGE_SIZE } from '../../api/chat';
 import { Button, Notice, Text } from '../../components';
-import { type FeedSource, useIsOnline } from '../../store';
+import { useIsOnline, type FeedSource } from '../../store';
 
 /** What stands above the oldest message shown: the way to more, or why there is none. */
 export function EarlierMessages({

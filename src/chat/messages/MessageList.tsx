@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { useState, type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Group, Message } from '../../../domain';
 import { IconButton } from '../../components';

@@ -1,16 +1,16 @@
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import type { Group, Message } from '../../../domain';
-import { Card, type MenuAction, MenuSheet, Text } from '../../components';
+import { Card, MenuSheet, Text, type MenuAction } from '../../components';
 import { useSafetyMenu } from '../../safety';
+import { copyText } from '../../sharing/copyText';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import { useNow, useUserId } from '../../store';
 import { dayAndTimeWords } from '../../time';
-import { useOpenLink } from '../../sharing/useOpenLink';
 import { senderOf } from '../senderOf';
 import type { Post } from './conversation';
 import { DeleteMessageDialog } from './DeleteMessageDialog';
 import { piecesOf } from './piecesOf';
-import { copyText } from '../../sharing/copyText';
 
 type Props = { group: Group; post: Post | undefined; onClose(): void };
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import {
-  type IconName,
   Pill,
-  type PillTone,
   Touchable,
+  type IconName,
+  type PillTone,
 } from '../../components';
 import { spacing } from '../../theme';
 

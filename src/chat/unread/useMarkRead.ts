@@ -4,11 +4,11 @@ import { useCallback } from 'react';
 import type { Message } from '../../../domain';
 import { readMarksFeed, saveReadMark } from '../../api/chat';
 import {
-  type AppThunk,
   selectFeed,
   selectUserId,
   useAppDispatch,
   useUserId,
+  type AppThunk,
 } from '../../store';
 import { chatRead } from './readMarks';
 

@@ -1,7 +1,7 @@
-import { type Group, isUnreadBy, type Message } from '../../../domain';
+import { isUnreadBy, type Group, type Message } from '../../../domain';
 import { messagesFeed, unreadFeed } from '../../api/chat';
 import { keyOf } from '../../api/feeds';
-import { type RootState, useAppSelector, useFeed } from '../../store';
+import { useAppSelector, useFeed, type RootState } from '../../store';
 import { useReader } from './useReader';
 
 const selectOpenChat = ({ liveFeeds }: RootState, groupId: string) =>

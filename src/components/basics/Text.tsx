@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 import {
   Text as NativeText,
-  type TextProps as NativeTextProps,
   StyleSheet,
+  type TextProps as NativeTextProps,
 } from 'react-native';
 import {
   typeScale,

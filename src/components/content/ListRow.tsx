@@ -2,12 +2,12 @@ import { isString } from 'es-toolkit';
 import { isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing, touchSize } from '../../theme';
+import type { DishName } from '../art/dishes';
 import { Icon, type IconName } from '../basics/Icon';
 import { Stack } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
 import { IconCircle } from './IconCircle';
-import type { DishName } from '../art/dishes';
 
 type Props = {
   title: string;

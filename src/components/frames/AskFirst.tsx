@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RequestDialog, type RequestDialogProps } from './RequestDialog';
 
 type Props = Omit<RequestDialogProps, 'visible' | 'onClose' | 'children'> & {

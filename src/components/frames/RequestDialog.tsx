@@ -1,4 +1,4 @@
-import { type ComponentProps, useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { Dialog } from './Dialog';
 
 export type RequestDialogProps = Omit<

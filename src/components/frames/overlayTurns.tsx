@@ -1,11 +1,11 @@
 import {
   createContext,
-  type PropsWithChildren,
   useContext,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
   useState,
+  type PropsWithChildren,
 } from 'react';
 import { Keyboard } from 'react-native';
 

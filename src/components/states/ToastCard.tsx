@@ -1,4 +1,3 @@
-import { Appear } from '../motion/Appear';
 import { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../../theme';
@@ -8,6 +7,7 @@ import { useAnnouncement } from '../basics/useAnnouncement';
 import { noticeLooks, type NoticeTone } from '../content/noticeLooks';
 import { Button } from '../controls/Button';
 import type { Action } from '../controls/useSinglePress';
+import { Appear } from '../motion/Appear';
 
 export type ToastOptions = { tone?: NoticeTone; action?: Action };
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Group } from '../../../domain';
 import { renameGroup } from '../../api/groups';
-import { IconButton, type MenuAction, MenuSheet } from '../../components';
+import { IconButton, MenuSheet, type MenuAction } from '../../components';
 import { useMuteActions } from '../../notifications/useMuteActions';
 import { useRequest, useUserId } from '../../store';
 import { spacing } from '../../theme';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type Group, peopleIn } from '../../../domain';
+import { peopleIn, type Group } from '../../../domain';
 import { Dialog, toast } from '../../components';
 import { useAction, useUserId } from '../../store';
 import { SuccessorPicker } from './SuccessorPicker';

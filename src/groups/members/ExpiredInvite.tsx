@@ -1,4 +1,4 @@
-import { type Group, personIn } from '../../../domain';
+import { personIn, type Group } from '../../../domain';
 import { Button, EmptyState, ProblemNotice } from '../../components';
 import { useAction, useUserId } from '../../store';
 

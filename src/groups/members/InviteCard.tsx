@@ -1,4 +1,4 @@
-import { type Group, isGroupFull, MEMBER_LIMIT } from '../../../domain';
+import { isGroupFull, MEMBER_LIMIT, type Group } from '../../../domain';
 import { Card, EmptyState } from '../../components';
 import { useHasPassed } from '../../time';
 import { ExpiredInvite } from './ExpiredInvite';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { type Group, peopleIn, type Person } from '../../../domain';
+import { peopleIn, type Group, type Person } from '../../../domain';
 import {
   Avatar,
   Card,

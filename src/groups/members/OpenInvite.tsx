@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { type Group, inviteLink, inviteMessage } from '../../../domain';
+import { inviteLink, inviteMessage, type Group } from '../../../domain';
 import {
   Button,
   CodeBoxes,
@@ -10,11 +10,11 @@ import {
   Touchable,
 } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { copyText } from '../../sharing/copyText';
 import { useNow, useUserId } from '../../store';
 import { radii, spacing, useTheme } from '../../theme';
 import { inviteLifeWords } from '../groupWords';
 import { NewCodeButton } from './NewCodeButton';
-import { copyText } from '../../sharing/copyText';
 
 const QR_SIZE = 148;
 

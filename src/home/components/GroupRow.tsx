@@ -1,6 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { compact } from 'es-toolkit';
-import { type Group, peopleIn } from '../../../domain';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { peopleIn, type Group } from '../../../domain';
 import { useUnreadCount } from '../../chat/unread/useUnreadCount';
 import {
   Badge,

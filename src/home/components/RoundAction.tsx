@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
-  type Action,
   IconCircle,
-  type IconName,
   Text,
   Touchable,
   useSinglePress,
+  type Action,
+  type IconName,
 } from '../../components';
 import { spacing, useTheme } from '../../theme';
 

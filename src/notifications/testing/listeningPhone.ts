@@ -1,11 +1,11 @@
 import assert from 'node:assert';
+import { createDevice, createSurfaces } from '../../../dev/standIns/surfaces';
+import { createTray } from '../../../dev/standIns/tray';
 import {
   eventually,
   headlessPhone,
   type TestPerson,
 } from '../../../dev/testing';
-import { createDevice, createSurfaces } from '../../../dev/standIns/surfaces';
-import { createTray } from '../../../dev/standIns/tray';
 import type { PushMessage } from '../../../domain';
 import type { Push } from '../../services/push';
 import { openSession } from '../../store/openSession';

@@ -10,9 +10,9 @@ import {
 } from '../../components';
 import {
   obstacleWords,
-  type SearchCenter,
   SearchCenterButton,
   SearchCenterSheet,
+  type SearchCenter,
 } from '../../location';
 import type { Source } from '../../store';
 import { touchSize } from '../../theme';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type BallotCard, placeOnCard } from '../../../domain';
+import { placeOnCard, type BallotCard } from '../../../domain';
 import { Appear } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Cautions, FactLine, OpenStatus, placesLearned } from '../../places';

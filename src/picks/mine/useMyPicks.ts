@@ -1,6 +1,6 @@
 import { without } from 'es-toolkit';
 import { useState } from 'react';
-import { type Place, roundCenter } from '../../../domain';
+import { roundCenter, type Place } from '../../../domain';
 import { toast } from '../../components';
 import { useSearchCenter } from '../../location';
 import { act, useAppDispatch } from '../../store';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { HOUR, roundCenter } from '../../../domain';
 import { useSearchCenter } from '../../location';
 import { useAnswer, useNow } from '../../store';
-import { useMyTastes } from '../useMyTastes';
 import { tonightAt } from '../../time/mealTimes';
+import { useMyTastes } from '../useMyTastes';
 
 export function useTonight() {
   const where = useSearchCenter();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName, Row, Text } from '../../components';
-import { type ColorName, typeScale } from '../../theme';
+import { Icon, Row, Text, type IconName } from '../../components';
+import { typeScale, type ColorName } from '../../theme';
 
 type Props = { icon: IconName; tone: ColorName; children: ReactNode };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { Loaded, SkeletonRows, Stack } from '../../components';
-import { GoogleCredit } from './GoogleCredit';
-import { type FeedSource, useIsOnline } from '../../store';
+import { useIsOnline, type FeedSource } from '../../store';
 import { spacing } from '../../theme';
+import { GoogleCredit } from './GoogleCredit';
 
 type Props<Item> = {
   source: FeedSource<Item[]>;

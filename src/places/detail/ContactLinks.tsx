@@ -1,4 +1,4 @@
-import { callUrl, type Place, webUrl } from '../../../domain';
+import { callUrl, webUrl, type Place } from '../../../domain';
 import { IconButton } from '../../components';
 import { useOpenLink } from '../../sharing/useOpenLink';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Place, webUrl } from '../../../domain';
+import { webUrl, type Place } from '../../../domain';
 import { Pill, Touchable } from '../../components';
 import { useOpenLink } from '../../sharing/useOpenLink';
 import { usePlacePhoto } from '../usePlacePhoto';

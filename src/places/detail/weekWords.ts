@@ -1,8 +1,8 @@
 import moment from 'moment-timezone';
 import {
   DAY_MINUTES,
-  type Opening,
   openingsOn,
+  type Opening,
   type Place,
 } from '../../../domain';
 import { timeWords } from '../../time/words';

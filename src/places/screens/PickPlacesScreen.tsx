@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Place, requests } from '../../../domain';
+import { requests, type Place } from '../../../domain';
 import {
   Button,
   EmptyState,

@@ -1,9 +1,9 @@
 import { directionsUrl } from '../../../domain';
 import { Button, Loaded, Notice, SkeletonRows, Text } from '../../components';
 import { FavouriteButton } from '../../favourites/FavouriteButton';
+import { useOpenLink } from '../../sharing/useOpenLink';
 import type { ScreenProps } from '../../types/navigation';
 import { OnTheBallot } from '../../votes/components/OnTheBallot';
-import { useOpenLink } from '../../sharing/useOpenLink';
 import { PlacePhoto } from '../components/PlacePhoto';
 import { AboutPlace } from '../detail/AboutPlace';
 import { FromMembers } from '../detail/FromMembers';

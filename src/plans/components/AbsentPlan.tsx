@@ -2,10 +2,10 @@ import type { PlanKey } from '../../../domain';
 import {
   EmptyState,
   Header,
-  type Loadable,
   Loaded,
   Screen,
   SkeletonCard,
+  type Loadable,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CalendarCard } from '../calendar/CalendarCard';

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import moment from 'moment';
-import { type Group, personIn, whoAnswered } from '../../../domain';
+import { personIn, whoAnswered, type Group } from '../../../domain';
 import { Faces, Icon, Row, Stack, Text, Touchable } from '../../components';
 import { useNow } from '../../store';
 import { timeWords } from '../../time';

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import { GoogleCredit } from '../../places';
 import { useAction } from '../../store';
-import { dateKeyOf, type PlanDate, useComingDates } from '../useDates';
+import { dateKeyOf, useComingDates, type PlanDate } from '../useDates';
 import { DateRow } from './DateRow';
 
 const DATES_PER_PLAN = 3;

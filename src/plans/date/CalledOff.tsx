@@ -1,10 +1,10 @@
 import type { Group } from '../../../domain';
 import { setSkipped } from '../../api/plans';
 import { Button, Card, EmptyState, ProblemNotice } from '../../components';
+import { useNameOf } from '../../groups/useNameOf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRequest, useUserId } from '../../store';
 import type { PlanDate } from '../useDates';
-import { useNameOf } from '../../groups/useNameOf';
 
 /** A date that was skipped, or that its plan has moved away from. */
 export function CalledOff({

@@ -1,10 +1,10 @@
 import type { Group } from '../../../domain';
 import { GradientHeader, Pill, Row, Stack, Text } from '../../components';
+import { useNameOf } from '../../groups/useNameOf';
 import { useNow } from '../../store';
 import { planTimeWords, repeatWords, whenWords } from '../planWords';
 import type { PlanDate } from '../useDates';
 import { PlanMenu } from './PlanMenu';
-import { useNameOf } from '../../groups/useNameOf';
 
 export function DateHero({ group, date }: { group: Group; date: PlanDate }) {
   const now = useNow();

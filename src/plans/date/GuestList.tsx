@@ -1,4 +1,4 @@
-import { type Group, personIn } from '../../../domain';
+import { personIn, type Group } from '../../../domain';
 import { Faces, Row, Stack, Text } from '../../components';
 import { useNameOf } from '../../groups/useNameOf';
 

@@ -1,9 +1,9 @@
 import {
-  type Group,
   isDinnerOver,
   isTooEarlyToSetOff,
   whoAnswered,
   whoIsComing,
+  type Group,
 } from '../../../domain';
 import { Button, Card, Notice, SectionHeader } from '../../components';
 import { useAction, useNow, useUserId } from '../../store';

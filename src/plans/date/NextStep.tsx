@@ -1,9 +1,9 @@
-import { directionsUrl, type Group, hasBegun } from '../../../domain';
+import { directionsUrl, hasBegun, type Group } from '../../../domain';
 import { useNewSplit } from '../../bills/useNewSplit';
 import { Button } from '../../components';
 import { usePlace } from '../../places';
-import { useNow } from '../../store';
 import { useOpenLink } from '../../sharing/useOpenLink';
+import { useNow } from '../../store';
 import type { PlanDate } from '../useDates';
 import { usePlaceVote } from './usePlaceVote';
 

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
-import { canDeletePlan, type Group, hasBegun } from '../../../domain';
-import { IconButton, type MenuAction, MenuSheet } from '../../components';
+import { canDeletePlan, hasBegun, type Group } from '../../../domain';
+import { IconButton, MenuSheet, type MenuAction } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNow, useUserId } from '../../store';
 import type { PlanDate } from '../useDates';

@@ -1,14 +1,14 @@
 import moment from 'moment';
 import { useState } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import {
   firstDateAfterEdit,
   occurrencesFrom,
-  type Plan,
-  type PlanFields,
   planFormSchema,
   repeats,
+  type Plan,
+  type PlanFields,
 } from '../../../domain';
 import {
   Card,

@@ -6,18 +6,18 @@ import { useForm } from 'react-hook-form';
 import {
   HOUR,
   occurrencesFrom,
-  type Plan,
   planDayAt,
-  type PlanFields,
   planFormSchema,
+  type Plan,
+  type PlanFields,
 } from '../../../domain';
 import { createPlan, editPlan } from '../../api/plans';
 import { toast } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useAction, useNow, useRequest, useUserId } from '../../store';
-import type { PlanRoutes } from '../routes';
 import { suggestMealTime } from '../../time/mealTimes';
+import type { PlanRoutes } from '../routes';
 
 /** A series is shown at its next date. */
 const fieldsOf = (plan: Plan, now: number): PlanFields => ({

@@ -8,9 +8,9 @@ import { CalendarCard } from '../calendar/CalendarCard';
 import { AbsentPlan } from '../components/AbsentPlan';
 import { CalledOff } from '../date/CalledOff';
 import { DateHero } from '../date/DateHero';
+import { DatePlaceCard } from '../date/DatePlaceCard';
 import { GuestsCard } from '../date/GuestsCard';
 import { NextStep } from '../date/NextStep';
-import { DatePlaceCard } from '../date/DatePlaceCard';
 import { useDate } from '../useDates';
 
 export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {

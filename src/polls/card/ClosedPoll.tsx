@@ -1,4 +1,4 @@
-import { type Group, type Poll, tallyPoll } from '../../../domain';
+import { tallyPoll, type Group, type Poll } from '../../../domain';
 import { Stack, Text } from '../../components';
 import { FollowUpButton } from './FollowUpButton';
 import { OptionBar } from './OptionBar';

@@ -2,8 +2,8 @@ import { compact } from 'es-toolkit';
 import { Animated, View } from 'react-native';
 import {
   countWords,
-  type Group,
   personIn,
+  type Group,
   type PollLine,
 } from '../../../domain';
 import {

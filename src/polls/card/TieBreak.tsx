@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import {
-  type Group,
   personIn,
-  type Poll,
   pollKeeperId,
+  type Group,
+  type Poll,
   type PollLine,
 } from '../../../domain';
 import { Button, ProblemNotice, Row, Text } from '../../components';

@@ -1,9 +1,9 @@
 import {
-  type Group,
-  type Poll,
   pollKeeperId,
   tallyPoll,
   votesFrom,
+  type Group,
+  type Poll,
 } from '../../../domain';
 import { answersFeed, sendAnswer } from '../../api/polls';
 import { toast } from '../../components';

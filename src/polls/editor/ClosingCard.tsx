@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import {
-  type FollowUp,
   MINUTE,
   POLL_MINUTES,
+  type FollowUp,
   type PollDraft,
 } from '../../../domain';
 import {

@@ -4,8 +4,8 @@ import {
   Card,
   Chip,
   ChipGroup,
-  type DishName,
   FormField,
+  type DishName,
 } from '../../components';
 
 type Idea = { label: string; dish: DishName } & Omit<PollDraft, 'minutes'>;

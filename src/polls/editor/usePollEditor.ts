@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { type PollDraft, pollDraftSchema } from '../../../domain';
+import { pollDraftSchema, type PollDraft } from '../../../domain';
 import { useGroup } from '../../groups/useGroup';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import {
-  type BillingPeriod,
   formatAmount,
   yearlySaving,
+  type BillingPeriod,
 } from '../../../domain';
 import { Icon, Pill, Row, Text, Touchable } from '../../components';
 import { makeStyles, radii, spacing } from '../../theme';

@@ -1,9 +1,9 @@
 import {
   FREE_GROUP_LIMIT,
-  type Group,
   hasGroupPremium,
   hasPremium,
   mayUse,
+  type Group,
   type PaidFeature,
   type Tier,
 } from '../../../domain';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import {
-  type BillingPeriod,
   hasGroupPremium,
   productTerms,
+  type BillingPeriod,
 } from '../../../domain';
 import type { Wish } from '../PaywallContext';
 import { useAccess } from '../useAccess';

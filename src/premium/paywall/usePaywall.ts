@@ -4,7 +4,7 @@ import { toast } from '../../components';
 import type { Wish } from '../PaywallContext';
 import { useAccess } from '../useAccess';
 import { useCheckout } from './useCheckout';
-import { type OfferedProduct, useOffer } from './useOffer';
+import { useOffer, type OfferedProduct } from './useOffer';
 
 export function usePaywall(wish: Wish) {
   const offer = useOffer(wish);

@@ -1,7 +1,7 @@
 import { problemFor } from '../../api/problems';
 import type { Services } from '../../services';
 import type { Product } from '../../services/billing';
-import { type Source, useIsOnline } from '../../store';
+import { useIsOnline, type Source } from '../../store';
 import { serverApi } from '../../store/server/serverApi';
 import { statusOf } from '../../store/source';
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import type { Review } from '../../../domain';
 import { deleteReview } from '../../api/reviews';
 import {
-  type MenuAction,
   MenuSheet,
   RequestDialog,
   toast,
+  type MenuAction,
 } from '../../components';
 import { useSafetyMenu } from '../../safety';
 import { useRequest, useUserId } from '../../store';

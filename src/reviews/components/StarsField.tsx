@@ -1,4 +1,4 @@
-import { type Control, useController } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import type { Verdict } from '../../../domain';
 import { FieldError, Stack, Stars, Text } from '../../components';
 

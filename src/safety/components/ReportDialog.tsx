@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import {
-  type ReportReason,
   reportReasons,
+  type ReportReason,
   type ReportSubject,
 } from '../../../domain';
 import { Chip, RequestDialog, Stack, toast } from '../../components';

@@ -13,7 +13,7 @@ import { computeDestinationPoint } from 'geolib';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Point } from '../../../domain';
-import { type Colors, durations, useTheme } from '../../theme';
+import { durations, useTheme, type Colors } from '../../theme';
 import type { RadiusMap } from '../location';
 
 /** The corners of a square around the circle are 1.41 radii out; the rest is a margin. */

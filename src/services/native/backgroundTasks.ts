@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import type { Notification } from 'react-native-notify-kit';
 import {
-  type Glance,
   lastCallId,
   noteAfterAnswer,
+  type Glance,
   type SwipeAnswer,
 } from '../../../domain';
 import { sendAnswer } from '../../api/glance';

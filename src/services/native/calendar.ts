@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import CalendarEvents, {
   type CalendarEventWritable,
 } from 'react-native-calendar-events';
-import { type CalendarEntry, HOUR } from '../../../domain';
+import { HOUR, type CalendarEntry } from '../../../domain';
 import type { Calendar } from '../calendar';
 
 const HOURS_AT_TABLE = 2;

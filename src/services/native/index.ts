@@ -1,8 +1,8 @@
-import { calendar } from './calendar';
-import { billing } from './billing';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '..';
 import { connectBackend } from './backend';
+import { billing } from './billing';
+import { calendar } from './calendar';
 import { connection } from './connection';
 import { device } from './device';
 import { nativeIdentity } from './identity';

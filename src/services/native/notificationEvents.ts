@@ -1,6 +1,6 @@
 import notifee, {
-  type Event,
   EventType,
+  type Event,
   type Notification,
 } from 'react-native-notify-kit';
 import type { Links, Unsubscribe } from '..';

@@ -4,8 +4,8 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidStyle,
-  type Notification,
   TriggerType,
+  type Notification,
 } from 'react-native-notify-kit';
 import type { Note } from '../../../domain';
 import type { Tray } from '../push';

@@ -1,4 +1,4 @@
-import { IconCircle, type IconName, Row, Stack, Text } from '../../components';
+import { IconCircle, Row, Stack, Text, type IconName } from '../../components';
 import { SettingsGroup } from './SettingsGroup';
 
 export type Fact = [icon: IconName, title: string, detail: string];

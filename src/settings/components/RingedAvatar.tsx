@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Avatar, type Face, Gradient } from '../../components';
+import { Avatar, Gradient, type Face } from '../../components';
 import { backdrops, makeStyles, radii } from '../../theme';
 
 export const RING_SIZE = 104;

@@ -1,6 +1,6 @@
 import { Header, Notice, Screen } from '../../components';
 import { useAppSelector } from '../../store';
-import { type Fact, Facts } from '../components/Facts';
+import { Facts, type Fact } from '../components/Facts';
 import { DeleteBar } from '../deletion/DeleteBar';
 
 const going: Fact[] = [

@@ -1,9 +1,9 @@
 import { PaymentNamesRow } from '../../bills/PaymentNamesRow';
+import { ListRow, Loaded, Screen } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { NotificationsRow } from '../../notifications/NotificationsRow';
 import { SubscriptionRow } from '../../premium/SubscriptionRow';
 import { BlockedPeopleRow } from '../../safety/BlockedPeopleRow';
-import { ListRow, Loaded, Screen } from '../../components';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { Figures } from '../components/Figures';
 import { NameRow } from '../components/NameRow';

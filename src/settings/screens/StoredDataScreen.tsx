@@ -1,5 +1,5 @@
 import { Card, Header, Screen } from '../../components';
-import { type Fact, Facts } from '../components/Facts';
+import { Facts, type Fact } from '../components/Facts';
 import { DeleteAccountRow } from '../deletion/DeleteAccountRow';
 
 const mine: Fact[] = [

@@ -1,7 +1,7 @@
 import {
-  type PropsWithChildren,
   useCallback,
   useSyncExternalStore,
+  type PropsWithChildren,
 } from 'react';
 import type { AuthMethod } from '../../../domain';
 import { onTokenChange } from '../../api/network';

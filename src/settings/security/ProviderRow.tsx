@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type AuthMethod, hasAnotherMethod } from '../../../domain';
+import { hasAnotherMethod, type AuthMethod } from '../../../domain';
 import { linkWithProof } from '../../api/signIn';
 import { useProof } from '../../auth/useProof';
 import { Button, ProblemNotice, RequestDialog, toast } from '../../components';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { type Device, Refusal } from '../../../domain';
+import { Refusal, type Device } from '../../../domain';
 import { devicesFeed } from '../../api/accounts';
 import { signInThrough } from '../../auth/signInThunks';
 import { useServices } from '../../context/ServicesContext';

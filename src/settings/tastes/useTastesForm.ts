@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { type Tastes, tastesSchema } from '../../../domain';
+import { tastesSchema, type Tastes } from '../../../domain';
 import { saveTastes } from '../../api/accounts';
 import { toast } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

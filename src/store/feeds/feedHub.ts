@@ -1,8 +1,8 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 import { SECOND } from '../../../domain';
-import { feedFrom, type FeedListener, listenTo } from '../../api/feeds';
-import { type Problem, problemFor } from '../../api/problems';
+import { feedFrom, listenTo, type FeedListener } from '../../api/feeds';
+import { problemFor, type Problem } from '../../api/problems';
 import type { Backend } from '../../services';
 import { feedClosed, feedDelivered, feedFailed } from './liveFeeds';
 

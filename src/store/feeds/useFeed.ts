@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
-import { type Feed, keyOf } from '../../api/feeds';
+import { keyOf, type Feed } from '../../api/feeds';
 import type { AppThunk, RootState } from '../createStore';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../hooks';
-import { type Source, statusOf } from '../source';
+import { statusOf, type Source } from '../source';
 
 export interface FeedSource<Data> extends Source<Data> {
   /** False while the data is the phone's own copy, which the server has not yet confirmed. */

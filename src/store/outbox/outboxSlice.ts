@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { Problem } from '../../api/problems';
 import { groupForgotten } from '../events';
-import { type Parcel, parcelSchema } from './parcels';
+import { parcelSchema, type Parcel } from './parcels';
 
 const itemSchema = z.object({
   /** A later parcel with the same id takes the place of an earlier one. */

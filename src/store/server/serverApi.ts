@@ -1,7 +1,7 @@
-import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ActionName, Call, ReplyOf, RequestOf } from '../../../domain';
 import { callServer } from '../../api/callServer';
-import { type Problem, problemFor, problemFrom } from '../../api/problems';
+import { problemFor, problemFrom, type Problem } from '../../api/problems';
 import type { Services } from '../../services';
 import type { AppThunk } from '../createStore';
 import { clockCompared } from '../device';

@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 import {
+  SECOND,
   type ActionName,
   type ReplyOf,
   type RequestOf,
-  SECOND,
 } from '../../../domain';
 import type { Problem } from '../../api/problems';
 import { useIsOnline } from '../hooks';
-import { type Source, statusOf } from '../source';
+import { statusOf, type Source } from '../source';
 import { serverApi } from './serverApi';
 
 /** Asks the server a question, and again on mounting once the answer is older than `freshFor`. With no input it waits. */

@@ -1,5 +1,5 @@
 import { hasAnswers, type Visit } from '../../../domain';
-import { type MenuAction, MenuSheet, toast } from '../../components';
+import { MenuSheet, toast, type MenuAction } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { answerWords } from '../answerWords';
 import { useVisitRemoval } from '../useVisitRemoval';

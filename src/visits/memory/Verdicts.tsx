@@ -1,10 +1,10 @@
 import { sortBy, union } from 'es-toolkit';
 import { useState } from 'react';
-import { type Dinner, type Group, personIn } from '../../../domain';
+import { personIn, type Dinner, type Group } from '../../../domain';
 import { Avatar, Button, Row, Stack, Stars, Text } from '../../components';
+import { useNameOf } from '../../groups/useNameOf';
 import { useUserId } from '../../store';
 import { answerWords } from '../answerWords';
-import { useNameOf } from '../../groups/useNameOf';
 
 const SHOWN_AT_FIRST = 3;
 

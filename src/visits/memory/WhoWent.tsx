@@ -1,9 +1,9 @@
 import {
-  type Dinner,
-  type Group,
   hasAnswers,
   personIn,
   visitIdOf,
+  type Dinner,
+  type Group,
 } from '../../../domain';
 import { Button, Faces, Row, Text, toast } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { type SeatedDinner, wasHeld } from '../../../domain';
+import { wasHeld, type SeatedDinner } from '../../../domain';
 import { memoryFeed } from '../../api/visits';
-import { type FeedSource, useFeed, useNow } from '../../store';
+import { useFeed, useNow, type FeedSource } from '../../store';
 
 /** Enough to fill a screen, after which scrolling asks for more. */
 const A_SCREENFUL = 3;

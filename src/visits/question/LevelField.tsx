@@ -1,12 +1,12 @@
-import { type Control, useController } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import type { AnswerForm, VisitAnswers } from '../../../domain';
 import {
   Icon,
-  type IconName,
   Row,
   Stack,
   Text,
   Touchable,
+  type IconName,
 } from '../../components';
 import { makeStyles, radii, spacing } from '../../theme';
 

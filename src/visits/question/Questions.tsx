@@ -1,10 +1,10 @@
 import { Controller } from 'react-hook-form';
 import { busyLevels, noiseLevels } from '../../../domain';
-import { AmountField, CurrencyPicker } from '../../money';
 import { Button, ProblemNotice, Row } from '../../components';
+import { AmountField, CurrencyPicker } from '../../money';
 import { busyWords, noiseWords } from '../answerWords';
 import { LevelField } from './LevelField';
-import { type AnswerFormProps, useAnswerForm } from './useAnswerForm';
+import { useAnswerForm, type AnswerFormProps } from './useAnswerForm';
 
 const busyIcons = {
   quiet: 'person',

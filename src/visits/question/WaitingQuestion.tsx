@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { Visit } from '../../../domain';
 import { Card } from '../../components';
+import { useMoment } from '../../moments/useMoment';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlaceRow } from '../../places';
-import { useMoment } from '../../moments/useMoment';
 
 type Props = { visit: Visit; canRise: boolean };
 

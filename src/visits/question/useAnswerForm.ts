@@ -2,18 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import {
-  type AnswerForm,
   answerFormSchema,
   hasAnswers,
   noAnswers,
   plainAmount,
+  type AnswerForm,
   type Visit,
   type VisitAnswers,
 } from '../../../domain';
 import type { Problem } from '../../api/problems';
 import { answerVisit } from '../../api/visits';
-import { localCurrency } from '../../money';
 import { toast } from '../../components';
+import { localCurrency } from '../../money';
 import { useAppDispatch, useAppSelector, useRequest } from '../../store';
 import { useVisitRemoval } from '../useVisitRemoval';
 import { answersEdited, answersSent } from './unsentAnswers';

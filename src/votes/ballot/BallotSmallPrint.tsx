@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { type Action, Button, Icon, Row, Text } from '../../components';
+import { Button, Icon, Row, Text, type Action } from '../../components';
 import { spacing } from '../../theme';
 
 /** Says that ballots are not secret, beside the way out of this one. */

@@ -1,10 +1,10 @@
 import { sortBy } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 import {
-  type BallotCard,
-  type Group,
   nextCard,
   rankingIn,
+  type BallotCard,
+  type Group,
   type Vote,
 } from '../../../domain';
 import {

@@ -1,8 +1,8 @@
 import {
   blankDraft,
+  mergeDrafts,
   type Choice,
   type Draft,
-  mergeDrafts,
   type Vote,
 } from '../../../domain';
 import type { AppThunk, RootState } from '../../store/createStore';

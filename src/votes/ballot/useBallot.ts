@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import {
   blankDraft,
-  type Choice,
   choiceFrom,
-  type Vote,
   withoutLastSwipe,
   withRanking,
   withSwipe,
+  type Choice,
+  type Vote,
 } from '../../../domain';
 import { draftFeed } from '../../api/drafts';
 import { useAppDispatch, useFeed, useUserId } from '../../store';

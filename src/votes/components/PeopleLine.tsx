@@ -1,4 +1,4 @@
-import { type Group, namesOf, personIn } from '../../../domain';
+import { namesOf, personIn, type Group } from '../../../domain';
 import { Faces, Row, Text } from '../../components';
 import { useUserId } from '../../store';
 

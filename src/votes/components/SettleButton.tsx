@@ -1,7 +1,7 @@
 import type { Vote } from '../../../domain';
 import { AskFirst, Button } from '../../components';
-import { voteKeyOf } from '../voteKeyOf';
 import { useAction } from '../../store';
+import { voteKeyOf } from '../voteKeyOf';
 
 interface Props {
   vote: Vote;

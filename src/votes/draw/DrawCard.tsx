@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import Animated, {
   interpolate,
   ReduceMotion,
-  type SharedValue,
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 import type { Vote } from '../../../domain';
 import { Text } from '../../components';

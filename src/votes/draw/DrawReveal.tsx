@@ -9,11 +9,11 @@ import {
   Text,
   useAnnouncement,
 } from '../../components';
+import { useNameOf } from '../../groups/useNameOf';
 import { placeName } from '../../places';
 import { useVotePlace } from '../useVotePlace';
 import { DrawCard } from './DrawCard';
 import { useShuffle } from './useShuffle';
-import { useNameOf } from '../../groups/useNameOf';
 
 interface Props {
   vote: Vote;

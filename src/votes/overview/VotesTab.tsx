@@ -12,6 +12,7 @@ import {
   SkeletonRows,
   Stack,
 } from '../../components';
+import { useNameOf } from '../../groups/useNameOf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit } from '../../places';
 import { useFeed, useIsOnline } from '../../store';
@@ -19,7 +20,6 @@ import { spacing } from '../../theme';
 import { OpenVoteCard } from './OpenVoteCard';
 import { PastVoteRow } from './PastVoteRow';
 import { useMyOpenVotes, useRunningVote } from './useMyOpenVotes';
-import { useNameOf } from '../../groups/useNameOf';
 
 /** A group's open votes, over its past winners. */
 export function VotesTab({ group }: { group: Group }) {

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { Vote } from '../../../domain';
 import { myOpenVotesFeed } from '../../api/votes';
-import { type Source, useFeed, useUserId } from '../../store';
+import { useFeed, useUserId, type Source } from '../../store';
 
 /** My open votes, in one group or in all, soonest to close first. */
 export function useMyOpenVotes(groupId?: string): Source<Vote[]> {

@@ -3,8 +3,8 @@ import { ballotsFeed, deckFeed, voteFeed } from '../../api/votes';
 import { useFeed } from '../../store';
 import { useCloseAtDeadline } from '../useCloseAtDeadline';
 import { useMyBallot } from '../useMyBallot';
-import { turnWords } from './turnWords';
 import { voteKeyOf } from '../voteKeyOf';
+import { turnWords } from './turnWords';
 
 /** Watches all that the ballot screen needs, so the phone holds a copy should it go offline. */
 export function useOpenVote(vote: Vote) {

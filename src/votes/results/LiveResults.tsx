@@ -1,12 +1,12 @@
 import {
-  type Ballot,
-  type BallotCard,
   countVote,
   deciderOf,
-  type Group,
   stillToVote,
   tieAtTop,
   tieBreakWords,
+  type Ballot,
+  type BallotCard,
+  type Group,
   type Vote,
 } from '../../../domain';
 import { Card, Divider, Header, Notice, Screen } from '../../components';

@@ -1,14 +1,14 @@
 import {
-  type Count,
   settleCandidates,
+  type Count,
   type Tally,
   type Vote,
 } from '../../../domain';
 import { AskFirst, Button, Row } from '../../components';
+import { useAction } from '../../store';
 import { SettleButton } from '../components/SettleButton';
 import { voteKeyOf } from '../voteKeyOf';
 import { closingWords, settlingWords } from './endingWords';
-import { useAction } from '../../store';
 
 interface Props {
   vote: Vote;

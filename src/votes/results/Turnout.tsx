@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
-import { type Group, namesOf, personIn, type Vote } from '../../../domain';
+import { namesOf, personIn, type Group, type Vote } from '../../../domain';
 import { Faces, ListRow } from '../../components';
 import { useUserId } from '../../store';
 import { NudgeButton } from './NudgeButton';

@@ -1,4 +1,4 @@
-import { type Count, tieBreakWords } from '../../../domain';
+import { tieBreakWords, type Count } from '../../../domain';
 
 /** What Close now would lead to. */
 export function closingWords({ ballotCount, tieBreak }: Count, leader: string) {

@@ -1,7 +1,7 @@
 import type { Group, Vote, VoteResult } from '../../../domain';
+import { useMoment } from '../../moments/useMoment';
 import { Stage } from '../components/Stage';
 import { DrawReveal } from '../draw/DrawReveal';
-import { useMoment } from '../../moments/useMoment';
 import { useMissedBallot } from '../winner/useMissedBallot';
 import { WinnerView } from '../winner/WinnerView';
 

@@ -1,7 +1,7 @@
 import {
   BUILD_TIME_LIMIT,
-  type Group,
   refusals,
+  type Group,
   type Vote,
 } from '../../../domain';
 import { EmptyState, Header, Screen } from '../../components';

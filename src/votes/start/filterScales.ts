@@ -1,4 +1,4 @@
-import { type Filter, RADIUS_KM } from '../../../domain';
+import { RADIUS_KM, type Filter } from '../../../domain';
 import type { DistanceUnit } from '../../location/distance';
 
 /** In km: close together within a walk, far apart for a drive, and round in the unit that shows them. */

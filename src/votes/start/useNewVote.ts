@@ -3,12 +3,12 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import {
   areRivalVotes,
-  type Filter,
-  type Group,
   hasOpened,
   MAX_OWN_PLACES,
   plannedDinnerId,
   roundCenter,
+  type Filter,
+  type Group,
   type VoteStart,
 } from '../../../domain';
 import { voteFeed } from '../../api/votes';

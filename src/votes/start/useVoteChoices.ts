@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import {
-  type Filter,
-  type Group,
   groupPresets,
   mealTimeProblem,
   needsMealTime,
   refusals,
   scheduleVote,
+  type Filter,
+  type Group,
   type VoteMode,
 } from '../../../domain';
 import { useNow } from '../../store';
+import { suggestMealTime } from '../../time/mealTimes';
 import type { HeadStart } from './routes';
 import { LENGTHS, lengthsWithin, suggestLength } from './voteLengths';
-import { suggestMealTime } from '../../time/mealTimes';
 
 const USUAL_MINUTES = 30;
 

@@ -1,7 +1,7 @@
 import Animated, {
   interpolate,
-  type SharedValue,
   useAnimatedStyle,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { Text } from '../../components';
 import { makeStyles, radii, spacing } from '../../theme';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import {
+  whoIsComing,
   type Dinner,
   type Group,
   type Vote,
-  whoIsComing,
 } from '../../../domain';
 import { Appear, Button, Card, Notice, Row } from '../../components';
 import { useAction, useUserId } from '../../store';

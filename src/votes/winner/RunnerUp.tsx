@@ -1,9 +1,9 @@
 import type { Vote } from '../../../domain';
 import { AskFirst, Card, ListRow } from '../../components';
 import { placeName, PlacePhoto } from '../../places';
+import { useAction } from '../../store';
 import { useVotePlace } from '../useVotePlace';
 import { voteKeyOf } from '../voteKeyOf';
-import { useAction } from '../../store';
 
 interface Props {
   vote: Vote;

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import {
+  whyItWon,
   type Person,
   type Vote,
   type VoteResult,
-  whyItWon,
 } from '../../../domain';
 import {
   Appear,

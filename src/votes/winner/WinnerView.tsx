@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import {
-  type Group,
   lackOfSupport,
+  type Group,
   type Vote,
   type VoteResult,
 } from '../../../domain';

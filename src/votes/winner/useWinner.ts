@@ -2,22 +2,22 @@ import {
   canSettle,
   canSwitch,
   directionsUrl,
-  type Group,
   isDinnerOver,
   isSuperseded,
   isTooEarlyToSetOff,
   personIn,
-  type Place,
   runnerUpOf,
   settleOfferEndsAt,
+  type Group,
+  type Place,
   type Vote,
 } from '../../../domain';
 import { dinnerFeed } from '../../api/dinners';
 import { ballotsFeed } from '../../api/votes';
 import { toast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
-import { useFeed, useNow, useUserId } from '../../store';
 import { useOpenLink } from '../../sharing/useOpenLink';
+import { useFeed, useNow, useUserId } from '../../store';
 import { supportersOf } from '../results/supportersOf';
 import { useVotePlace } from '../useVotePlace';
 import { voteKeyOf } from '../voteKeyOf';

@@ -1,19 +1,19 @@
 import { compact, escape } from 'es-toolkit';
 import notifee, {
-  type AndroidAction,
   AndroidImportance,
   AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
-  type Event,
   EventType,
+  type AndroidAction,
+  type Event,
 } from 'react-native-notify-kit';
 import {
-  type Glance,
   glanceSchema,
   HOUR,
   SECOND,
   swipeAnswerSchema,
+  type Glance,
 } from '../../../../domain';
 import { lightColors } from '../../../theme/colors';
 

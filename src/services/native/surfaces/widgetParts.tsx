@@ -1,9 +1,9 @@
 import {
+  FlexWidget,
+  TextWidget,
   type ClickActionProps,
   type ColorProp,
-  FlexWidget,
   type FlexWidgetStyle,
-  TextWidget,
 } from 'react-native-android-widget';
 import type { GlanceStanding } from '../../../../domain';
 import type { Colors } from '../../../theme/colors';

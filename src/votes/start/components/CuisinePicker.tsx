@@ -1,6 +1,6 @@
 import { union, xor } from 'es-toolkit';
 import { useState } from 'react';
-import { type Cuisine, cuisineLabel, cuisines } from '../../../../domain';
+import { cuisineLabel, cuisines, type Cuisine } from '../../../../domain';
 import {
   Button,
   Chip,

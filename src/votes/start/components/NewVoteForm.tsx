@@ -1,4 +1,4 @@
-import { type Group, MAX_OWN_PLACES } from '../../../../domain';
+import { MAX_OWN_PLACES, type Group } from '../../../../domain';
 import { Button, Card, Header, ListRow, Screen } from '../../../components';
 import { SearchCenterSheet } from '../../../location';
 import { useNow } from '../../../store';

@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
 import {
-  type BallotFailure,
-  type FilterName,
   loosen,
   refusals,
+  type BallotFailure,
+  type FilterName,
 } from '../../../../domain';
 import { causeWords, loosenWords } from '../setbackWords';
 import type { NewVote } from '../useNewVote';

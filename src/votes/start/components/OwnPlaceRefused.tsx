@@ -2,9 +2,9 @@ import { compact, union, without } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import {
   failedFilters,
-  type FilterName,
   loosenToAdmit,
   roundCenter,
+  type FilterName,
 } from '../../../../domain';
 import { Card } from '../../../components';
 import { GoogleCredit, PlaceRow, usePlace } from '../../../places';

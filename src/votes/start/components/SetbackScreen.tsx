@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import {
   Button,
-  type ButtonProps,
-  type DishName,
   EmptyState,
   Header,
   Screen,
   useAnnouncement,
+  type ButtonProps,
+  type DishName,
 } from '../../../components';
 
 type Props = {

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Group, personIn } from '../../../../domain';
+import { personIn, type Group } from '../../../../domain';
 import { isPassing } from '../../../api/problems';
 import { Button, Icon, Notice, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useIsOnline, useUserId } from '../../../store';
-import type { NewVote } from '../useNewVote';
 import { durations } from '../../../theme';
+import type { NewVote } from '../useNewVote';
 
 type Props = { vote: NewVote; group: Group; needs: string };
 

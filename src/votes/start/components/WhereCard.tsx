@@ -5,8 +5,8 @@ import {
   distanceUnit,
   formatDistance,
   obstacleWords,
-  type SearchCenter,
   SearchCenterButton,
+  type SearchCenter,
 } from '../../../location';
 import { makeStyles, spacing, useTheme } from '../../../theme';
 import { nearestStop, radiusStops } from '../filterScales';
