@@ -1,3 +1,4 @@
+import type { Dinner } from '../dinners/records';
 import type { Group } from '../groups/records';
 import type { Vote } from './records';
 
@@ -14,3 +15,22 @@ export function rememberWinner(
     ? [winner, ...recentWinners].slice(0, WINNERS_REMEMBERED)
     : recentWinners.map(past => (past.voteId === vote.id ? winner : past));
 }
+
+type Seating = Pick<Dinner, 'voteId' | 'mealAt' | 'isSkipped'>;
+
+export interface DinnerChange {
+  before: Seating;
+  after: Seating;
+}
+
+/** A winner moves with its dinner, and goes when that is called off or given another place: Home sends people to it. */
+export const followDinner = (
+  winners: Group['recentWinners'],
+  { before, after }: DinnerChange,
+) =>
+  winners.flatMap(winner => {
+    if (winner.voteId === after.voteId && !after.isSkipped) {
+      return { ...winner, mealAt: after.mealAt };
+    }
+    return winner.voteId === before.voteId ? [] : winner;
+  });

@@ -219,3 +219,40 @@ test.each([
   expect((await first.dinner()).placeId).toBe(placeId);
   expect(Boolean(await stored.dinner())).toBe(keepsDinner);
 });
+
+describe('the winner that Home shows for a date', () => {
+  async function decide() {
+    const vote = await voteOn(first);
+    await maya.call('closeVote', vote.key);
+    return vote.key.voteId;
+  }
+  const winners = async () =>
+    (await recordsOfVote(server, plan.key).group()).recentWinners;
+
+  test('is its latest vote’s, at the date’s new hour', async () => {
+    await decide();
+    const voteId = await decide();
+    const mealAt = first.mealAt + HOUR;
+    await plan.edit({ startsAt: mealAt });
+    expect(await winners()).toMatchObject([{ voteId, mealAt }]);
+  });
+
+  test.each([
+    ['skipped', () => plan.edit({ skippedDays: [first.date.day] })],
+    ['deleted', () => jonas.call('deletePlan', plan.key)],
+    [
+      'given another place',
+      () =>
+        priya.call('setDatePlace', {
+          groupId,
+          ...first.date,
+          placeId: 'picked',
+        }),
+    ],
+  ])('goes when the date is %s', async (_change, change) => {
+    const voteId = await decide();
+    expect(await winners()).toMatchObject([{ voteId }]);
+    await change();
+    expect(await winners()).toEqual([]);
+  });
+});

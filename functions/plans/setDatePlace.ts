@@ -5,6 +5,7 @@ import { defineAction } from '../core/feature';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
 import { openVotesOf } from '../votes/voteState';
+import { keepWinnersInStep } from './keepWinnersInStep';
 import { readPlannedDinner } from './plannedDinner';
 
 /** An ordinary vote that was really for this date joins it, so that one meal is not remembered as two. */
@@ -30,7 +31,7 @@ async function adoptVote(
 export const setDatePlace = defineAction('setDatePlace', {
   run: (server, { groupId, placeId, voteId, ...date }, { uid }) =>
     server.db.transaction(async tx => {
-      await readGroupAs(server, groupId, uid, tx);
+      const group = await readGroupAs(server, groupId, uid, tx);
       const [{ plan, dinner, change }, openVotes] = await Promise.all([
         readPlannedDinner(server, groupId, date, tx),
         tx.get(openVotesOf(server, groupId)).then(recordsOf),
@@ -41,10 +42,14 @@ export const setDatePlace = defineAction('setDatePlace', {
       if (openVotes.some(vote => vote.dinnerId === dinner.id)) {
         throw new Refusal('dateIsVoting');
       }
-      change(tx, {
+      const seating = {
         ownPlaceId: placeId,
         placeId: placeId ?? plan.placeId,
         voteId: voteId ? await adoptVote(server, tx, dinner, voteId) : null,
-      });
+      };
+      change(tx, seating);
+      keepWinnersInStep(server, tx, group, [
+        { before: dinner, after: { ...dinner, ...seating } },
+      ]);
     }),
 });

@@ -18,6 +18,7 @@ import { attemptEach } from '../core/sweep';
 import { whenWritten } from '../core/triggers';
 import { keepVoteInStep } from '../votes/keepVoteInStep';
 import { openVotesOf } from '../votes/voteState';
+import { keepWinnersInStep } from './keepWinnersInStep';
 import { findPlannedDinner } from './plannedDinner';
 
 function moveOn(server: Server, tx: Transaction, plan: Plan, now: number) {
@@ -74,7 +75,19 @@ export const tendPlan = (server: Server, { groupId, eventId }: PlanKey) =>
       tx.get(openVotesOf(server, groupId)).then(recordsOf),
       nextDate && findPlannedDinner(server, groupId, nextDate, tx),
     ]);
+    const changes = dinners.map(before => ({
+      before,
+      after: followPlan(before, plan, now),
+    }));
+    const movesWinner = changes.some(
+      ({ before, after }) => before.voteId && !isEqual(before, after),
+    );
+    const group =
+      movesWinner && (await tx.get(db.groups().doc(groupId))).data();
 
+    if (group) {
+      keepWinnersInStep(server, tx, group, changes);
+    }
     if (plan) {
       moveOn(server, tx, plan, now);
     }
@@ -82,9 +95,8 @@ export const tendPlan = (server: Server, { groupId, eventId }: PlanKey) =>
     if (next && !next.isStored) {
       next.change(tx, {});
     }
-    for (const stored of dinners) {
-      const dinner = followPlan(stored, plan, now);
-      changeDinner(server, tx, stored, dinner);
+    for (const { before, after: dinner } of changes) {
+      changeDinner(server, tx, before, dinner);
       openVotes
         .filter(vote => vote.dinnerId === dinner.id)
         .forEach(vote => keepVoteInStep(server, tx, vote, dinner));

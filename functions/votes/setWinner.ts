@@ -1,5 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { rememberWinner, type News, type Vote } from '../../domain';
+import {
+  followDinner,
+  rememberWinner,
+  type News,
+  type Vote,
+} from '../../domain';
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { seatDinner } from '../dinners/seatDinner';
@@ -22,14 +27,21 @@ export function setWinner(
   { placeId, how, by, changes }: Verdict,
 ) {
   const { db } = server;
-  const { group, vote } = state;
+  const { group, vote, dinner } = state;
+  // A second vote on one date takes the first's place.
+  const recentWinners = dinner
+    ? followDinner(group.recentWinners, {
+        before: dinner,
+        after: { ...dinner, voteId: vote.id },
+      })
+    : group.recentWinners;
   tx.update(db.votes(group.id).doc(vote.id), {
     ...changes,
     winnerPlaceId: placeId,
   });
   seatDinner(server, tx, state, placeId);
   tx.update(db.groups().doc(group.id), {
-    recentWinners: rememberWinner(group, vote, placeId),
+    recentWinners: rememberWinner({ recentWinners }, vote, placeId),
   });
   postNews(server, tx, group.id, by, {
     type: 'winner',

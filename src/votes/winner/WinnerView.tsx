@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import {
   lackOfSupport,
+  refusals,
   type Group,
   type Vote,
   type VoteResult,
@@ -16,7 +17,6 @@ import {
   Screen,
   SectionHeader,
 } from '../../components';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Cautions, GoogleCredit, placeName, PlacePhoto } from '../../places';
 import { AddToPlanButton } from '../../plans/AddToPlanButton';
 import { TooLateNotice } from '../components/TooLateNotice';
@@ -38,7 +38,6 @@ interface Props {
 }
 
 export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
-  const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const winner = useWinner(vote, group, winnerId);
   const openPlace = useOpenPlace(vote);
@@ -87,14 +86,15 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
           supporters={winner.supporters}
         />
         {tooLate ? <TooLateNotice message={tooLate} /> : null}
-        {lackOfSupport(vote, result) && !winner.isOver ? (
+        {winner.hasPlanChanged && (
+          <Notice tone="warning" message={refusals.voteSuperseded} />
+        )}
+        {lackOfSupport(vote, result) &&
+        !winner.isOver &&
+        !winner.hasPlanChanged ? (
           <Notice
             message="Not what you’re all hungry for?"
-            action={{
-              label: 'Start a new vote',
-              onPress: () =>
-                navigation.replace('NewVote', { groupId: group.id }),
-            }}
+            action={{ label: 'Start a new vote', onPress: winner.voteAgain }}
           />
         ) : null}
         <OnMyWay

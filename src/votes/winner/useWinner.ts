@@ -16,17 +16,20 @@ import { dinnerFeed } from '../../api/dinners';
 import { ballotsFeed } from '../../api/votes';
 import { toast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOpenLink } from '../../sharing/useOpenLink';
 import { useFeed, useNow, useUserId } from '../../store';
 import { supportersOf } from '../results/supportersOf';
+import { secondTry } from '../start/secondTry';
 import { useVotePlace } from '../useVotePlace';
 import { voteKeyOf } from '../voteKeyOf';
 
 export function useWinner(vote: Vote, group: Group, winnerId: string) {
   const { links } = useServices();
+  const navigation = useAppNavigation();
   const openLink = useOpenLink();
   const userId = useUserId();
-  const dinner = useFeed(dinnerFeed(vote)).data;
+  const { data: dinner, isLive } = useFeed(dinnerFeed(vote));
   const ballots = useFeed(ballotsFeed(voteKeyOf(vote))).data ?? [];
   const state = { vote, group, dinner, now: useNow() };
   const isOver = isDinnerOver(dinner ?? vote, state.now);
@@ -38,10 +41,13 @@ export function useWinner(vote: Vote, group: Group, winnerId: string) {
     /** False for a planned dinner that is still far off, was skipped or has had another vote. */
     isOn:
       !isTooEarlyToSetOff(dinner ?? vote, state.now) && !isSuperseded(state),
+    /** The phone's own copy of the dinner may be older than this vote, so it takes the server's word. */
+    hasPlanChanged: isLive && isSuperseded(state),
     supporters: supportersOf(winnerId, ballots).map(id => personIn(group, id)),
     settleBy: canSettle(state, userId) ? settleOfferEndsAt(vote) : undefined,
     runnerUpId:
       !isOver && canSwitch(state, userId) ? runnerUpOf(vote) : undefined,
+    voteAgain: () => navigation.replace('NewVote', secondTry(vote, state.now)),
     getDirections: (place: Place) => openLink(directionsUrl(place)),
     share: (place: Place) =>
       links
