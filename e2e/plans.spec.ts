@@ -1,6 +1,8 @@
 import moment from 'moment';
+import { HOUR } from '../domain';
 import { makePlan } from '../functions/plans/testing/makePlan';
 import { openVoteIn } from '../functions/votes/testing/openVote';
+import { suggestMealTime } from '../src/time/mealTimes';
 import { radio, tap } from './steps/controls';
 import { addMatch, hungryCrew, runningVote, search } from './steps/newVote';
 import {
@@ -34,11 +36,9 @@ test('acceptance 8: a monthly plan on 31 January next meets on the last day of F
   await tap(page, 'Keep editing');
 
   await page.getByRole('button', { name: 'Date and time' }).click();
-  for (
-    let left = january.diff(moment().startOf('month'), 'months');
-    left > 0;
-    left--
-  ) {
+  // Late on a month's last day, the calendar opens on the next month.
+  const shown = moment(suggestMealTime(Date.now() + HOUR)).startOf('month');
+  for (let left = january.diff(shown, 'months'); left > 0; left--) {
     await tap(page, 'Next');
   }
   await tap(page, '31');

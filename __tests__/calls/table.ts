@@ -22,6 +22,7 @@ export const tableFor = (
   readClock: ['anyone', {}],
   sendSignInLink: ['anyone', { email: 'someone@tallyfork.test' }],
   redeemSignInLink: ['anyone', { token: 't' }],
+  handBackToken: ['anyone', { glanceTokenHash: 'h' }],
 
   openAccount: ['account', { displayName: 'Maya' }],
   checkSignIn: ['account', {}],

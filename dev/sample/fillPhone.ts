@@ -11,7 +11,7 @@ import { draftTyped } from '../../src/chat/composer/chatDrafts';
 import { queueMessage } from '../../src/chat/composer/queueMessage';
 import { chatRead } from '../../src/chat/unread/readMarks';
 import { favouriteChanged } from '../../src/favourites/changes';
-import { deviceRegistered } from '../../src/glance/state';
+import { deviceRegistered, tokenIssued } from '../../src/glance/state';
 import { addressChosen } from '../../src/location/state';
 import { momentSeen } from '../../src/moments/seenMoments';
 import { noteHandled, reminderSet } from '../../src/notifications/state';
@@ -76,6 +76,7 @@ export async function fillPhone(
   dispatch(linkArrived('https://tallyfork.test/j/ABC234'));
   dispatch(addressChosen({ label: 'Market Square', center, chosenAt: now() }));
   dispatch(deviceRegistered({ signIn: maya.uid, at: now() }));
+  dispatch(tokenIssued('sample-hash'));
   dispatch(momentSeen('winner/past'));
   dispatch(noteHandled('winner/past'));
   dispatch(reminderSet({ id: 'lastCall/open', at: now() + HOUR }));

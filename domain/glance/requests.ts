@@ -11,9 +11,11 @@ export const glanceRequests = {
     glanceToken: z.string().max(2000).optional(),
   }),
   forgetDevice: z.object({ deviceId: idSchema }),
+  handBackToken: z.object({ glanceTokenHash: idSchema }),
 };
 
 export interface GlanceReplies {
-  registerDevice: { glanceToken: string };
+  registerDevice: { glanceToken: string; glanceTokenHash: string };
   forgetDevice: Done;
+  handBackToken: Done;
 }

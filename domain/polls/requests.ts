@@ -55,6 +55,8 @@ export interface PollReplies {
 }
 
 export const pollRefusals = {
+  pollAlreadySent:
+    'An earlier try reached the chat without your latest changes. Post again for a new poll, then close the first.',
   pollClosed: 'This poll has closed.',
   pollKeeperOnly: 'Only the person who asked can do that.',
   pollNotTied: 'That option isn’t tied for the win.',

@@ -1,4 +1,4 @@
-import { DAY } from '../../domain';
+import { DAY, HOUR } from '../../domain';
 import { defineAction } from '../core/feature';
 import { hashOf } from '../core/secrets';
 import { forgetToken } from '../notifications/liveTokens';
@@ -21,18 +21,13 @@ export const registerDevice = defineAction('registerDevice', {
         known.signedInAt === signedInAt
           ? held
           : newGlanceToken(uid, deviceId);
+      const glanceTokenHash = hashOf(glanceToken);
       tx.set(
         ref,
-        {
-          model,
-          platform,
-          signedInAt,
-          lastSeenAt: now(),
-          glanceTokenHash: hashOf(glanceToken),
-        },
+        { model, platform, signedInAt, lastSeenAt: now(), glanceTokenHash },
         { merge: true },
       );
-      return { glanceToken };
+      return { glanceToken, glanceTokenHash };
     }),
 });
 
@@ -40,5 +35,24 @@ export const forgetDevice = defineAction('forgetDevice', {
   async run(server, { deviceId }, { uid }) {
     await forgetToken(server, uid, deviceId);
     await server.db.devices(uid).doc(deviceId).delete();
+  },
+});
+
+/** For a phone that signed out offline, and so has no sign-in left to ask with. */
+export const handBackToken = defineAction('handBackToken', {
+  audience: 'anyone',
+  limit: { max: 200, per: HOUR },
+  async run(server, { glanceTokenHash }) {
+    const holders = await server.db
+      .all('devices')
+      .where('glanceTokenHash', '==', glanceTokenHash)
+      .get();
+    const [device] = holders.docs;
+    const uid = device?.ref.parent.parent?.id;
+    if (device && uid) {
+      // They may be signing in again by now, and what that stores must stay.
+      await forgetToken(server, uid, device.id, device.data().signedInAt);
+      await device.ref.delete({ lastUpdateTime: device.updateTime });
+    }
   },
 });

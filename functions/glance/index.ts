@@ -1,9 +1,9 @@
 import type { Feature } from '../core/feature';
-import { forgetDevice, registerDevice } from './devices';
+import { forgetDevice, handBackToken, registerDevice } from './devices';
 import { endpoint } from './endpoint';
 import { votePage } from './votePage';
 
 export const glance: Feature = {
-  actions: [registerDevice, forgetDevice],
+  actions: [registerDevice, forgetDevice, handBackToken],
   pages: [...endpoint, votePage],
 };

@@ -8,6 +8,7 @@ import {
 } from '../../domain';
 import { fetchGlance, sendAnswer } from '../../src/api/glance';
 import { spendAllowance } from '../core/rateLimit';
+import { giveToken } from '../notifications/testing/pushes';
 import { openVote } from '../votes/testing/openVote';
 import { GLANCES } from './endpoint';
 import { passFor } from './testing/passFor';
@@ -89,6 +90,23 @@ test('a renewed sign-in gets a new token, and the revoked one stays dead', async
   );
   expect(await stateOf(renewed)).toBe('noVote');
   expect(await stateOf(old)).toBe('signedOut');
+});
+
+test('a token handed back late takes nothing from the next sign-in', async () => {
+  const maya = await server.person();
+  const earlier = server.caller({ token: { uid: maya.uid, auth_time: 1 } });
+  await passFor(server, { call: earlier });
+  const { glanceTokenHash } = await phoneOf(maya);
+  const handBack = () => server.caller()('handBackToken', { glanceTokenHash });
+
+  await giveToken(maya);
+  await handBack();
+  expect(await phoneOf(maya)).toBeUndefined();
+
+  const renewed = await passFor(server, maya);
+  await handBack();
+  expect(await stateOf(renewed)).toBe('noVote');
+  expect((await server.db.deviceTokens(maya.uid).get()).size).toBe(1);
 });
 
 test('a token works for no other person or phone, and a made-up one for nobody', async () => {

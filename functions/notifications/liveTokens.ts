@@ -50,10 +50,11 @@ export async function forgetToken(
   server: Server,
   userId: string,
   deviceId: string,
+  upToSignIn = Infinity,
 ) {
   const stored = await server.db.deviceTokens(userId).doc(deviceId).get();
   const token = stored.data();
-  if (token) {
+  if (token && token.signedInAt <= upToSignIn) {
     await keepLatestClaim(server, token);
     await stored.ref.delete();
   }

@@ -179,6 +179,7 @@ test.each([
   '%s spends nothing for the signed-out, or past the day’s allowance',
   async (action, allowance, makeInput) => {
     const spender = await server.person({ name: 'Sam' });
+    server.clock.set(Math.ceil(server.now() / allowance.per) * allowance.per);
     const input = await makeInput();
     await spendAllowance(
       server,

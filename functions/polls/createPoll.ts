@@ -1,3 +1,4 @@
+import { isEqual, pick } from 'es-toolkit';
 import { DAY, MINUTE, Refusal } from '../../domain';
 import { postNews } from '../chat/postNews';
 import { defineAction } from '../core/feature';
@@ -13,6 +14,10 @@ export const createPoll = defineAction('createPoll', {
       const group = await readGroupAs(server, groupId, uid, tx);
       const existing = (await tx.get(ref)).data();
       if (existing?.creatorId === uid) {
+        const posted = pick(existing, ['question', 'options', 'followUp']);
+        if (!isEqual(posted, asked)) {
+          throw new Refusal('pollAlreadySent');
+        }
         return;
       }
       if (existing) {

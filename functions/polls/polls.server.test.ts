@@ -40,6 +40,16 @@ test('a poll is posted to the chat once, however often it is sent', async () => 
   ]);
 });
 
+test('changes made after a try that got through are not dropped in silence', async () => {
+  const { key } = await postPoll(server, jonas, group);
+
+  await expectRefusal(
+    postPoll(server, jonas, group, { ...key, options: ['Soup', 'Salad'] }),
+    'pollAlreadySent',
+  );
+  expect(await pollMessages()).toHaveLength(1);
+});
+
 test('a free member cannot post one, even with Group Premium elsewhere', async () => {
   await expectRefusal(postPoll(server, maya, group), 'premiumNeeded');
   await grantGroupPremium(server, maya, await server.group([maya]));

@@ -3,7 +3,7 @@ import { GLANCE_PATH, HOUR, SECOND } from '../../domain';
 import { presentSignIn } from '../api/devices';
 import type { AppThunk } from '../store/createStore';
 import { act } from '../store/server/serverApi';
-import { deviceRegistered } from './state';
+import { deviceRegistered, tokenHandedBack, tokenIssued } from './state';
 
 const REGISTER_EVERY = 6 * HOUR;
 const LONGEST_GOODBYE = 5 * SECOND;
@@ -40,6 +40,7 @@ export const registerIfDue =
         token: reply.glanceToken,
       });
       dispatch(deviceRegistered({ signIn, at: Date.now() }));
+      dispatch(tokenIssued(reply.glanceTokenHash));
     }
   };
 
@@ -51,3 +52,16 @@ export const forgetThisDevice =
       const { id } = await device.describe();
       await dispatch(act('forgetDevice', { deviceId: id }));
     }, LONGEST_GOODBYE).catch(noop);
+
+/** Ends the tokens of earlier sign-ins, since the server hears nothing of a sign-out made offline. */
+export const handBackTokens =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    for (const glanceTokenHash of getState().tokenHashes.toHandBack) {
+      const { problem } = await dispatch(
+        act('handBackToken', { glanceTokenHash }),
+      );
+      if (!problem) {
+        dispatch(tokenHandedBack(glanceTokenHash));
+      }
+    }
+  };

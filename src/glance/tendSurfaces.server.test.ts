@@ -3,6 +3,7 @@ import { createDevice, createSurfaces } from '../../dev/standIns/surfaces';
 import { eventually, headlessPhone, startTestServer } from '../../dev/testing';
 import { SECOND } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
+import { giveToken } from '../../functions/notifications/testing/pushes';
 import { openVote } from '../../functions/votes/testing/openVote';
 import { dinnerFeed } from '../api/dinners';
 import { keyOf } from '../api/feeds';
@@ -28,7 +29,7 @@ async function launch(services, userId) {
   const session = await openSession(services, userId);
   const stop = tendSurfaces(session.store, services);
   quit = () => {
-    stop?.();
+    stop();
     return session.close();
   };
   return session.store;
@@ -105,6 +106,26 @@ test.each([
   await eventually(() => expect(shown.at(-1)).toBe('signedOut'));
   expect(await surfaces.readPass()).toBeNull();
   expect(await devices()).toHaveLength(left);
+});
+
+test('the tokens of an offline sign-out die once the phone is online, also after a restart', async () => {
+  const { maya, services, controls, store, devices, pass } =
+    await registeredPhone();
+  const [{ id }] = await devices();
+  await giveToken(maya, undefined, id);
+  controls.set('offline', true);
+  await store.dispatch(signOut());
+  await launch(services, null);
+  const restarted = await launch(services, null);
+  const kept = () => restarted.getState().tokenHashes;
+  expect(JSON.stringify(kept())).not.toContain(maya.uid);
+  expect((await fetchGlance(pass)).state).toBe('noVote');
+
+  controls.set('offline', false);
+  await eventually(() => expect(kept().toHandBack).toEqual([]));
+  expect((await fetchGlance(pass)).state).toBe('signedOut');
+  expect(await devices()).toEqual([]);
+  expect((await server.db.deviceTokens(maya.uid).get()).size).toBe(0);
 });
 
 test('surfaces follow a vote’s start, last ten minutes, winner and "On my way"', async () => {

@@ -3,7 +3,8 @@ import { onTokenChange } from '../api/network';
 import type { Services } from '../services';
 import type { AppStore, RootState } from '../store/createStore';
 import { serverNow } from '../store/device';
-import { registerIfDue } from './registration';
+import { handBackTokens, registerIfDue } from './registration';
+import { tokenGivenUp } from './state';
 import { voteNews, waitsForLastCall } from './voteNews';
 
 /** Reports the present value, then every change. */
@@ -35,9 +36,15 @@ export function tendSurfaces(store: AppStore, { backend, surfaces }: Services) {
   // However the last sign-in ended, its pass does not reach a session that did not earn it.
   if (!store.getState().registration.signIn) {
     inTurn(() => surfaces.handOver(null));
+    store.dispatch(tokenGivenUp());
   }
+  const stopHandingBack = watch(
+    store,
+    ({ session }) => session.isOnline,
+    isOnline => isOnline && store.dispatch(handBackTokens()),
+  );
   if (!userId) {
-    return undefined;
+    return stopHandingBack;
   }
 
   const canRegister = ({ account, session }: RootState) =>
@@ -53,6 +60,7 @@ export function tendSurfaces(store: AppStore, { backend, surfaces }: Services) {
   const clearAlarms = () => alarms.forEach(alarm => clearTimeout(alarm));
 
   const stops = [
+    stopHandingBack,
     watch(store, canRegister, register),
     // Firebase says this when a sign-in is renewed, and every hour besides.
     onTokenChange(backend, register),

@@ -11,6 +11,8 @@ export default {
       '{"awaitedLink":"null","providerName":"null","meansToStay":"true","hasDeletedAccount":"false","isAwaitingToken":"false","_persist":"{\\"version\\":0,\\"rehydrated\\":true}"}',
     'device/calendarCopies':
       '{"byPlan":"{\\"weekly\\":{\\"entryIds\\":[\\"entry\\"],\\"plan\\":{\\"title\\":\\"Supper club\\",\\"startsAt\\":1799549217769,\\"timeZone\\":\\"Europe/Athens\\",\\"repeat\\":\\"weekly\\",\\"skippedDays\\":[]}}}","_persist":"{\\"version\\":0,\\"rehydrated\\":true}"}',
+    'device/tokenHashes':
+      '{"inUse":"\\"sample-hash\\"","toHandBack":"[]","_persist":"{\\"version\\":0,\\"rehydrated\\":true}"}',
     'device/lastUserId': '77acfb232f9f30e2cb0f',
     'account/77acfb232f9f30e2cb0f/outbox':
       '{"items":"[{\\"id\\":\\"ballot/open\\",\\"parcel\\":{\\"kind\\":\\"ballot\\",\\"groupId\\":\\"crew\\",\\"voteId\\":\\"open\\",\\"choice\\":{\\"ranking\\":[\\"sample_3778_-12242_2\\",\\"sample_3778_-12242_0\\",\\"sample_3778_-12242_1\\"]},\\"castAt\\":1799376423050}},{\\"id\\":\\"krKCDNrMqDn1wur5-8tce\\",\\"parcel\\":{\\"kind\\":\\"message\\",\\"groupId\\":\\"crew\\",\\"messageId\\":\\"krKCDNrMqDn1wur5-8tce\\",\\"body\\":\\"In a tunnel\\",\\"writtenAt\\":1799376423053}},{\\"id\\":\\"favourite/sample_3778_-12242_1\\",\\"parcel\\":{\\"kind\\":\\"favourite\\",\\"placeId\\":\\"sample_3778_-12242_1\\",\\"addedAt\\":null}}]","_persist":"{\\"version\\":0,\\"rehydrated\\":true}"}',

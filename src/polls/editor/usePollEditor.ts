@@ -25,12 +25,14 @@ export function usePollEditor(groupId: string) {
   const posting = useAction('createPoll');
   const { unlockThen } = usePaidFeature('polls', { id: groupId });
   // One id for every try, so that a try whose reply was lost posts no second poll.
-  const [pollId] = useState(() => nanoid());
+  const [pollId, setPollId] = useState(() => nanoid());
 
   const submit = form.handleSubmit(async draft => {
     const { problem } = await posting.run({ ...draft, groupId, pollId });
     if (!problem) {
       guard.leave(navigation.goBack);
+    } else if (problem.reason === 'pollAlreadySent') {
+      setPollId(nanoid());
     }
   });
 
