@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const serverTests = '\\.server\\.test\\.ts$';
 
 const everywhere = { modulePathIgnorePatterns: ['<rootDir>/build/'] };
@@ -21,6 +23,8 @@ const inNode = {
 module.exports = {
   // The Firestore emulator can hold a lock for 30 seconds.
   testTimeout: 60_000,
+  // Server tests mostly wait for the emulator, so even two cores take two workers.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...inNode,

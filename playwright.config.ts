@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { SECOND } from './domain';
 import { chromiumOptions } from './e2e/support/chromium';
@@ -6,6 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/journeys',
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   expect: { timeout: 20 * SECOND },
