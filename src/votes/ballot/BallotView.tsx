@@ -106,6 +106,7 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
         {isRanking && (
           <RankList
             cards={sortBy(cards, [card => ranking.indexOf(card.placeId)])}
+            mealAt={vote.mealAt}
             onReorder={ballot.reorder}
             onOpen={openPlace}
           >

@@ -12,6 +12,7 @@ import { RankRow } from './RankRow';
 interface Props {
   /** Favourite first. */
   cards: BallotCard[];
+  mealAt: number;
   onReorder(placeIds: string[]): void;
   onOpen(placeId: string): void;
 }
@@ -21,6 +22,7 @@ const idOf = (card: BallotCard) => card.placeId;
 /** Its children scroll with it, above the first row. */
 export function RankList({
   cards,
+  mealAt,
   onReorder,
   onOpen,
   children,
@@ -47,6 +49,7 @@ export function RankList({
         renderItem={({ item, index }) => (
           <RankRow
             card={item}
+            mealAt={mealAt}
             index={index}
             onMove={toIndex => move(item, toIndex)}
             onOpen={() => onOpen(item.placeId)}

@@ -12,24 +12,28 @@ import {
   Touchable,
 } from '../../components';
 import { Cautions, describePlace, PlaceFacts, PlacePhoto } from '../../places';
+import { hoursWords } from '../../places/hoursWords';
+import { useNow } from '../../store';
 import { makeStyles, radii, spacing, touchSize } from '../../theme';
 import { spokenActions } from '../components/spokenActions';
 
 interface Props {
   card: BallotCard;
+  mealAt: number;
   /** From 0, the favourite. */
   index: number;
   onMove(toIndex: number): void;
   onOpen(): void;
 }
 
-export function RankRow({ card, index, onMove, onOpen }: Props) {
+export function RankRow({ card, mealAt, index, onMove, onOpen }: Props) {
   const styles = useStyles();
   const { activationAnimationProgress: lift } = useItemContext();
   const tilt = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-lift.get()}deg` }],
   }));
   const glow = useAnimatedStyle(() => ({ opacity: lift.get() }));
+  const hours = hoursWords(card, Math.max(mealAt, useNow()));
   const isFirst = index === 0;
   const moveUp = {
     label: `Move ${card.name} up`,
@@ -47,6 +51,8 @@ export function RankRow({ card, index, onMove, onOpen }: Props) {
           label={[
             `${index + 1}. ${card.name}`,
             describePlace(card),
+            hours.lead + (hours.rest ?? ''),
+            card.reason,
             ...card.cautions.map(({ text }) => text),
           ].join(', ')}
           onPress={onOpen}
@@ -92,11 +98,15 @@ export function RankRow({ card, index, onMove, onOpen }: Props) {
           </View>
         </Sortable.Handle>
       </Row>
-      {card.cautions.length > 0 && (
-        <Stack aria-hidden gap="xs" style={styles.cautions}>
-          <Cautions cautions={card.cautions} />
-        </Stack>
-      )}
+      <Stack aria-hidden gap="xs" style={styles.notes}>
+        <Text variant="caption" tone="muted">
+          <Text tone={hours.tone} bold>
+            {hours.lead}
+          </Text>
+          {hours.rest} · {card.reason}
+        </Text>
+        <Cautions cautions={card.cautions} />
+      </Stack>
       <Animated.View style={[StyleSheet.absoluteFill, styles.outline, glow]} />
     </Animated.View>
   );
@@ -136,7 +146,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  cautions: {
+  notes: {
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
     marginTop: -spacing.xs,
