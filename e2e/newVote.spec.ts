@@ -91,7 +91,7 @@ test('every choice reaches the ballot', async ({ server, openPhone }) => {
   });
   expect((vote.deadline - vote.createdAt) / HOUR).toBeCloseTo(48, 1);
   expect(vote.mealAt).toBeGreaterThan(vote.deadline);
-  expect(vote.mealAt % (30 * MINUTE)).toBe(15 * MINUTE);
+  expect(new Date(vote.mealAt).getMinutes() % 30).toBe(15);
   for (const card of cards) {
     expect(cuisinesOf(card).join()).toMatch(/italian|korean/);
     expect([2, 3, undefined]).toContain(card.priceLevel);

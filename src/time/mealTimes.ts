@@ -6,7 +6,11 @@ const LAST_DINNER_HOUR = 22;
 const NIGHT_ENDS_HOUR = 4;
 const HALF_HOUR = 30 * MINUTE;
 
-const nextHalfHour = (at: number) => Math.ceil(at / HALF_HOUR) * HALF_HOUR;
+/** By the phone's clock, which in Nepal is a quarter of an hour out of step with UTC. */
+function nextHalfHour(at: number) {
+  const offset = moment(at).utcOffset() * MINUTE;
+  return Math.ceil((at + offset) / HALF_HOUR) * HALF_HOUR - offset;
+}
 
 const dinnerTimeOn = (day: moment.MomentInput) =>
   moment(day).hour(DINNER_HOUR).startOf('hour').valueOf();
