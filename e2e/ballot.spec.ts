@@ -70,6 +70,9 @@ test('a ranking is made by dragging or with buttons, and scored by position', as
     handle.boundingBox(),
   ]);
   await drag(handle, 0, first.y - third.y);
+  await expect
+    .poll(async () => (await row(1, names[0]).boundingBox()).y)
+    .toBeGreaterThan(first.y);
   await page.mouse.up();
   await expect(row(1, names[2])).toBeVisible();
   await button(page, `Move ${names[3]} up`).click();

@@ -60,6 +60,8 @@ export function RankList({
         rowGap={spacing.sm}
         customHandle
         dragActivationDelay={0}
+        // Lifting takes two frames, in which a quick thumb would pass the default and drop the row.
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         overDrag="vertical"
         activeItemScale={1.03}
