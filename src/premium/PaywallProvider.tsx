@@ -1,16 +1,29 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useReducer, type PropsWithChildren } from 'react';
 import { Paywall } from './paywall/Paywall';
 import { PaywallContext, type Wish } from './PaywallContext';
 import { useStoreNews } from './useStoreNews';
 
+interface Opening {
+  wish?: Wish;
+  key: number;
+}
+
+/** Each wish gets a paywall of its own, so one that is still leaving cannot take the next away. */
+const withWish = ({ key }: Opening, wish: Wish | undefined): Opening => ({
+  wish,
+  key: key + 1,
+});
+
 export function PaywallProvider({ children }: PropsWithChildren) {
-  const [wish, setWish] = useState<Wish>();
+  const [{ wish, key }, setWish] = useReducer(withWish, { key: 0 });
   useStoreNews();
 
   return (
     <PaywallContext value={setWish}>
       {children}
-      {wish && <Paywall wish={wish} onGone={() => setWish(undefined)} />}
+      {wish && (
+        <Paywall key={key} wish={wish} onGone={() => setWish(undefined)} />
+      )}
     </PaywallContext>
   );
 }
