@@ -1,5 +1,14 @@
 import { retry } from 'es-toolkit';
+import { SECOND } from '../../domain';
 
-/** Tries a check for 20 seconds or more, for what arrives through a listener or a trigger. */
-export const eventually = <Result>(check: () => Result | Promise<Result>) =>
-  retry(async () => check(), { retries: 800, delay: 25 });
+const BETWEEN_TRIES = 25;
+
+/** Tries a check until it passes, for what arrives through a listener or a trigger. */
+export const eventually = <Result>(
+  check: () => Result | Promise<Result>,
+  within = 20 * SECOND,
+) =>
+  retry(async () => check(), {
+    retries: within / BETWEEN_TRIES,
+    delay: BETWEEN_TRIES,
+  });

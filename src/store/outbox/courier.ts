@@ -1,4 +1,5 @@
 import { SECOND } from '../../../domain';
+import { reconnect } from '../../api/network';
 import { isPassing, problemFrom } from '../../api/problems';
 import type { Backend } from '../../services';
 import type { AppStore } from '../createStore';
@@ -6,16 +7,27 @@ import { parcelDelivered, parcelRefused } from './outboxSlice';
 import { deliver } from './parcels';
 
 const PAUSE_AFTER_FAULT = 3 * SECOND;
+const FIRST_PATIENCE = 8 * SECOND;
 
 /** Empties the outbox, one parcel at a time so that they arrive in order. Returns how to stop. */
 export function startCourier(store: AppStore, backend: Backend) {
   let isOut = false;
   let isStopped = false;
-  let pause: ReturnType<typeof setTimeout> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function carryOn() {
     isOut = false;
     sendNext();
+  }
+
+  /** A dead stream says nothing, and Firestore's own retry can wait a minute. Doubling leaves a slow line time to answer. */
+  function reconnectAfter(patience: number) {
+    timer = setTimeout(() => {
+      if (store.getState().session.isOnline) {
+        reconnect(backend);
+      }
+      reconnectAfter(patience * 2);
+    }, patience);
   }
 
   async function sendNext() {
@@ -26,15 +38,17 @@ export function startCourier(store: AppStore, backend: Backend) {
     }
 
     isOut = true;
+    reconnectAfter(FIRST_PATIENCE);
     const problem = await deliver(backend, session.userId, item.parcel).then(
       () => undefined,
       problemFrom,
     );
+    clearTimeout(timer);
     if (isStopped) {
       return;
     }
     if (problem && isPassing(problem)) {
-      pause = setTimeout(carryOn, PAUSE_AFTER_FAULT);
+      timer = setTimeout(carryOn, PAUSE_AFTER_FAULT);
       return;
     }
     // A parcel that was replaced on its way leaves its successor in the queue.
@@ -54,7 +68,7 @@ export function startCourier(store: AppStore, backend: Backend) {
   sendNext();
   return () => {
     isStopped = true;
-    clearTimeout(pause);
+    clearTimeout(timer);
     unsubscribe();
   };
 }
