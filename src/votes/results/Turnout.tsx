@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 import { namesOf, personIn, type Group, type Vote } from '../../../domain';
-import { Faces, ListRow } from '../../components';
+import { Faces, ListRow, Text } from '../../components';
 import { useUserId } from '../../store';
 import { NudgeButton } from './NudgeButton';
 
@@ -42,9 +42,11 @@ export function Turnout({ vote, group, awaitedIds, isOver }: Props) {
       }
       title={`${voters.length} of ${vote.memberIds.length} voted`}
       subtitle={
-        awaited.length > 0
-          ? `Waiting for ${namesOf(group, awaitedIds, me)}`
-          : 'That’s everyone'
+        <Text tone="muted" numberOfLines={2}>
+          {awaited.length > 0
+            ? `Waiting for ${namesOf(group, awaitedIds, me)}`
+            : 'That’s everyone'}
+        </Text>
       }
     />
   );
