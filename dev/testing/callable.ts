@@ -1,13 +1,24 @@
 import cors from 'cors';
+import { noop } from 'es-toolkit';
 import express from 'express';
 import { plainJson, Refusal } from '../../domain';
 import { answerCall, type IncomingCall } from '../../functions/core/answerCall';
 import type { Server } from '../../functions/core/server';
 import { actions } from '../../functions/features';
 
+const callsOf = new WeakMap<Server['db'], Promise<unknown>>();
+
+function noted<Result>({ db }: Server, call: Promise<Result>) {
+  callsOf.set(db, Promise.allSettled([callsOf.get(db), call]).then(noop));
+  return call;
+}
+
+/** A call can outlast the test that made it, and needs its database until it ends. */
+export const callsEnded = ({ db }: Server) => callsOf.get(db);
+
 /** A call as the `api` function answers it, with JSON's losses in both directions. */
 export const answer = async (server: Server, call: IncomingCall) =>
-  plainJson(await answerCall(server, actions, plainJson(call)));
+  plainJson(await noted(server, answerCall(server, actions, plainJson(call))));
 
 // Like the Functions emulator, this reads a token without verifying it.
 function claimsIn(authorization = '') {

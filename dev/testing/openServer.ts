@@ -12,6 +12,7 @@ import { emulatorEnv, PROJECT_ID, type ServerAddress } from '../addresses';
 import { outlastLockTimeouts } from '../functions/outlastLockTimeouts';
 import { sampleApps } from '../functions/sampleApps';
 import { verifyFakeReceipt } from '../standIns/receipts';
+import { callsEnded } from './callable';
 import { createClock } from './clock';
 import { createGroupOf } from './groups';
 import { createPeople } from './people';
@@ -67,6 +68,7 @@ export function openServer(
 
     async close() {
       await closePhones();
+      await callsEnded(server);
       await server.db.firestore.terminate();
       await Promise.all([firebase, signIns].map(deleteApp));
     },
