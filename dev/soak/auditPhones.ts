@@ -5,7 +5,6 @@ import { CHAT_PAGE_SIZE, messagesFeed } from '../../src/api/chat';
 import { myGroupsFeed } from '../../src/api/groups';
 import { myOpenVotesFeed } from '../../src/api/votes';
 import { eventually } from '../testing';
-import { LONGEST_RECOVERY } from '../testing/patchyNetwork';
 import { broken } from './broken';
 import type { World } from './world';
 
@@ -44,9 +43,6 @@ export async function auditPhones({ server: { db }, phones, groups }: World) {
       });
     });
 
-  await eventually(
-    () => assert.equal(faults().length, 0),
-    LONGEST_RECOVERY,
-  ).catch(noop);
+  await eventually(() => assert.equal(faults().length, 0)).catch(noop);
   return faults();
 }

@@ -4,7 +4,6 @@ import { HOUR } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
 import { diceFor } from '../google/towns/dice';
 import { eventually, type TestServer } from '../testing';
-import { LONGEST_RECOVERY } from '../testing/patchyNetwork';
 import { audit } from './audit';
 import { auditPhones } from './auditPhones';
 import { lateTriggers } from './lateTriggers';
@@ -47,10 +46,7 @@ async function play(world: World, { seed, turns, within }: SoakOptions) {
 async function emptyOutboxes({ phones }: World) {
   phones.forEach(phone => phone.setOnline(true));
   for (const phone of phones) {
-    await eventually(
-      () => assert(!phone.isSending(), 'An outbox is stuck'),
-      LONGEST_RECOVERY,
-    );
+    await eventually(() => assert(!phone.isSending(), 'An outbox is stuck'));
     phone.readOutbox();
   }
 }

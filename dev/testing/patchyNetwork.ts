@@ -3,7 +3,6 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { noop } from 'es-toolkit';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
-import { SECOND } from '../../domain';
 import { HOST, ports, type ServerAddress } from '../addresses';
 import { emulatedBackend, signInAs } from '../emulatedBackend';
 import { freshId } from './people';
@@ -78,6 +77,3 @@ export async function patchyNetwork(address: ServerAddress) {
     },
   };
 }
-
-/** After a broken stream, the SDK may wait up to a minute and a half before it tries again. */
-export const LONGEST_RECOVERY = 100 * SECOND;
