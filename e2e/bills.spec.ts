@@ -1,4 +1,4 @@
-import { splitAmong } from '../functions/bills/testing/splitAmong';
+import { splitAmong } from '../dev/testing/fixtures/splitAmong';
 import {
   addItem,
   jonasNames,

@@ -1,9 +1,9 @@
+import { openVoteIn } from '../dev/testing/fixtures/openVote';
 import {
   numberedBody,
   numberedMessages,
   storeMessages,
 } from '../dev/testing/storeMessages';
-import { openVoteIn } from '../functions/votes/testing/openVote';
 import {
   bubble,
   chatTab,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { passFor } from '../dev/testing/fixtures/passFor';
 import { appLinkTo } from '../domain';
-import { passFor } from '../functions/glance/testing/passFor';
 import { fetchGlance, sendAnswer } from '../src/api/glance';
 import { askToSignOut } from './steps/signIn';
 import { standings, topCard, voteAmong, words } from './steps/voting';

@@ -1,4 +1,4 @@
-import { openVoteIn } from '../functions/votes/testing/openVote';
+import { openVoteIn } from '../dev/testing/fixtures/openVote';
 import { tap } from './steps/controls';
 import {
   chooseGroupOption,

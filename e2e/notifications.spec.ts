@@ -1,5 +1,5 @@
 import { freshId } from '../dev/testing';
-import { openVoteIn } from '../functions/votes/testing/openVote';
+import { openVoteIn } from '../dev/testing/fixtures/openVote';
 import { sendMessage } from '../src/api/chat';
 import { button, tab, tap } from './steps/controls';
 import { askToSignOut } from './steps/signIn';

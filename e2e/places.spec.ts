@@ -1,4 +1,4 @@
-import { storeReviews } from '../functions/reviews/testing/storeReviews';
+import { storeReviews } from '../dev/testing/fixtures/storeReviews';
 import { button, checkbox, radio } from './steps/controls';
 import { hungryCrew, openNewVote, runningVote, search } from './steps/newVote';
 import {

@@ -1,7 +1,7 @@
 import moment from 'moment';
+import { makePlan } from '../dev/testing/fixtures/makePlan';
+import { openVoteIn } from '../dev/testing/fixtures/openVote';
 import { HOUR } from '../domain';
-import { makePlan } from '../functions/plans/testing/makePlan';
-import { openVoteIn } from '../functions/votes/testing/openVote';
 import { suggestMealTime } from '../src/time/mealTimes';
 import { radio, tap } from './steps/controls';
 import { addMatch, hungryCrew, runningVote, search } from './steps/newVote';

@@ -1,6 +1,6 @@
+import { tableAt, totalsOf } from '../dev/testing/fixtures/dinnerTable';
+import { openVoteIn } from '../dev/testing/fixtures/openVote';
 import { HOUR, MINUTE } from '../domain';
-import { tableAt, totalsOf } from '../functions/visits/testing/dinnerTable';
-import { openVoteIn } from '../functions/votes/testing/openVote';
 import { button, radio, sheet } from './steps/controls';
 import { hungryCrew, runningVote, townPlaces } from './steps/newVote';
 import { costField, openHistory, openMemory, pastDinner } from './steps/visits';

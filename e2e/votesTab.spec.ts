@@ -1,4 +1,4 @@
-import { openVoteIn } from '../functions/votes/testing/openVote';
+import { openVoteIn } from '../dev/testing/fixtures/openVote';
 import { button } from './steps/controls';
 import {
   addPastWinners,

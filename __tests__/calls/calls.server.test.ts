@@ -1,9 +1,9 @@
 import { startTestServer } from '../../dev/testing';
+import { passFor } from '../../dev/testing/fixtures/passFor';
 import { grantPremium } from '../../dev/testing/premium';
 import { MINUTE, Refusal } from '../../domain';
 import { spendAllowance } from '../../functions/core/rateLimit';
 import { actions, pages } from '../../functions/features';
-import { passFor } from '../../functions/glance/testing/passFor';
 import { tableFor } from './table';
 
 let server, people, shutOut;

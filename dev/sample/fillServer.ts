@@ -7,10 +7,7 @@ import {
   type Plan,
   type Tastes,
 } from '../../domain';
-import { splitAmong } from '../../functions/bills/testing/splitAmong';
-import { passFor } from '../../functions/glance/testing/passFor';
 import { LEARN_AFTER } from '../../functions/picks/learnFromVotes';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { markOwnShare } from '../../src/api/bills';
 import { saveReadMark, sendMessage } from '../../src/api/chat';
 import { sendFavourite } from '../../src/api/favourites';
@@ -26,6 +23,9 @@ import { answerVisit } from '../../src/api/visits';
 import { diceFor } from '../google/towns/dice';
 import { lateTriggers } from '../soak/lateTriggers';
 import { freshEmail, type TestServer } from '../testing';
+import { openVoteIn } from '../testing/fixtures/openVote';
+import { passFor } from '../testing/fixtures/passFor';
+import { splitAmong } from '../testing/fixtures/splitAmong';
 import { postPoll } from '../testing/polls';
 import { grantPremium } from '../testing/premium';
 

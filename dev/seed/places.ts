@@ -1,6 +1,6 @@
 import { HOUR } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
-import { storeReviews } from '../../functions/reviews/testing/storeReviews';
+import { storeReviews } from '../testing/fixtures/storeReviews';
 import type { Cast } from './cast';
 
 const verdicts = [

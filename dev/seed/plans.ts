@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { makePlan } from '../../functions/plans/testing/makePlan';
+import { makePlan } from '../testing/fixtures/makePlan';
 import type { Cast } from './cast';
 import { backAt, daysAgo } from './past';
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { busyLevels, DAY, noiseLevels, wasHeld } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
-import { tableAt } from '../../functions/visits/testing/dinnerTable';
+import { tableAt } from '../testing/fixtures/dinnerTable';
 import type { Cast } from './cast';
 
 /** People at one table mostly agree. */

@@ -1,6 +1,6 @@
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { storeMessages } from '../../dev/testing/storeMessages';
 import { DAY } from '../../domain';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import {
   bubble,
   chooseForMessage,

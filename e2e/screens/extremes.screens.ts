@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 import { freshId } from '../../dev/testing';
+import { makePlan } from '../../dev/testing/fixtures/makePlan';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { postPoll } from '../../dev/testing/polls';
 import { grantPremium } from '../../dev/testing/premium';
 import { storeMessages } from '../../dev/testing/storeMessages';
 import { MEMBER_LIMIT } from '../../domain';
-import { makePlan } from '../../functions/plans/testing/makePlan';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { tab, tap } from '../steps/controls';
 import { groupRow } from '../steps/groups';
 import { pastDinner } from '../steps/visits';

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { inviteLink } from '../../domain';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { tap } from '../steps/controls';
 import {
   chooseGroupOption,

@@ -1,7 +1,7 @@
 import { freshId } from '../../dev/testing';
+import { storeReviews } from '../../dev/testing/fixtures/storeReviews';
 import { aPlace } from '../../domain/places/testing/samplePlaces';
 import { cachePlaces } from '../../functions/places/placeCache';
-import { storeReviews } from '../../functions/reviews/testing/storeReviews';
 import { button, radio } from '../steps/controls';
 import { hungryCrew, openNewVote } from '../steps/newVote';
 import {

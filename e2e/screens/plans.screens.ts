@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
+import { makePlan } from '../../dev/testing/fixtures/makePlan';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { HOUR } from '../../domain';
-import { makePlan } from '../../functions/plans/testing/makePlan';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { radio, tap } from '../steps/controls';
 import { hungryCrew } from '../steps/newVote';
 import { dateRows, openPlans } from '../steps/plans';

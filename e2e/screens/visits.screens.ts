@@ -1,4 +1,4 @@
-import { storeReviews } from '../../functions/reviews/testing/storeReviews';
+import { storeReviews } from '../../dev/testing/fixtures/storeReviews';
 import { button, radio, sheet } from '../steps/controls';
 import { townPlaces } from '../steps/newVote';
 import {

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { sampleTown } from '../../dev/google/towns/sampleTown';
 import { freshId } from '../../dev/testing';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { DAY, defaultFilters } from '../../domain';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { button } from './controls';
 
 /** "Open now" is off, so that the hour at which a test runs does not matter. */

@@ -1,5 +1,5 @@
+import { layTable } from '../../dev/testing/fixtures/dinnerTable';
 import { DAY } from '../../domain';
-import { layTable } from '../../functions/visits/testing/dinnerTable';
 import { openGroup } from './newVote';
 
 /** A dinner of the group's at that place, some days ago, to which these people said Going. */

@@ -1,8 +1,8 @@
 import assert from 'node:assert';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestPerson, TestServer } from '../../dev/testing';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import type { BallotCard, RequestOf, Vote } from '../../domain';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { button, heading } from './controls';
 
 export const GROUP_NAME = 'Thursday Crew';

@@ -3,10 +3,10 @@ import { logger } from 'firebase-functions';
 import { seed } from '../../dev/seed';
 import { logins } from '../../dev/seed/logins';
 import { startTestServer } from '../../dev/testing';
+import { makePlan } from '../../dev/testing/fixtures/makePlan';
+import { passFor } from '../../dev/testing/fixtures/passFor';
 import { MINUTE, SECOND } from '../../domain';
 import { recordsOf } from '../core/database';
-import { passFor } from '../glance/testing/passFor';
-import { makePlan } from '../plans/testing/makePlan';
 import { fates } from './fates';
 
 let server;

@@ -1,8 +1,8 @@
 import { freshEmail, freshId, startTestServer } from '../../dev/testing';
+import { passFor } from '../../dev/testing/fixtures/passFor';
 import { HOUR, providers, readSignInToken, SECOND } from '../../domain';
 import { callServer } from '../../src/api/callServer';
 import { signInWithToken } from '../../src/api/signIn';
-import { passFor } from '../glance/testing/passFor';
 import { holderOf } from '../glance/tokens';
 
 let server, maya;

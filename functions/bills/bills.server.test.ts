@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { freshId, startTestServer } from '../../dev/testing';
+import { splitAmong } from '../../dev/testing/fixtures/splitAmong';
 import { grantGroupPremium, grantPremium } from '../../dev/testing/premium';
 import { recordsOf } from '../core/database';
 import { dissolve } from '../groups/dissolve';
 import { forgetPaymentNames } from './paymentNames';
-import { splitAmong } from './testing/splitAmong';
 
 let server, maya, jonas, priya, group, subscription;
 beforeAll(async () => {

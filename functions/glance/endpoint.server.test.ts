@@ -1,4 +1,6 @@
 import { startTestServer } from '../../dev/testing';
+import { crowdOf, openVote } from '../../dev/testing/fixtures/openVote';
+import { passFor } from '../../dev/testing/fixtures/passFor';
 import {
   DINNER_LASTS,
   MINUTE,
@@ -7,8 +9,6 @@ import {
   restingGlances,
 } from '../../domain';
 import { fetchGlance, sendAnswer } from '../../src/api/glance';
-import { crowdOf, openVote } from '../votes/testing/openVote';
-import { passFor } from './testing/passFor';
 
 let server;
 beforeAll(async () => {

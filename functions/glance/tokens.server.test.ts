@@ -1,4 +1,7 @@
 import { startTestServer } from '../../dev/testing';
+import { openVote } from '../../dev/testing/fixtures/openVote';
+import { passFor } from '../../dev/testing/fixtures/passFor';
+import { giveToken } from '../../dev/testing/fixtures/pushes';
 import {
   DAY,
   GLANCE_TOKEN_LIFETIME,
@@ -8,10 +11,7 @@ import {
 } from '../../domain';
 import { fetchGlance, sendAnswer } from '../../src/api/glance';
 import { spendAllowance } from '../core/rateLimit';
-import { giveToken } from '../notifications/testing/pushes';
-import { openVote } from '../votes/testing/openVote';
 import { GLANCES } from './endpoint';
-import { passFor } from './testing/passFor';
 
 let server;
 beforeAll(async () => {

@@ -1,7 +1,7 @@
 import { startTestServer } from '../../dev/testing';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { collections, MINUTE } from '../../domain';
 import { readRecord } from '../../src/api/records';
-import { openVoteIn } from '../votes/testing/openVote';
 
 let server;
 beforeAll(async () => {

@@ -1,16 +1,20 @@
 import { notifications } from '.';
 import { freshId, startTestServer } from '../../dev/testing';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
+import { passFor } from '../../dev/testing/fixtures/passFor';
+import {
+  announceChat,
+  giveToken,
+  recordingSender,
+} from '../../dev/testing/fixtures/pushes';
+import { splitAmong } from '../../dev/testing/fixtures/splitAmong';
 import { meterFirestore } from '../../dev/testing/meterFirestore';
 import { DAY, hearEverything, HOUR, MINUTE, readAppLink } from '../../domain';
 import { sendMessage } from '../../src/api/chat';
 import { sendAnswer } from '../../src/api/glance';
 import { saveNotificationSettings } from '../../src/api/notifications';
 import { blockPerson } from '../../src/api/safety';
-import { splitAmong } from '../bills/testing/splitAmong';
 import { postNews } from '../chat/postNews';
-import { passFor } from '../glance/testing/passFor';
-import { openVoteIn } from '../votes/testing/openVote';
-import { announceChat, giveToken, recordingSender } from './testing/pushes';
 
 const { sendPush, sentTo } = recordingSender();
 let server, maya, jonas, priya, group;

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { startTestServer } from '../../dev/testing';
+import { openVote, voteRequest } from '../../dev/testing/fixtures/openVote';
 import { meterFirestore } from '../../dev/testing/meterFirestore';
 import { grantGroupPremium, grantPremium } from '../../dev/testing/premium';
 import {
@@ -16,7 +17,6 @@ import {
   fridayAtSeven,
 } from '../../domain/places/testing/samplePlaces';
 import { recordsOf } from '../core/database';
-import { openVote, voteRequest } from '../votes/testing/openVote';
 import { LEARN_AFTER, learnFromClosedVotes } from './learnFromVotes';
 import { FRESH_SEARCHES } from './readShortlist';
 import { LOOK_UPS_A_DAY } from './readTracedPlaces';

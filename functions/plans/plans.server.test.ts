@@ -1,5 +1,11 @@
 import moment from 'moment';
 import { startTestServer } from '../../dev/testing';
+import { makePlan } from '../../dev/testing/fixtures/makePlan';
+import {
+  openVoteIn,
+  recordsOfVote,
+  voteRequest,
+} from '../../dev/testing/fixtures/openVote';
 import {
   DAY,
   defaultFilters,
@@ -8,12 +14,6 @@ import {
   MINUTE,
   rsvpIdOf,
 } from '../../domain';
-import {
-  openVoteIn,
-  recordsOfVote,
-  voteRequest,
-} from '../votes/testing/openVote';
-import { makePlan } from './testing/makePlan';
 
 let server;
 beforeAll(async () => {

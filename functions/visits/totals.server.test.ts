@@ -1,8 +1,8 @@
 import { startTestServer } from '../../dev/testing';
+import { layTable, totalsOf } from '../../dev/testing/fixtures/dinnerTable';
+import { crowdOf } from '../../dev/testing/fixtures/openVote';
 import { answersOf, noAnswers } from '../../domain';
 import { answerVisit, removeVisit } from '../../src/api/visits';
-import { crowdOf } from '../votes/testing/openVote';
-import { layTable, totalsOf } from './testing/dinnerTable';
 
 let server;
 beforeAll(async () => {

@@ -1,10 +1,14 @@
 import { startTestServer } from '../../dev/testing';
+import {
+  layTable,
+  tableAt,
+  totalsOf,
+} from '../../dev/testing/fixtures/dinnerTable';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { meterFirestore } from '../../dev/testing/meterFirestore';
 import { HOUR, noAnswers } from '../../domain';
 import { sampleDinner } from '../../domain/visits/testing/sampleDinner';
 import { removeVisit } from '../../src/api/visits';
-import { openVoteIn } from '../votes/testing/openVote';
-import { layTable, tableAt, totalsOf } from './testing/dinnerTable';
 
 let server, maya, jonas, group;
 beforeAll(async () => {

@@ -1,8 +1,8 @@
 import { startTestServer } from '../../dev/testing';
+import { costOfVote } from '../../dev/testing/fixtures/costOfVote';
+import { crowdOf, openVote } from '../../dev/testing/fixtures/openVote';
 import { meterFirestore } from '../../dev/testing/meterFirestore';
 import { closeOverdueVotes, failStalledBuilds } from './chores';
-import { costOfVote } from './testing/costOfVote';
-import { crowdOf, openVote } from './testing/openVote';
 
 let server;
 beforeAll(async () => {

@@ -1,7 +1,11 @@
 import { votes } from '.';
 import { freshId, startTestServer } from '../../dev/testing';
+import {
+  openVote,
+  openVoteIn,
+  voteRequest,
+} from '../../dev/testing/fixtures/openVote';
 import { MINUTE } from '../../domain';
-import { openVote, openVoteIn, voteRequest } from './testing/openVote';
 
 let server;
 beforeAll(async () => {

@@ -1,12 +1,12 @@
 import { startTestServer } from '../../dev/testing';
-import { MINUTE, scoreVote } from '../../domain';
-import { recordsOf } from '../core/database';
 import {
   crowdOf,
   openVote,
   recordsOfVote,
   voteRequest,
-} from './testing/openVote';
+} from '../../dev/testing/fixtures/openVote';
+import { MINUTE, scoreVote } from '../../domain';
+import { recordsOf } from '../core/database';
 
 let server;
 beforeAll(async () => {

@@ -1,6 +1,6 @@
 import { startTestServer } from '../../dev/testing';
+import { openVote } from '../../dev/testing/fixtures/openVote';
 import { HOUR, MINUTE } from '../../domain';
-import { openVote } from './testing/openVote';
 
 let server;
 beforeAll(async () => {

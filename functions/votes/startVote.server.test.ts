@@ -1,8 +1,12 @@
 import { pick } from 'es-toolkit';
 import { eventually, startTestServer } from '../../dev/testing';
+import {
+  openVoteIn,
+  recordsOfVote,
+  voteRequest,
+} from '../../dev/testing/fixtures/openVote';
 import { DAY, defaultFilters, HOUR, MINUTE, roundCenter } from '../../domain';
 import { startVote } from './startVote';
-import { openVoteIn, recordsOfVote, voteRequest } from './testing/openVote';
 
 let server;
 beforeAll(async () => {

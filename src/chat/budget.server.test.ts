@@ -1,10 +1,10 @@
 import { eventually, freshId, startTestServer } from '../../dev/testing';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { meterFeed } from '../../dev/testing/meterFeed';
 import {
   numberedMessages,
   storeMessages,
 } from '../../dev/testing/storeMessages';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
 import { messagesFeed, sendMessage, unreadFeed } from '../api/chat';
 
 let server, maya, groupId;

@@ -1,9 +1,9 @@
 import { eventually, freshId, startTestServer } from '../../dev/testing';
+import { phoneInChat } from '../../dev/testing/fixtures/phoneInChat';
 import { deleteMessage, sendMessage } from '../api/chat';
 import { groupForgotten } from '../store/events';
 import { parcelRetried } from '../store/outbox/outboxSlice';
 import { draftTyped } from './composer/chatDrafts';
-import { phoneInChat } from './testing/phoneInChat';
 import { chatRead } from './unread/readMarks';
 
 let server, phone, maya, jonas, group;

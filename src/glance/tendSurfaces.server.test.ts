@@ -1,10 +1,10 @@
 import { signInAs } from '../../dev/emulatedBackend';
 import { createDevice, createSurfaces } from '../../dev/standIns/surfaces';
 import { eventually, headlessPhone, startTestServer } from '../../dev/testing';
+import { openVote } from '../../dev/testing/fixtures/openVote';
+import { giveToken } from '../../dev/testing/fixtures/pushes';
 import { SECOND } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
-import { giveToken } from '../../functions/notifications/testing/pushes';
-import { openVote } from '../../functions/votes/testing/openVote';
 import { dinnerFeed } from '../api/dinners';
 import { keyOf } from '../api/feeds';
 import { fetchGlance } from '../api/glance';

@@ -1,15 +1,15 @@
 import { eventually, startTestServer } from '../../dev/testing';
-import { hearEverything, lastCallId, MINUTE } from '../../domain';
+import { listeningPhone } from '../../dev/testing/fixtures/listeningPhone';
+import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import {
   announceChat,
   giveToken,
   recordingSender,
-} from '../../functions/notifications/testing/pushes';
-import { openVoteIn } from '../../functions/votes/testing/openVote';
+} from '../../dev/testing/fixtures/pushes';
+import { hearEverything, lastCallId, MINUTE } from '../../domain';
 import { saveNotificationSettings } from '../api/notifications';
 import { removeVisit } from '../api/visits';
 import { reminderSet } from './state';
-import { listeningPhone } from './testing/listeningPhone';
 
 const { sendPush, sentTo } = recordingSender();
 let server, maya, jonas, group, phone, show, schedule, isLooking;

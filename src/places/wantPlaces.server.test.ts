@@ -1,6 +1,6 @@
 import { eventually, headlessPhone, startTestServer } from '../../dev/testing';
+import { openVote } from '../../dev/testing/fixtures/openVote';
 import { HOUR } from '../../domain';
-import { openVote } from '../../functions/votes/testing/openVote';
 import { keyOf } from '../api/feeds';
 import { deckFeed } from '../api/votes';
 import { watchFeed } from '../store/feeds/useFeed';

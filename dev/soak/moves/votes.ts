@@ -4,10 +4,10 @@ import {
   type Choice,
   type Vote,
 } from '../../../domain';
-import { voteRequest } from '../../../functions/votes/testing/openVote';
 import { myOpenVotesFeed } from '../../../src/api/votes';
 import { castBallot } from '../../../src/votes/ballot/draftActions';
 import type { Dice } from '../../google/towns/dice';
+import { voteRequest } from '../../testing/fixtures/openVote';
 import { writeTo } from '../ledger';
 import type { Turn } from '../world';
 import { myGroups, onEach } from './groups';

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 import { eventually, startTestServer } from '../../../dev/testing';
+import { phoneInVote } from '../../../dev/testing/fixtures/phoneInVote';
 import { collections } from '../../../domain';
 import { keyOf, listenTo, listFeed } from '../../api/feeds';
 import { groupFeed, myGroupsFeed } from '../../api/groups';
 import { ballotsFeed, deckFeed, pastVotesFeed } from '../../api/votes';
 import { groupForgotten } from '../events';
 import { parcelQueued } from '../outbox/outboxSlice';
-import { phoneInVote } from '../testing/phoneInVote';
 import { selectFeed, watchFeed } from './useFeed';
 
 let server, phone, maya, jonas, key, placeIds;

@@ -1,7 +1,7 @@
 import { eventually, startTestServer } from '../../../dev/testing';
+import { phoneInVote } from '../../../dev/testing/fixtures/phoneInVote';
 import { sendBallot } from '../../api/ballots';
 import { disconnect } from '../../api/network';
-import { phoneInVote } from '../testing/phoneInVote';
 import { parcelQueued } from './outboxSlice';
 
 let server, phone, maya, jonas, key, placeIds;

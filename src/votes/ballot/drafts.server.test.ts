@@ -3,8 +3,8 @@ import {
   headlessPhone,
   startTestServer,
 } from '../../../dev/testing';
+import { openVote } from '../../../dev/testing/fixtures/openVote';
 import { HOUR, withSwipe } from '../../../domain';
-import { openVote } from '../../../functions/votes/testing/openVote';
 import { groupForgotten } from '../../store/events';
 import { openSession } from '../../store/openSession';
 import { copyDraftsToServer } from './copyDrafts';
