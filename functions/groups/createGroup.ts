@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { groupPresets, Refusal } from '../../domain';
 import { defineAction } from '../core/feature';
 import { newMember } from './faces';
@@ -37,6 +38,7 @@ export const createGroup = defineAction('createGroup', {
         lastMode: 'swipe',
         recentWinners: [],
         createdAt: now(),
+        updatedAt: FieldValue.serverTimestamp(),
       });
     });
     return { groupId };

@@ -1,8 +1,10 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal, type Face, type Member, type User } from '../../domain';
+import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
 import { whenWritten } from '../core/triggers';
+import { changeMember } from './changeGroup';
 
 const faceOf = (face: Face): Face => pick(face, ['displayName', 'photoUrl']);
 
@@ -23,10 +25,11 @@ export async function newMember(
 export const copyFaceToGroups = whenWritten<User>()(
   'copyFaceToGroups',
   'users/{uid}',
-  async ({ db }, { params: { uid }, before, after }) => {
+  async (server, { params: { uid }, before, after }) => {
     if (!before || !after || isEqual(faceOf(before), faceOf(after))) {
       return;
     }
+    const { db } = server;
     await db.transaction(async tx => {
       const user = (await tx.get(db.users().doc(uid))).data();
       if (!user) {
@@ -35,8 +38,8 @@ export const copyFaceToGroups = whenWritten<User>()(
       const groups = await tx.get(
         db.groups().where('memberIds', 'array-contains', uid),
       );
-      for (const { ref } of groups.docs) {
-        tx.set(ref, { members: { [uid]: faceOf(user) } }, { merge: true });
+      for (const group of recordsOf(groups)) {
+        changeMember(server, tx, group, uid, faceOf(user));
       }
     });
   },

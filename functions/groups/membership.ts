@@ -4,6 +4,7 @@ import type { Group } from '../../domain';
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { closeFinishedVotes } from '../votes/closeFinishedVotes';
+import { changeGroup } from './changeGroup';
 import { clearContents, dissolve } from './dissolve';
 import { newMember } from './faces';
 import { followMembership } from './followMembership';
@@ -18,7 +19,7 @@ async function writeMembers(
   changes: Changes & Pick<Group, 'memberIds' | 'members'>,
 ) {
   await followMembership(server, tx, groupId, changes.memberIds);
-  tx.update(server.db.groups().doc(groupId), changes);
+  changeGroup(server, tx, groupId, changes);
 }
 
 export async function addMember(

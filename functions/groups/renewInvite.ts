@@ -1,4 +1,5 @@
 import { defineAction } from '../core/feature';
+import { changeGroup } from './changeGroup';
 import { freshInvite } from './freshInvite';
 import { requireOwner } from './ownership';
 import { readGroupAs } from './readGroupAs';
@@ -7,6 +8,6 @@ export const renewInvite = defineAction('renewInvite', {
   run: (server, { groupId }, { uid }) =>
     server.db.transaction(async tx => {
       requireOwner(await readGroupAs(server, groupId, uid, tx), uid);
-      tx.update(server.db.groups().doc(groupId), await freshInvite(server, tx));
+      changeGroup(server, tx, groupId, await freshInvite(server, tx));
     }),
 });

@@ -1,7 +1,7 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { collections, type ReadMark } from '../../domain';
 import type { Backend } from '../services';
-import { listFeed } from './feeds';
+import { listFeed, recordFeed } from './feeds';
 import { deleteRecord, writeRecord, writeRecordOnce } from './records';
 
 export const CHAT_PAGE_SIZE = 50;
@@ -17,7 +17,7 @@ export const messagesFeed = (groupId: string) =>
     keep: true,
   });
 
-/** Home holds this for every group, so it leaves out news: hearing that would cost each member reads in every vote. */
+/** Home holds this for each group it shows, so it leaves out news: hearing that would cost each member reads in every vote. */
 export const unreadFeed = (groupId: string, readUpTo: number) =>
   listFeed(collections.messages(groupId), {
     where: [['kind', '==', 'text']],
@@ -26,8 +26,8 @@ export const unreadFeed = (groupId: string, readUpTo: number) =>
     pageSize: MOST_UNREAD_COUNTED,
   });
 
-export const readMarksFeed = (userId: string) =>
-  listFeed(collections.readMarks(userId), { keep: true });
+export const readMarkFeed = (userId: string, groupId: string) =>
+  recordFeed(collections.readMarks(userId), groupId, { keep: true });
 
 export const saveReadMark = (
   backend: Backend,

@@ -25,12 +25,13 @@ export function useChat(group: Group) {
 
   // "New messages" marks what was waiting when the chat opened, and stays put while I read.
   const [newAfter, setNewAfter] = useState<number>();
-  if (history.isLive && newAfter === undefined) {
+  const isMarkKnown = Number.isFinite(reader.readUpTo);
+  if (history.isLive && isMarkKnown && newAfter === undefined) {
     setNewAfter(unread ? reader.readUpTo : Infinity);
   }
   const arrival = unread && `${senderOf(group, unread).name}: ${unread.body}`;
   useAnnouncement(useIsFocused() ? arrival : undefined);
-  useMarkRead(groupId, heard);
+  useMarkRead(groupId, isMarkKnown ? heard : undefined);
 
   const timeline = useMemo(
     () =>

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useCallback } from 'react';
 import type { Message } from '../../../domain';
-import { readMarksFeed, saveReadMark } from '../../api/chat';
+import { readMarkFeed, saveReadMark } from '../../api/chat';
 import {
   selectFeed,
   selectUserId,
@@ -18,9 +18,7 @@ const shareReadMark =
     const state = getState();
     const userId = selectUserId(state);
     const readUpTo = state.readMarks.readUpTo[groupId] ?? 0;
-    const shared = selectFeed(state, readMarksFeed(userId))?.find(
-      ({ id }) => id === groupId,
-    );
+    const shared = selectFeed(state, readMarkFeed(userId, groupId));
     if (readUpTo > (shared?.readUpTo ?? 0)) {
       // The rules refuse it when another of my phones has read further.
       saveReadMark(backend, userId, { id: groupId, readUpTo }).catch(noop);
