@@ -5,6 +5,7 @@ import { smtpMailer } from './accounts/smtpMailer';
 import { createFunctions } from './createFunctions';
 import { createGoogleClient, googleOrigins } from './google/client';
 import { acceptNoReceipt } from './premium/services';
+import { required } from './requiredSetting';
 
 const googleKey = defineSecret('GOOGLE_MAPS_API_KEY');
 const smtpUrl = defineSecret('SMTP_URL');
@@ -20,6 +21,12 @@ const appleTeamId = defineString('APPLE_TEAM_ID', {
 const androidCertificate = defineString('ANDROID_CERTIFICATE_SHA256', {
   description: 'The fingerprint of the Play signing certificate',
 });
+const operatorName = defineString('OPERATOR_NAME', {
+  description: 'The person or company that the terms and privacy policy name',
+});
+const operatorEmail = defineString('OPERATOR_EMAIL', {
+  description: 'Where people write for help, or to have their account deleted',
+});
 
 const APP_ID = 'com.tallyfork.app';
 
@@ -29,16 +36,17 @@ module.exports = createFunctions(() => ({
   firebase: initializeApp(),
   verifyReceipt: acceptNoReceipt,
   now: Date.now,
-  linkOrigin: `https://${linkHost.value()}`,
+  linkOrigin: `https://${required(linkHost)}`,
   apps: {
-    appleAppId: `${appleTeamId.value()}.${APP_ID}`,
+    appleAppId: `${required(appleTeamId)}.${APP_ID}`,
     androidPackage: APP_ID,
-    androidCertificateSha256: androidCertificate.value(),
+    androidCertificateSha256: required(androidCertificate),
   },
+  operator: { name: required(operatorName), email: required(operatorEmail) },
   google: createGoogleClient({
     ...googleOrigins,
-    apiKey: googleKey.value(),
+    apiKey: required(googleKey),
     onFailure: code => logger.warn(`Google failed: ${code}`),
   }),
-  sendMail: smtpMailer({ url: smtpUrl.value(), from: mailFrom.value() }),
+  sendMail: smtpMailer({ url: required(smtpUrl), from: required(mailFrom) }),
 }));

@@ -1,3 +1,5 @@
+export * from './dataFacts';
+export * from './legalPages';
 export * from './records';
 export * from './requests';
 export * from './signInLink';

@@ -1,14 +1,26 @@
+import type { FactList, FactSubject } from '../../../domain';
 import { IconCircle, Row, Stack, Text, type IconName } from '../../components';
 import { SettingsGroup } from './SettingsGroup';
 
-export type Fact = [icon: IconName, title: string, detail: string];
+const icons: Record<FactSubject, IconName> = {
+  account: 'person-outline',
+  answers: 'stats-chart-outline',
+  bills: 'receipt-outline',
+  favourites: 'heart-outline',
+  groups: 'people-outline',
+  location: 'location-outline',
+  maps: 'map-outline',
+  messages: 'chatbubbles-outline',
+  reviews: 'star-outline',
+  tastes: 'restaurant-outline',
+};
 
-export function Facts({ title, facts }: { title: string; facts: Fact[] }) {
-  return (
-    <SettingsGroup title={title}>
-      {facts.map(([icon, name, detail]) => (
-        <Row key={name} gap="md">
-          <IconCircle icon={icon} />
+export function Facts({ lists }: { lists: FactList[] }) {
+  return lists.map(({ title, facts }) => (
+    <SettingsGroup key={title} title={title}>
+      {facts.map(([subject, name, detail]) => (
+        <Row key={name} gap="md" align="start">
+          <IconCircle icon={icons[subject]} />
           <Stack grow gap="xxs">
             <Text variant="title">{name}</Text>
             <Text tone="muted">{detail}</Text>
@@ -16,5 +28,5 @@ export function Facts({ title, facts }: { title: string; facts: Fact[] }) {
         </Row>
       ))}
     </SettingsGroup>
-  );
+  ));
 }
