@@ -1,17 +1,19 @@
-import { FieldPath, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { longestInForce, type Entitlement, type Statement } from '../../domain';
 import { recordsOf } from '../core/database';
 import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';
+import { changeGroup, changeMember } from '../groups/changeGroup';
 
 const longestWith = (changed: Entitlement, held: Entitlement[], now: number) =>
   longestInForce([changed, ...held.filter(({ id }) => id !== changed.id)], now);
 
 async function coverPerson(
-  { db, now }: Server,
+  server: Server,
   tx: Transaction,
   changed: Entitlement,
 ) {
+  const { db, now } = server;
   const { userId } = changed;
   const user = await tx.get(db.users().doc(userId));
   const held = await tx.get(db.entitlements().where('userId', '==', userId));
@@ -24,27 +26,24 @@ async function coverPerson(
   if (user.exists) {
     tx.update(user.ref, { premiumUntil });
   }
-  for (const { ref } of groups.docs) {
-    tx.update(
-      ref,
-      new FieldPath('members', userId, 'premiumUntil'),
-      premiumUntil,
-    );
+  for (const group of recordsOf(groups)) {
+    changeMember(server, tx, group, userId, { premiumUntil });
   }
 }
 
 async function coverGroup(
-  { db, now }: Server,
+  server: Server,
   tx: Transaction,
   changed: Entitlement,
   groupId: string,
 ) {
+  const { db, now } = server;
   const group = await tx.get(db.groups().doc(groupId));
   const held = await tx.get(db.entitlements().where('groupId', '==', groupId));
   const longest = longestWith(changed, recordsOf(held), now());
 
   if (group.exists) {
-    tx.update(group.ref, {
+    changeGroup(server, tx, groupId, {
       groupPremiumUntil: longest?.expiresAt ?? null,
       groupPremiumPayerId: longest?.userId ?? null,
     });
