@@ -32,6 +32,8 @@ export interface User extends Face {
   /** Sign-ins before this are refused. In seconds, like the token's `auth_time`. */
   validAfter: number;
   createdAt: number;
+  /** The groups that they were in and are not now, by which their phones drop them. */
+  formerGroupIds?: string[];
 }
 
 export const tastesSchema = z.object({
