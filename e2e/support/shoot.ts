@@ -19,25 +19,8 @@ const settle = (page: Page) =>
     ]);
   }, FRAMES_TO_SETTLE);
 
-/** Grows the type scale as a phone's text size setting would, though past the caps that some labels set. */
-const enlargeText = (page: Page) =>
-  page.evaluate(scale => {
-    const rules = [...document.styleSheets]
-      .flatMap(sheet => [...sheet.cssRules])
-      .filter(rule => rule instanceof CSSStyleRule)
-      .flatMap(({ selectorText, style }) =>
-        ['font-size', 'line-height']
-          .filter(name => style.getPropertyValue(name).endsWith('px'))
-          .map(
-            name =>
-              `${selectorText} { ${name}: calc(${style.getPropertyValue(name)} * ${scale}) }`,
-          ),
-      )
-      .join('\n');
-    const larger = new CSSStyleSheet();
-    larger.replaceSync(rules);
-    document.adoptedStyleSheets = [larger];
-  }, LARGE_TEXT);
+const setTextSize = (page: Page, scale: number) =>
+  page.evaluate(size => window.phone.setTextSize(size), scale);
 
 /** Saves the screen in each look to build/screens, and checks access in light and contrast in dark. */
 export async function shoot({ page }: Phone, name: string) {
@@ -56,9 +39,9 @@ export async function shoot({ page }: Phone, name: string) {
   await save('430');
   await page.setViewportSize(phoneSizes.usual);
 
-  await enlargeText(page);
+  await setTextSize(page, LARGE_TEXT);
   await save('large-text');
-  await page.evaluate(() => (document.adoptedStyleSheets = []));
+  await setTextSize(page, 1);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await save('dark');

@@ -29,6 +29,7 @@ export interface PhoneHandle {
   surfaces: WatchedSurfaces;
   tray: WatchedTray;
   signInAs(uid: string | null): Promise<unknown>;
+  setTextSize(scale: number): void;
   auth: Backend['auth'];
 }
 

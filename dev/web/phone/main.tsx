@@ -6,6 +6,7 @@ import { mount } from '../mount';
 import { readLaunch, type Launch } from './launch';
 import './phone.css';
 import { browserServices } from './services';
+import { setTextSize } from './textSize';
 
 const first = readLaunch();
 const switchesKey = `${first.name}/switches`;
@@ -38,6 +39,7 @@ window.phone = {
   surfaces: services.surfaces,
   tray: services.tray,
   auth: backend.auth,
+  setTextSize,
   signInAs: uid => (uid ? signInAs(backend, uid) : backend.auth.signOut()),
 };
 
