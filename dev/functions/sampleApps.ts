@@ -5,3 +5,8 @@ export const sampleApps: ServerServices['apps'] = {
   androidPackage: 'com.tallyfork.app',
   androidCertificateSha256: Array(32).fill('00').join(':'),
 };
+
+export const sampleOperator = {
+  name: 'Sample Kitchen Ltd',
+  email: 'hello@tallyfork.test',
+};

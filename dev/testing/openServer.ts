@@ -10,7 +10,7 @@ import { sweep } from '../../functions/core/sweep';
 import { chores, triggers } from '../../functions/features';
 import { emulatorEnv, PROJECT_ID, type ServerAddress } from '../addresses';
 import { outlastLockTimeouts } from '../functions/outlastLockTimeouts';
-import { sampleApps } from '../functions/sampleApps';
+import { sampleApps, sampleOperator } from '../functions/sampleApps';
 import { verifyFakeReceipt } from '../standIns/receipts';
 import { callsEnded } from './callable';
 import { createClock } from './clock';
@@ -37,6 +37,7 @@ export function openServer(
       now: clock.now,
       linkOrigin: address.linkOrigin,
       apps: sampleApps,
+      operator: sampleOperator,
       verifyReceipt: verifyFakeReceipt,
       ...services,
     }),

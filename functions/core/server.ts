@@ -6,6 +6,7 @@ import type { GroupServices } from '../groups/services';
 import type { NotificationServices } from '../notifications/services';
 import type { PlaceServices } from '../places/services';
 import type { PremiumServices } from '../premium/services';
+import type { SiteServices } from '../site/services';
 import { openDatabase, type Database } from './database';
 
 /** What an entry point hands in. */
@@ -15,7 +16,8 @@ export interface ServerServices
     GroupServices,
     NotificationServices,
     PlaceServices,
-    PremiumServices {
+    PremiumServices,
+    SiteServices {
   firebase: App;
   now(): number;
   /** Where invite and sign-in links lead, with no slash at the end. */
