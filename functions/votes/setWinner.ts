@@ -8,6 +8,7 @@ import {
 import { postNews } from '../chat/postNews';
 import type { Server } from '../core/server';
 import { seatDinner } from '../dinners/seatDinner';
+import { changeGroup } from '../groups/changeGroup';
 import type { StoredVoteState } from './voteState';
 
 export interface Verdict {
@@ -26,7 +27,6 @@ export function setWinner(
   state: StoredVoteState,
   { placeId, how, by, changes }: Verdict,
 ) {
-  const { db } = server;
   const { group, vote, dinner } = state;
   // A second vote on one date takes the first's place.
   const recentWinners = dinner
@@ -35,12 +35,12 @@ export function setWinner(
         after: { ...dinner, voteId: vote.id },
       })
     : group.recentWinners;
-  tx.update(db.votes(group.id).doc(vote.id), {
+  tx.update(server.db.votes(group.id).doc(vote.id), {
     ...changes,
     winnerPlaceId: placeId,
   });
   seatDinner(server, tx, state, placeId);
-  tx.update(db.groups().doc(group.id), {
+  changeGroup(server, tx, group.id, {
     recentWinners: rememberWinner({ recentWinners }, vote, placeId),
   });
   postNews(server, tx, group.id, by, {

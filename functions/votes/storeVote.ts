@@ -15,6 +15,7 @@ import { postNews } from '../chat/postNews';
 import { recordsOf } from '../core/database';
 import { readIn } from '../core/readIn';
 import type { Server } from '../core/server';
+import { changeGroup } from '../groups/changeGroup';
 import { readGroupAs } from '../groups/readGroupAs';
 import { readPlannedDinner } from '../plans/plannedDinner';
 import { sitOut } from './followRsvp';
@@ -79,12 +80,11 @@ function dealCards(
   { id: voteId, starterId, mode, filters }: Vote,
   deck: Deck,
 ) {
-  const { db } = server;
-  tx.set(db.decks(group.id).doc(voteId), deck);
+  tx.set(server.db.decks(group.id).doc(voteId), deck);
   postNews(server, tx, group.id, starterId, { type: 'voteStarted', voteId });
   // Every member listens to the group, so it is written only when it changes.
   if (mode !== group.lastMode || !isEqual(filters, group.lastFilters)) {
-    tx.update(db.groups().doc(group.id), {
+    changeGroup(server, tx, group.id, {
       lastFilters: filters,
       lastMode: mode,
     });

@@ -30,14 +30,13 @@ const briefly = (minutes: number) =>
 export function TimingCard({ form }: { form: VoteForm }) {
   const { mode, minutes, mealAt } = form.choices;
   const now = useNow();
-  // A phone shows one sheet at a time, so the meal's waits for the deadline's to leave.
-  const [sheet, setSheet] = useState<'deadline' | 'mealNext' | 'meal'>();
+  const [sheet, setSheet] = useState<'deadline' | 'meal'>();
   const closeSheet = () => setSheet(undefined);
   const mealProblem = form.problemWithMealAt(mealAt);
 
   function chooseLength(length: number) {
     form.changeMinutes(length);
-    setSheet(needsMealTime(length) && !form.isPlanned ? 'mealNext' : undefined);
+    setSheet(needsMealTime(length) && !form.isPlanned ? 'meal' : undefined);
   }
 
   return (
@@ -83,7 +82,6 @@ export function TimingCard({ form }: { form: VoteForm }) {
         title="How long to vote?"
         visible={sheet === 'deadline'}
         onClose={closeSheet}
-        onHidden={() => setSheet(next => (next === 'mealNext' ? 'meal' : next))}
       >
         <Text tone="muted">It ends sooner once everyone has voted.</Text>
         <ChipGroup>
