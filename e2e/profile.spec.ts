@@ -1,4 +1,5 @@
-import { button, chip, heading, pick, tab } from './steps/signIn';
+import { button, checkbox, field, heading, tab, tap } from './steps/controls';
+import { pick } from './steps/signIn';
 import { expect, expectAccessible, test } from './support';
 
 test('preferences are edited from Profile, and neither going back nor being offline loses a change', async ({
@@ -10,25 +11,25 @@ test('preferences are edited from Profile, and neither going back nor being offl
     tastes: { cuisines: ['thai'] },
   });
   const phone = await openPhone(maya);
-  await tab(phone, 'Profile').click();
-  await button(phone, 'Food preferences, Thai').click();
+  await tab(phone.page, 'Profile').click();
+  await tap(phone.page, 'Food preferences, Thai');
   await pick(phone, 'Thai', 'Korean', 'Shellfish');
   await expectAccessible(phone.page);
 
-  await button(phone, 'Back').click();
-  await button(phone, 'Keep editing').click();
+  await tap(phone.page, 'Back');
+  await tap(phone.page, 'Keep editing');
   await phone.setOffline(true);
-  await button(phone, 'Save').click();
+  await tap(phone.page, 'Save');
   await expect(phone.page.getByRole('alert')).toContainText('You’re offline');
   await phone.setOffline(false);
-  await button(phone, 'Save').click();
+  await tap(phone.page, 'Save');
 
-  const row = button(phone, 'Food preferences, No shellfish · Korean');
+  const row = button(phone.page, 'Food preferences, No shellfish · Korean');
   await row.click();
-  await expect(chip(phone, 'Korean')).toBeChecked();
+  await expect(checkbox(phone.page, 'Korean')).toBeChecked();
   await pick(phone, 'Halal');
-  await button(phone, 'Back').click();
-  await button(phone, 'Discard changes').click();
+  await tap(phone.page, 'Back');
+  await tap(phone.page, 'Discard changes');
   await expect(row).toBeVisible();
   expect(
     (await server.db.preferences().doc(maya.uid).get()).data(),
@@ -45,20 +46,20 @@ test('a new name and the chosen appearance outlast a restart', async ({
 }) => {
   const phone = await openPhone(await server.person({ name: 'Maya' }));
   const { page } = phone;
-  const name = page.getByRole('textbox', { name: 'Your name' });
-  await tab(phone, 'Profile').click();
+  const name = field(page, 'Your name');
+  await tab(page, 'Profile').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await button(phone, 'Name, Maya').click();
+  await tap(page, 'Name, Maya');
   await name.fill('M'.repeat(41));
-  await button(phone, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByText('Keep it to 40 characters')).toBeVisible();
   await name.fill('Maya Chen');
-  await button(phone, 'Save').click();
+  await tap(page, 'Save');
   await expect(name).toBeHidden();
 
   await phone.restart();
-  await tab(phone, 'Profile').click();
-  await expect(heading(phone, 'Maya Chen')).toBeVisible();
+  await tab(page, 'Profile').click();
+  await expect(heading(page, 'Maya Chen')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
@@ -68,15 +69,17 @@ test('saving cuisines keeps an allergy that another phone added meanwhile', asyn
 }) => {
   const maya = await server.person({ name: 'Maya' });
   const phone = await openPhone(maya);
-  await tab(phone, 'Profile').click();
-  await button(phone, /^Food preferences/).click();
+  await tab(phone.page, 'Profile').click();
+  await tap(phone.page, /^Food preferences/);
   await pick(phone, 'Greek');
   await server.db
     .preferences()
     .doc(maya.uid)
     .update({ allergens: ['egg'] });
-  await expect(chip(phone, 'Egg')).toBeChecked();
+  await expect(checkbox(phone.page, 'Egg')).toBeChecked();
 
-  await button(phone, 'Save').click();
-  await expect(button(phone, 'Food preferences, No egg · Greek')).toBeVisible();
+  await tap(phone.page, 'Save');
+  await expect(
+    button(phone.page, 'Food preferences, No egg · Greek'),
+  ).toBeVisible();
 });

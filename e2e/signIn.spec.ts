@@ -1,14 +1,11 @@
 import { freshEmail } from '../dev/testing';
 import { DAY, SECOND } from '../domain';
+import { button, checkbox, field, heading, tab, tap } from './steps/controls';
 import {
   answerProviderAs,
-  button,
-  chip,
   continueToStep,
-  heading,
   pick,
   skipThroughOnboarding,
-  tab,
 } from './steps/signIn';
 import { expect, expectAccessible, test } from './support';
 
@@ -28,13 +25,16 @@ test('Apple leads a newcomer through onboarding to Home', async ({
   const phone = await openPhone();
   const { page } = phone;
   await expectAccessible(page);
+  await page.getByRole('link', { name: 'Privacy policy' }).click();
+  const [{ detail: opened }] = await phone.log();
+  expect(await (await fetch(opened)).text()).toContain('Private to you');
   await answerProviderAs(phone, { name: 'Maya Chen', email });
-  await button(phone, 'Continue with Apple').click();
+  await tap(page, 'Continue with Apple');
 
-  const name = page.getByRole('textbox', { name: 'Your name' });
+  const name = field(page, 'Your name');
   await expect(name).toHaveValue('Maya Chen');
   await name.fill('  ');
-  await button(phone, 'Continue').click();
+  await tap(page, 'Continue');
   await expect(
     page.getByText('Tell your friends what to call you'),
   ).toBeVisible();
@@ -43,19 +43,19 @@ test('Apple leads a newcomer through onboarding to Home', async ({
   await pick(phone, 'Thai', 'Italian');
   await continueToStep(phone, 3);
   await pick(phone, 'Vegan', 'Tree nut');
-  await button(phone, 'Back').click();
-  await expect(chip(phone, 'Thai')).toBeChecked();
+  await tap(page, 'Back');
+  await expect(checkbox(page, 'Thai')).toBeChecked();
   await continueToStep(phone, 3);
   await continueToStep(phone, 4);
   await page.getByRole('radio', { name: 'A treat' }).click();
 
   await phone.setOffline(true);
-  await button(phone, 'Let’s eat').click();
+  await tap(page, 'Let’s eat');
   await expect(page.getByRole('alert')).toContainText('You’re offline');
   await phone.setOffline(false);
-  await button(phone, 'Let’s eat').click();
+  await tap(page, 'Let’s eat');
 
-  await expect(tab(phone, 'Home')).toBeVisible();
+  await expect(tab(page, 'Home')).toBeVisible();
   expect(await storedFor(server, email)).toMatchObject({
     displayName: 'Maya',
     authMethods: ['apple'],
@@ -73,7 +73,7 @@ test('Google needs no typing, and a return goes straight to Home, even offline',
   const email = freshEmail();
   const phone = await openPhone();
   await answerProviderAs(phone, { name: 'Jonas Berg', email });
-  await button(phone, 'Continue with Google').click();
+  await tap(phone.page, 'Continue with Google');
   await skipThroughOnboarding(phone);
   expect(await storedFor(server, email)).toMatchObject({
     displayName: 'Jonas Berg',
@@ -82,7 +82,7 @@ test('Google needs no typing, and a return goes straight to Home, even offline',
 
   await phone.setOffline(true);
   await phone.restart();
-  await expect(tab(phone, 'Home')).toBeVisible();
+  await expect(tab(phone.page, 'Home')).toBeVisible();
 });
 
 test('a refused provider is explained, backing out is not, and either can be retried', async ({
@@ -92,17 +92,17 @@ test('a refused provider is explained, backing out is not, and either can be ret
   const maya = await server.person({ name: 'Maya' });
   const phone = await openPhone(undefined, { switchedOn: ['signInFails'] });
   const alert = phone.page.getByRole('alert');
-  await button(phone, 'Continue with Google').click();
+  await tap(phone.page, 'Continue with Google');
   await expect(alert).toContainText('That sign-in didn’t go through');
 
   await phone.set('signInFails', false);
   await answerProviderAs(phone, null);
-  await button(phone, 'Continue with Google').click();
+  await tap(phone.page, 'Continue with Google');
   await expect(alert).toBeHidden();
 
   await answerProviderAs(phone, maya);
-  await button(phone, 'Continue with Apple').click();
-  await expect(tab(phone, 'Home')).toBeVisible();
+  await tap(phone.page, 'Continue with Apple');
+  await expect(tab(phone.page, 'Home')).toBeVisible();
 });
 
 test('an account that fails to open offers Retry, and keeps the name that Apple told once', async ({
@@ -111,11 +111,11 @@ test('an account that fails to open offers Retry, and keeps the name that Apple 
   const phone = await openPhone();
   await answerProviderAs(phone, { name: 'Priya Nair', email: freshEmail() });
   await phone.page.route('**/api', route => route.abort());
-  await button(phone, 'Continue with Apple').click();
-  await expect(heading(phone, 'Your account didn’t open')).toBeVisible();
+  await tap(phone.page, 'Continue with Apple');
+  await expect(heading(phone.page, 'Your account didn’t open')).toBeVisible();
 
   await phone.page.unroute('**/api');
-  await button(phone, 'Retry').click();
+  await tap(phone.page, 'Retry');
   await expect(phone.page.getByRole('textbox')).toHaveValue('Priya Nair');
 });
 
@@ -138,11 +138,11 @@ for (const [ending, end] of Object.entries(endings)) {
   }) => {
     const maya = await server.person({ name: 'Maya' });
     const phone = await openPhone(maya);
-    await expect(tab(phone, 'Home')).toBeVisible();
+    await expect(tab(phone.page, 'Home')).toBeVisible();
     await end(server, maya.uid);
     await expect(
       phone.page.getByText('Another device signed this one out'),
     ).toBeVisible();
-    await expect(button(phone, 'Continue with Apple')).toBeVisible();
+    await expect(button(phone.page, 'Continue with Apple')).toBeVisible();
   });
 }

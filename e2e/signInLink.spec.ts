@@ -1,12 +1,10 @@
 import { freshEmail } from '../dev/testing';
+import { button, field, heading, tab, tap } from './steps/controls';
 import {
   askToSignOut,
-  button,
-  heading,
   linkMailedTo,
   skipThroughOnboarding,
   submitEmail,
-  tab,
 } from './steps/signIn';
 import { expect, test } from './support';
 
@@ -22,29 +20,27 @@ test('a link from the inbox survives a scanner and a restart, and signs in once 
   const email = freshEmail();
   const phone = await openPhone();
   const { page } = phone;
-  await button(phone, 'Email me a link').click();
+  await tap(page, 'Email me a link');
   await submitEmail(phone, 'maya@example');
   await expect(page.getByText('doesn’t look like an email')).toBeVisible();
   await submitEmail(phone, ` ${email.toUpperCase()} `);
-  await expect(heading(phone, 'Check your inbox')).toBeVisible();
+  await expect(heading(page, 'Check your inbox')).toBeVisible();
 
   const link = await linkMailedTo(server, email);
   expect(await (await fetch(link)).text()).toContain('On a laptop?');
   await phone.restart();
   await phone.openLink(link);
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Maya');
+  await field(page, 'Your name').fill('Maya');
   await skipThroughOnboarding(phone);
 
   const dialog = await askToSignOut(phone);
   await dialog.getByRole('button', { name: 'Sign out' }).click();
-  await expect(button(phone, 'Email me a link')).toBeVisible();
+  await expect(button(page, 'Email me a link')).toBeVisible();
   await expect(page.getByText('You’ve been signed out')).toBeHidden();
   await phone.openLink(link);
   await expect(page.getByText('has been used or has expired')).toBeVisible();
-  await button(phone, 'Get a new link').click();
-  await expect(
-    page.getByRole('textbox', { name: 'Email address' }),
-  ).toBeEmpty();
+  await tap(page, 'Get a new link');
+  await expect(field(page, 'Email address')).toBeEmpty();
 });
 
 test('a link can be sent again after a short wait', async ({
@@ -53,12 +49,12 @@ test('a link can be sent again after a short wait', async ({
 }) => {
   const email = freshEmail();
   const phone = await openPhone();
-  await button(phone, 'Email me a link').click();
+  await tap(phone.page, 'Email me a link');
   await submitEmail(phone, email);
-  await expect(button(phone, /^Send it again in/)).toBeDisabled();
+  await expect(button(phone.page, /^Send it again in/)).toBeDisabled();
 
   await phone.page.clock.setSystemTime(Date.now() + 30_000);
-  await button(phone, 'Send it again').click();
+  await tap(phone.page, 'Send it again');
   await expect.poll(() => server.mailTo(email)).toHaveLength(2);
 });
 
@@ -71,17 +67,17 @@ test('a link that this phone did not ask for names its address and waits for a y
   const phone = await openPhone(undefined, { link });
   const question = phone.page.getByRole('dialog', { name: 'Is this you?' });
   await expect(question).toContainText(maya.email);
-  await button(phone, 'Not now').click();
+  await tap(phone.page, 'Not now');
   await expect(question).toBeHidden();
-  await expect(button(phone, 'Continue with Apple')).toBeVisible();
+  await expect(button(phone.page, 'Continue with Apple')).toBeVisible();
 
   await phone.setOffline(true);
   await phone.openLink(link);
-  await expect(heading(phone, 'That link didn’t work')).toBeVisible();
+  await expect(heading(phone.page, 'That link didn’t work')).toBeVisible();
   await phone.setOffline(false);
-  await button(phone, 'Retry').click();
-  await button(phone, 'Yes, sign me in').click();
-  await expect(tab(phone, 'Home')).toBeVisible();
+  await tap(phone.page, 'Retry');
+  await tap(phone.page, 'Yes, sign me in');
+  await expect(tab(phone.page, 'Home')).toBeVisible();
 });
 
 test('a link opened while signed in switches accounts only when told to', async ({
@@ -90,7 +86,7 @@ test('a link opened while signed in switches accounts only when told to', async 
 }) => {
   const [maya, jonas] = await server.people('Maya', 'Jonas');
   const phone = await openPhone(maya);
-  await tab(phone, 'Profile').click();
+  await tab(phone.page, 'Profile').click();
   await phone.openLink(await linkAskedForElsewhere(server, maya));
   await expect(phone.page.getByText('You’re already signed in')).toBeVisible();
 
@@ -98,13 +94,13 @@ test('a link opened while signed in switches accounts only when told to', async 
   const question = phone.page.getByRole('dialog', { name: 'Switch accounts?' });
   await phone.openLink(link);
   await expect(question).toContainText(jonas.email);
-  await button(phone, 'Not now').click();
+  await tap(phone.page, 'Not now');
   await expect(question).toBeHidden();
-  await expect(heading(phone, 'Maya')).toBeVisible();
+  await expect(heading(phone.page, 'Maya')).toBeVisible();
 
   await phone.openLink(link);
-  await button(phone, 'Sign out and switch').click();
-  await expect(heading(phone, 'Maya')).toBeHidden();
-  await tab(phone, 'Profile').click();
-  await expect(heading(phone, 'Jonas')).toBeVisible();
+  await tap(phone.page, 'Sign out and switch');
+  await expect(heading(phone.page, 'Maya')).toBeHidden();
+  await tab(phone.page, 'Profile').click();
+  await expect(heading(phone.page, 'Jonas')).toBeVisible();
 });

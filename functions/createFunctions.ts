@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import {
@@ -28,8 +28,9 @@ function recordIn(snapshot: DocumentSnapshot | undefined) {
 
 /** The services are asked for at the first request, because secrets are absent while deploying. */
 export function createFunctions(services: () => ServerServices) {
-  const server = once(() => createServer(services()));
-  const site = once(() => createSite(server(), pages));
+  // Not `once`, which after a throw gives nothing: a missing setting must be named at every request.
+  const server = memoize(() => createServer(services()));
+  const site = memoize(() => createSite(server(), pages));
 
   return {
     // One callable serves every action, so a rare one finds the instance that a common one keeps warm.

@@ -11,6 +11,7 @@ import { polls } from './polls';
 import { premium } from './premium';
 import { reviews } from './reviews';
 import { safety } from './safety';
+import { legalDocuments } from './site/legalDocuments';
 import { visits } from './visits';
 import { votes } from './votes';
 
@@ -21,7 +22,7 @@ const readClock = defineAction('readClock', {
 });
 
 const features: Feature[] = [
-  { actions: [readClock] },
+  { actions: [readClock], pages: legalDocuments },
   accounts,
   groups,
   places,

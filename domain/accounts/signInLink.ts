@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { MINUTE } from '../core';
 
 export const SIGN_IN_LINK_MINUTES = 15;
+export const SIGN_IN_LINK_LIFETIME = SIGN_IN_LINK_MINUTES * MINUTE;
 
 const NOT_AN_ADDRESS = 'That doesn’t look like an email address';
 

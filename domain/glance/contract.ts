@@ -58,6 +58,8 @@ export const glanceSchema = z.object({
   deadline: z.number().optional(),
   /** When to ask again, if nothing says so sooner. */
   refreshAt: z.number().optional(),
+  /** Its group or "New votes" is switched off, so it must not put itself on the Lock Screen. */
+  isMuted: z.boolean().optional(),
   /** The card that awaits a yes or a no. */
   card: glanceCardSchema.optional(),
   /** The places that await an order, as the draft has them. */

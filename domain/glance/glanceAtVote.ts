@@ -29,6 +29,7 @@ export interface VoteScene {
   ballots: Ballot[];
   draft?: Draft;
   dinner?: Dinner;
+  isMuted: boolean;
 }
 
 type Stage = Pick<Glance, 'state' | 'title' | 'detail'> & Partial<Glance>;
@@ -115,7 +116,7 @@ function voted(scene: VoteScene): Stage {
 }
 
 function stillOpen(scene: VoteScene, now: number): Stage {
-  const { vote, ballots, userId } = scene;
+  const { vote, ballots, userId, isMuted } = scene;
   const { deadline, mode } = vote;
   const draft = openDraft(vote, {
     draft: scene.draft,
@@ -125,6 +126,7 @@ function stillOpen(scene: VoteScene, now: number): Stage {
   return {
     ...(draft ? asking(scene, draft) : voted(scene)),
     deadline,
+    isMuted,
     refreshAt: now < deadline - LAST_CALL ? deadline - LAST_CALL : deadline,
   };
 }

@@ -36,7 +36,7 @@ export const audienceOf = ({ memberIds, actorId }: Announcement) =>
   memberIds.filter(id => id !== actorId);
 
 export const isWanted = (
-  { topic, groupId }: Announcement,
+  { topic, groupId }: Pick<Announcement, 'topic' | 'groupId'>,
   { topicsOff, mutedGroupIds }: NotificationSettings,
 ) => !topicsOff.includes(topic) && !mutedGroupIds.includes(groupId);
 

@@ -1,15 +1,13 @@
 import { freshEmail } from '../../dev/testing';
+import { button, heading, tab, tap } from '../steps/controls';
 import {
   answerProviderAs,
   askToSignOut,
-  button,
   continueToStep,
-  heading,
   leaveBallotUnsent,
   linkMailedTo,
   pick,
   submitEmail,
-  tab,
 } from '../steps/signIn';
 import { voteAmong } from '../steps/voting';
 import { expect, shoot, test } from '../support';
@@ -19,27 +17,27 @@ test.use({ ownServer: true });
 test('signing in', async ({ server, openPhone }) => {
   const email = 'maya.chen@example.com';
   const phone = await openPhone(undefined, { switchedOn: ['signInFails'] });
-  await expect(heading(phone, 'Tallyfork')).toBeVisible();
+  await expect(heading(phone.page, 'Tallyfork')).toBeVisible();
   await shoot(phone, 'sign-in');
-  await button(phone, 'Continue with Apple').click();
+  await tap(phone.page, 'Continue with Apple');
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await shoot(phone, 'sign-in-refused');
 
-  await button(phone, 'Email me a link').click();
+  await tap(phone.page, 'Email me a link');
   await submitEmail(phone, 'maya@example');
   await shoot(phone, 'sign-in-email');
   await submitEmail(phone, email);
-  await expect(heading(phone, 'Check your inbox')).toBeVisible();
+  await expect(heading(phone.page, 'Check your inbox')).toBeVisible();
   await shoot(phone, 'sign-in-inbox');
 
   await phone.openLink('tallyfork://s/spent');
-  await expect(heading(phone, 'That link didn’t work')).toBeVisible();
+  await expect(heading(phone.page, 'That link didn’t work')).toBeVisible();
   await shoot(phone, 'sign-in-link-expired');
 
   const other = await openPhone(undefined, {
     link: await linkMailedTo(server, email),
   });
-  await expect(heading(other, 'Is this you?')).toBeVisible();
+  await expect(heading(other.page, 'Is this you?')).toBeVisible();
   await shoot(other, 'sign-in-link-unasked');
 });
 
@@ -59,16 +57,16 @@ test('onboarding', async ({ openPhone }) => {
   await answerProviderAs(phone, { name: 'Maya Chen', email: freshEmail() });
   const held = [];
   await phone.page.route('**/api', route => held.push(route));
-  await button(phone, 'Continue with Apple').click();
+  await tap(phone.page, 'Continue with Apple');
   await expect(phone.page.getByText('Setting your table')).toBeVisible();
   await shoot(phone, 'onboarding-opening');
   await Promise.all(held.map(route => route.abort()));
-  await expect(button(phone, 'Retry')).toBeVisible();
+  await expect(button(phone.page, 'Retry')).toBeVisible();
   await shoot(phone, 'onboarding-failed');
 
   await phone.page.unroute('**/api');
-  await button(phone, 'Retry').click();
-  await expect(heading(phone, 'Step 1 of 4')).toBeVisible();
+  await tap(phone.page, 'Retry');
+  await expect(heading(phone.page, 'Step 1 of 4')).toBeVisible();
   await shoot(phone, 'onboarding-1-name');
   await continueToStep(phone, 2);
   await pick(phone, 'Japanese', 'Thai', 'Pizza', 'Middle Eastern');
@@ -89,25 +87,29 @@ test('profile', async ({ server, openPhone }) => {
     },
   });
   const phone = await openPhone(maya);
-  await tab(phone, 'Profile').click();
-  await expect(button(phone, /No shellfish/)).toBeVisible();
+  await tab(phone.page, 'Profile').click();
+  await expect(button(phone.page, /No shellfish/)).toBeVisible();
   await shoot(phone, 'profile');
-  await button(phone, /^Name/).click();
+  await tap(phone.page, /^Name/);
   await shoot(phone, 'profile-name');
-  await button(phone, 'Close').click();
+  await tap(phone.page, 'Close');
 
-  await button(phone, /^Food preferences/).click();
+  await tap(phone.page, /^Food preferences/);
   await shoot(phone, 'profile-preferences');
   await phone.setOffline(true);
-  await button(phone, 'Save').click();
+  await tap(phone.page, 'Save');
   await shoot(phone, 'profile-preferences-offline');
   await phone.setOffline(false);
-  await button(phone, 'Back').click();
+  await tap(phone.page, 'Back');
 
+  await phone.page
+    .getByRole('link', { name: 'Terms of use' })
+    .scrollIntoViewIfNeeded();
+  await shoot(phone, 'profile-end');
   await askToSignOut(phone);
   await shoot(phone, 'profile-sign-out');
   await server.db.users().doc(maya.uid).delete();
-  await expect(button(phone, 'Continue with Apple')).toBeVisible();
+  await expect(button(phone.page, 'Continue with Apple')).toBeVisible();
   await shoot(phone, 'sign-in-shut-out');
 });
 
@@ -119,7 +121,7 @@ test('signing out with a ballot unsent', async ({ server, openPhone }) => {
   const { names } = await voteAmong(server, people);
   const phone = await openPhone(people[0]);
   await leaveBallotUnsent(phone, names);
-  await tab(phone, 'Profile').click();
+  await tab(phone.page, 'Profile').click();
   await shoot(phone, 'profile-offline');
   await askToSignOut(phone);
   await shoot(phone, 'profile-sign-out-unsent');

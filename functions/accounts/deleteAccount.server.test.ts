@@ -157,3 +157,11 @@ test.each(['groups', 'messages', 'users'])(
     expect(await ownerOf(group)).toBe(jonas.uid);
   },
 );
+
+test('a marker that the operator adds by hand deletes the account', async () => {
+  const { uid } = await server.person({ name: 'Maya' });
+  await server.db.deletedAccounts().doc(uid).set({ deletedAt: 0 });
+  await server.sweep();
+  expect((await server.db.users().doc(uid).get()).exists).toBe(false);
+  await expect(server.auth.getUser(uid)).rejects.toThrow('no user record');
+});

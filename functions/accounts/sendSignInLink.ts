@@ -2,8 +2,8 @@ import { logger } from 'firebase-functions';
 import {
   DAY,
   HOUR,
-  MINUTE,
   Refusal,
+  SIGN_IN_LINK_LIFETIME,
   SIGN_IN_LINK_MINUTES,
   signInPath,
 } from '../../domain';
@@ -12,12 +12,10 @@ import { spendAllowance, type RateLimit } from '../core/rateLimit';
 import { hashOf, newSecret } from '../core/secrets';
 import { signInMail } from './signInMail';
 
-const LIFETIME = SIGN_IN_LINK_MINUTES * MINUTE;
-
 const inboxLimits: RateLimit[] = [
   {
     max: 5,
-    per: LIFETIME,
+    per: SIGN_IN_LINK_LIFETIME,
     message: `We’ve sent several links there already. Use the latest, or try again in ${SIGN_IN_LINK_MINUTES} minutes.`,
   },
   {
@@ -45,7 +43,7 @@ export const sendSignInLink = defineAction('sendSignInLink', {
     await server.db
       .signInLinks()
       .doc(hashOf(token))
-      .create({ email, purgeAt: server.now() + LIFETIME });
+      .create({ email, purgeAt: server.now() + SIGN_IN_LINK_LIFETIME });
     try {
       await server.sendMail(
         signInMail(email, server.linkOrigin + signInPath(token)),

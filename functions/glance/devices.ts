@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '../../domain';
 import { defineAction } from '../core/feature';
 import { hashOf } from '../core/secrets';
+import { deleteIfUnchanged } from '../notifications/deleteIfUnchanged';
 import { forgetToken } from '../notifications/liveTokens';
 import { newGlanceToken } from './tokens';
 
@@ -52,7 +53,7 @@ export const handBackToken = defineAction('handBackToken', {
     if (device && uid) {
       // They may be signing in again by now, and what that stores must stay.
       await forgetToken(server, uid, device.id, device.data().signedInAt);
-      await device.ref.delete({ lastUpdateTime: device.updateTime });
+      await deleteIfUnchanged(device);
     }
   },
 });

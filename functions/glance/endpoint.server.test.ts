@@ -226,3 +226,16 @@ test('racing Close now, each ballot is either counted or told "Vote closed"', as
   );
   expect((await stored.vote()).result.ballotCount).toBe(counted.length);
 });
+
+test('a glance says when its group is muted or New votes is off, and still shows the vote', async () => {
+  const { pass, key, jonas } = await widgetInVote();
+  const settings = server.db.notificationSettings(jonas.uid).doc(jonas.uid);
+  for (const [topicsOff, mutedGroupIds, isMuted] of [
+    [['chat'], ['another'], false],
+    [['votes'], [], true],
+    [[], [key.groupId], true],
+  ]) {
+    await settings.set({ topicsOff, mutedGroupIds });
+    expect(await fetchGlance(pass)).toMatchObject({ state: 'voting', isMuted });
+  }
+});

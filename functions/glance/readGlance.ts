@@ -10,6 +10,7 @@ import {
 import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
 import { findGroupAs } from '../groups/readGroupAs';
+import { isSwitchedOn } from '../notifications/isSwitchedOn';
 import { closeIfDue } from '../votes/closeIfDue';
 import { chooseVote } from './chooseVote';
 
@@ -27,12 +28,13 @@ async function readScene(
   const { db } = server;
   const { id: voteId, groupId, dinnerId } = vote;
   const isOpen = vote.status === 'open';
-  const [group, deck, ballots, draft, dinner] = await Promise.all([
+  const [group, deck, ballots, draft, dinner, isWanted] = await Promise.all([
     findGroupAs(server, groupId, userId),
     db.decks(groupId).doc(voteId).get(),
     isOpen ? db.ballots({ groupId, voteId }).get().then(recordsOf) : [],
     isOpen ? db.drafts(userId).doc(voteId).get() : undefined,
     isOpen ? undefined : db.dinners(groupId).doc(dinnerId).get(),
+    isOpen && isSwitchedOn(server, userId, { topic: 'votes', groupId }),
   ]);
   return group && !dinner?.data()?.isSkipped
     ? {
@@ -43,6 +45,7 @@ async function readScene(
         ballots,
         draft: draft?.data(),
         dinner: dinner?.data(),
+        isMuted: !isWanted,
       }
     : undefined;
 }

@@ -1,32 +1,24 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import {
-  audienceOf,
-  DAY,
-  hearEverything,
-  isWanted,
-  speakerOf,
-  type Announcement,
-} from '../../domain';
+import { audienceOf, DAY, speakerOf, type Announcement } from '../../domain';
 import { hashOf } from '../core/secrets';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
-import { dropToken, liveTokensOf } from './liveTokens';
+import { deleteIfUnchanged } from './deleteIfUnchanged';
+import { isSwitchedOn } from './isSwitchedOn';
+import { liveTokensOf } from './liveTokens';
 
 // Longer than a trigger is retried for.
 const REMEMBERED_FOR = 8 * DAY;
 
 async function wishesToHear(
-  { db }: Server,
+  server: Server,
   userId: string,
   announcement: Announcement,
 ) {
-  const settings = (
-    await db.notificationSettings(userId).doc(userId).get()
-  ).data();
   const speakerId = speakerOf(announcement);
   return (
-    isWanted(announcement, settings ?? hearEverything) &&
-    !(speakerId && (await db.blocks(userId).doc(speakerId).get()).exists)
+    (await isSwitchedOn(server, userId, announcement)) &&
+    !(speakerId && (await server.db.blocks(userId).doc(speakerId).get()).exists)
   );
 }
 
@@ -68,7 +60,7 @@ async function tell(
         { token, platform },
         { ...note, userId },
       );
-      return outcome === 'deadToken' && dropToken(stored);
+      return outcome === 'deadToken' && deleteIfUnchanged(stored);
     });
   }
 }

@@ -1,14 +1,8 @@
-import { compact, maxBy } from 'es-toolkit';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { compact, maxBy, partition } from 'es-toolkit';
 import { isStillSignedIn, type DeviceToken } from '../../domain';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
-
-type StoredToken = QueryDocumentSnapshot<DeviceToken>;
-
-/** One that its phone has written again since it was read is left alone. */
-export const dropToken = ({ ref, updateTime }: StoredToken) =>
-  ref.delete({ lastUpdateTime: updateTime });
+import { deleteIfUnchanged } from './deleteIfUnchanged';
 
 /** A phone that signed out offline leaves its token behind, so a token serves only whoever stored it last. */
 async function keepLatestClaim({ db }: Server, { token }: DeviceToken) {
@@ -16,7 +10,7 @@ async function keepLatestClaim({ db }: Server, { token }: DeviceToken) {
   const latest = maxBy(claims.docs, claim => claim.data().updatedAt);
   await attemptEach(
     claims.docs.filter(claim => claim !== latest),
-    dropToken,
+    deleteIfUnchanged,
   );
   return latest?.ref.path;
 }
@@ -29,11 +23,10 @@ export async function liveTokensOf(server: Server, userId: string) {
   if (!user) {
     return [];
   }
-  const signedIn = docs.filter(stored => isStillSignedIn(stored.data(), user));
-  await attemptEach(
-    docs.filter(stored => !signedIn.includes(stored)),
-    dropToken,
+  const [signedIn, cutOff] = partition(docs, stored =>
+    isStillSignedIn(stored.data(), user),
   );
+  await attemptEach(cutOff, deleteIfUnchanged);
   return compact(
     await Promise.all(
       signedIn.map(
@@ -56,6 +49,6 @@ export async function forgetToken(
   const token = stored.data();
   if (token && token.signedInAt <= upToSignIn) {
     await keepLatestClaim(server, token);
-    await stored.ref.delete();
+    await deleteIfUnchanged(stored);
   }
 }

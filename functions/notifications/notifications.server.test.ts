@@ -15,6 +15,7 @@ import { sendAnswer } from '../../src/api/glance';
 import { saveNotificationSettings } from '../../src/api/notifications';
 import { blockPerson } from '../../src/api/safety';
 import { postNews } from '../chat/postNews';
+import { deleteIfUnchanged } from './deleteIfUnchanged';
 
 const { sendPush, sentTo } = recordingSender();
 let server, maya, jonas, priya, group;
@@ -241,4 +242,13 @@ test('with no sender, the trigger and the sweep cost nothing', async () => {
     ]),
   );
   expect(usage).toEqual({ reads: 0, writes: 0 });
+});
+
+test('dropping a token that was stored again, or has gone, is no error and changes nothing', async () => {
+  const [stored] = (await server.db.deviceTokens(maya.uid).get()).docs;
+  await stored.ref.update({ token: 'renewed' });
+  await deleteIfUnchanged(stored);
+  expect((await stored.ref.get()).exists).toBe(true);
+  await stored.ref.delete();
+  await expect(deleteIfUnchanged(stored)).resolves.toBeUndefined();
 });

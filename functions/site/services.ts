@@ -1,4 +1,9 @@
+/** Who answers for this Tallyfork, as its terms and privacy policy name them. */
+export interface Operator {
+  name: string;
+  email: string;
+}
+
 export interface SiteServices {
-  /** Who answers for this Tallyfork, as its terms and privacy policy name them. */
-  operator: { name: string; email: string };
+  operator: Operator;
 }

@@ -97,3 +97,11 @@ export const addressFor = (backend: Backend, method: AuthMethod) =>
   method === 'email'
     ? signedInEmail(backend)
     : entryFor(backend, method)?.email;
+
+/** Tells one sign-in from the next, also of the same person. Undefined while it cannot be known. */
+export async function presentSignIn({ auth }: Backend) {
+  const token = await auth.currentUser
+    ?.getIdTokenResult()
+    .catch(() => undefined);
+  return token && `${token.claims.sub}/${token.claims.auth_time}`;
+}

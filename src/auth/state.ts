@@ -2,9 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { statePart } from '../store/statePart';
 
+const sentLinkSchema = z.object({ email: z.string(), sentAt: z.number() });
+
+type SentLink = z.infer<typeof sentLinkSchema>;
+
 const keptSignInSchema = z.object({
   /** The link that this phone last asked for. Only that address signs in unasked. */
-  awaitedLink: z.object({ email: z.string(), sentAt: z.number() }).nullable(),
+  awaitedLink: sentLinkSchema.nullable(),
   /** What the provider called the person, on its way to their new account. */
   providerName: z.string().nullable(),
   /** Stays set when a sign-in ends without being asked to, so that Sign-in can explain. */
@@ -29,7 +33,7 @@ const signInSlice = createSlice({
   name: 'signIn',
   initialState,
   reducers: {
-    linkSent(state, { payload }: PayloadAction<SignInState['awaitedLink']>) {
+    linkSent(state, { payload }: PayloadAction<SentLink>) {
       state.awaitedLink = payload;
     },
     providerAnswered(state, { payload }: PayloadAction<string | undefined>) {
@@ -53,6 +57,7 @@ const accountSchema = z.object({
   isReady: z.boolean(),
   /** The address whose link confirms it for this account, and so switches to no other. */
   emailToConfirm: z.string().nullable(),
+  linkSentAt: z.number().optional(),
 });
 
 const newAccount: z.infer<typeof accountSchema> = {
@@ -67,8 +72,12 @@ const accountSlice = createSlice({
     accountReadied(state) {
       state.isReady = true;
     },
-    confirmationAwaited(state, { payload }: PayloadAction<string | null>) {
-      state.emailToConfirm = payload;
+    confirmationAwaited(state, { payload }: PayloadAction<SentLink>) {
+      state.emailToConfirm = payload.email;
+      state.linkSentAt = payload.sentAt;
+    },
+    confirmationEnded(state) {
+      state.emailToConfirm = null;
     },
   },
 });
@@ -81,7 +90,8 @@ export const {
   signOutChosen,
   accountDeleted,
 } = signInSlice.actions;
-export const { accountReadied, confirmationAwaited } = accountSlice.actions;
+export const { accountReadied, confirmationAwaited, confirmationEnded } =
+  accountSlice.actions;
 
 export const authState = {
   signIn: statePart(signInSlice, { per: 'device', schema: keptSignInSchema }),

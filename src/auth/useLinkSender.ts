@@ -1,24 +1,41 @@
-import { serverNow, useAction, useAppDispatch } from '../store';
+import {
+  serverNow,
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  type AppThunk,
+} from '../store';
 import { confirmationAwaited, linkSent } from './state';
+
+const awaitLink =
+  (email: string): AppThunk =>
+  (dispatch, getState) => {
+    const link = { email, sentAt: serverNow(getState()) };
+    dispatch(
+      getState().session.userId ? confirmationAwaited(link) : linkSent(link),
+    );
+  };
+
+/** The address that this phone last had a link sent to. */
+export const useAwaitedEmail = () =>
+  useAppSelector(({ session, account, signIn }) =>
+    session.userId
+      ? (account.emailToConfirm ?? undefined)
+      : signIn.awaitedLink?.email,
+  );
 
 export function useLinkSender() {
   const dispatch = useAppDispatch();
-  const { run, isBusy, problem } = useAction('sendSignInLink');
+  const { run, ...task } = useAction('sendSignInLink');
 
   /** Resolves to whether the mail went. */
   async function send(email: string) {
-    const wasSent = !(await run({ email })).problem;
-    if (wasSent) {
-      dispatch((_dispatch, getState) =>
-        dispatch(
-          getState().session.userId
-            ? confirmationAwaited(email)
-            : linkSent({ email, sentAt: serverNow(getState()) }),
-        ),
-      );
+    const { problem } = await run({ email });
+    if (!problem) {
+      dispatch(awaitLink(email));
     }
-    return wasSent;
+    return !problem;
   }
 
-  return { send, isBusy, problem };
+  return { ...task, send };
 }

@@ -4,9 +4,10 @@ import { isPassing, type Problem } from '../api/problems';
 import { signedInEmail } from '../api/signIn';
 import { toast } from '../components';
 import { useServices } from '../context/ServicesContext';
-import { act, useAppDispatch, useAppSelector, useIncomingLink } from '../store';
+import { act, useAppDispatch, useIncomingLink } from '../store';
 import { signInThrough } from './signInThunks';
-import { confirmationAwaited } from './state';
+import { confirmationEnded } from './state';
+import { useAwaitedEmail } from './useLinkSender';
 
 type Link = RequestOf<'redeemSignInLink'>;
 
@@ -14,11 +15,7 @@ type Link = RequestOf<'redeemSignInLink'>;
 export function useSignInLink(isSignedIn: boolean) {
   const dispatch = useAppDispatch();
   const { backend } = useServices();
-  const awaitedEmail = useAppSelector(({ account, signIn }) =>
-    isSignedIn
-      ? (account.emailToConfirm ?? undefined)
-      : signIn.awaitedLink?.email,
-  );
+  const awaitedEmail = useAwaitedEmail();
   const [stage, setStage] = useState<'idle' | 'checking' | 'asking'>('idle');
   const [held, setHeld] = useState<{ link: Link; problem?: Problem }>();
 
@@ -35,7 +32,7 @@ export function useSignInLink(isSignedIn: boolean) {
       isConfirming &&
       (reply?.customToken || problem?.reason === 'identityTaken')
     ) {
-      dispatch(confirmationAwaited(null));
+      dispatch(confirmationEnded());
     }
     if (reply?.customToken) {
       if (isConfirming) {

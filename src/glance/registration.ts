@@ -1,6 +1,6 @@
 import { noop, withTimeout } from 'es-toolkit';
 import { GLANCE_PATH, HOUR, SECOND } from '../../domain';
-import { presentSignIn } from '../api/devices';
+import { presentSignIn } from '../api/signIn';
 import type { AppThunk } from '../store/createStore';
 import { act } from '../store/server/serverApi';
 import { deviceRegistered, tokenHandedBack, tokenIssued } from './state';

@@ -1,6 +1,6 @@
-import { presentSignIn } from '../api/devices';
 import { onTokenChange } from '../api/network';
 import { saveDeviceToken } from '../api/notifications';
+import { presentSignIn } from '../api/signIn';
 import type { Services } from '../services';
 
 /** Stores this phone's push token, and again when it or the sign-in changes. Returns how to stop. */

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import {
   aboutLastCall,
   aboutMessage,
@@ -25,6 +25,9 @@ import { questionsFeed } from '../api/visits';
 import { deckFeed, myOpenVotesFeed, voteFeed } from '../api/votes';
 import type { RootState } from '../store/createStore';
 import { ballotParcelId } from '../votes/ballot/castBallots';
+
+/** Each costs a listener, so only the liveliest are followed. The rest depend on a push. */
+const GROUPS_FOLLOWED = 10;
 
 /** What one phone knows. */
 export interface Earshot {
@@ -99,9 +102,13 @@ const winnerNews = (earshot: Earshot, group: Group) =>
       return subject && aboutWinner(subject, placeId, whoChoseWinner(subject));
     });
 
-function chatNews({ state, since, read, isFresh }: Earshot, group: Group) {
-  // What people write is heard already, by an open chat or by Home's unread counts.
-  read(freshNewsFeed(group.id, since));
+// What people write is heard already, by an open chat or by Home's unread counts.
+const listenForChatNews = ({ groups, since, read }: Earshot) =>
+  sortBy(groups, [group => group.updatedAt ?? group.createdAt])
+    .slice(-GROUPS_FOLLOWED)
+    .forEach(({ id }) => read(freshNewsFeed(id, since)));
+
+function chatNews({ state, read, isFresh }: Earshot, group: Group) {
   const { path } = collections.messages(group.id);
   return Object.entries(state.liveFeeds)
     .filter(([key]) => feedFrom(key).path === path)
@@ -119,14 +126,16 @@ function chatNews({ state, since, read, isFresh }: Earshot, group: Group) {
 }
 
 /** What has just happened. */
-export const eventsIn = (earshot: Earshot): Announcement[] =>
-  compact([
+export function eventsIn(earshot: Earshot): Announcement[] {
+  listenForChatNews(earshot);
+  return compact([
     ...openVoteNews(earshot),
     ...earshot.groups.flatMap(group => [
       ...winnerNews(earshot, group),
       ...chatNews(earshot, group),
     ]),
   ]);
+}
 
 /** The reminders that still have a point, due or not. */
 export const remindersIn = (earshot: Earshot): Reminder[] =>

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { eventually, startTestServer } from '../../dev/testing';
 import { listeningPhone } from '../../dev/testing/fixtures/listeningPhone';
 import { openVoteIn } from '../../dev/testing/fixtures/openVote';
@@ -9,6 +10,7 @@ import {
 import { hearEverything, lastCallId, MINUTE } from '../../domain';
 import { saveNotificationSettings } from '../api/notifications';
 import { removeVisit } from '../api/visits';
+import { eventsIn } from './overhear';
 import { reminderSet } from './state';
 
 const { sendPush, sentTo } = recordingSender();
@@ -137,4 +139,23 @@ test('the after-dinner question is scheduled for as long as it waits', async () 
 
   await removeVisit(await jonas.backend(), visit.data());
   await expectScheduled();
+});
+
+test('however many groups there are, only the ten liveliest cost a listener', () => {
+  const read = jest.fn();
+  eventsIn({
+    userId: jonas.uid,
+    state: phone.store.getState(),
+    groups: range(50).map(age => ({
+      ...group,
+      id: `g${age}`,
+      updatedAt: -age,
+    })),
+    read,
+  });
+  expect(
+    read.mock.calls
+      .flatMap(([{ path }]) => path.match(/^groups\/(\w+)/)?.[1] ?? [])
+      .sort(),
+  ).toEqual(range(10).map(age => `g${age}`));
 });

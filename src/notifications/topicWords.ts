@@ -7,7 +7,7 @@ export const topicWords: Record<
 > = {
   votes: {
     label: 'New votes',
-    hint: 'Say yes or no right there',
+    hint: 'On the Lock Screen too',
     icon: 'restaurant-outline',
   },
   reminders: {

@@ -9,10 +9,12 @@ import {
   saveNotificationSettings,
 } from '../api/notifications';
 import { toast } from '../components';
+import { useServices } from '../context/ServicesContext';
 import { useFeed, useRequest, useUserId } from '../store';
 
 export function useNotificationSettings() {
   const userId = useUserId();
+  const { surfaces } = useServices();
   const stored = useFeed(notificationSettingsFeed(userId));
   const saving = useRequest(saveNotificationSettings);
   const { topicsOff, mutedGroupIds } = stored.data ?? hearEverything;
@@ -26,6 +28,9 @@ export function useNotificationSettings() {
     });
     if (problem) {
       toast(problem.message, { tone: 'error' });
+    } else {
+      // The Lock Screen follows the same switches.
+      surfaces.refresh().catch(console.warn);
     }
     return !problem;
   }

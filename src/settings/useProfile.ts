@@ -17,6 +17,11 @@ function summaryOf({ diets, allergens, cuisines }: Tastes) {
   return more > 0 ? `${named} +${more}` : named;
 }
 
+const countOf = (noun: string, things: unknown[] | undefined) => ({
+  label: things?.length === 1 ? noun : `${noun}s`,
+  value: things?.length,
+});
+
 export function useProfile() {
   const userId = useUserId();
   const tastes = useFeed(preferencesFeed(userId)).data;
@@ -27,8 +32,8 @@ export function useProfile() {
     tastesSummary:
       (tastes && summaryOf(tastes)) || 'Cuisines, diets and allergies',
     figures: [
-      { label: 'Groups', value: groups?.length },
-      { label: 'Cuisines', value: tastes?.cuisines.length },
+      countOf('Group', groups),
+      countOf('Cuisine', tastes?.cuisines),
       {
         label: 'Usual spend',
         value: tastes ? priceSigns(tastes.defaultPrice) : undefined,

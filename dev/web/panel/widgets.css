@@ -24,6 +24,15 @@
     justify-content: space-between;
   }
 
+  header,
+  footer {
+    flex-wrap: wrap;
+    row-gap: 0;
+  }
+  footer {
+    margin-top: 4px;
+  }
+
   b {
     color: var(--action);
     font-size: 12px;

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { DishArt, useGlide } from '../../components';
 import { durations, makeStyles, radii } from '../../theme';
@@ -12,7 +13,11 @@ const cards = [
 export function DishFan() {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const width = Math.min(window.width * 0.365, window.height * 0.17, 180);
+  const width = clamp(
+    Math.min(window.width * 0.365, (window.height - 400) * 0.42),
+    64,
+    180,
+  );
   const size = { width, height: width * 1.3 };
   const drop = width * 0.14;
   const spread = useGlide(1, { from: 0, duration: durations.entrance });

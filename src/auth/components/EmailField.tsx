@@ -16,7 +16,7 @@ export function EmailField({ control, onSubmit }: Props) {
       autoCorrect={false}
       autoFocus
       enterKeyHint="send"
-      onSubmitEditing={() => onSubmit()}
+      onSubmitEditing={onSubmit}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StatusBar, StyleSheet } from 'react-native';
 import { Gradient, Mark, Text, useAnnouncement } from '../../components';
 import { spacing, useTheme } from '../../theme';
 
@@ -14,6 +14,7 @@ export function Waiting({ message }: { message: string }) {
       direction="diagonal"
       style={[StyleSheet.absoluteFill, styles.cover]}
     >
+      <StatusBar barStyle="light-content" />
       <Mark size={88} tone="white" />
       <Text variant="title" tone="white">
         {message}

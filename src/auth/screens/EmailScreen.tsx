@@ -1,27 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { requests } from '../../../domain';
 import { Button, Header, ProblemNotice, Screen } from '../../components';
-import { useAppSelector } from '../../store';
 import { EmailField } from '../components/EmailField';
 import { Question } from '../components/Question';
 import type { SignedOutScreenProps } from '../routes';
-import { useLinkSender } from '../useLinkSender';
+import { useEmailForm } from '../useEmailForm';
 
 export default function EmailScreen({
   navigation,
 }: SignedOutScreenProps<'Email'>) {
-  const { send, isBusy, problem } = useLinkSender();
-  const lastEmail = useAppSelector(state => state.signIn.awaitedLink?.email);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(requests.sendSignInLink),
-    defaultValues: { email: lastEmail ?? '' },
-  });
-  const submit = handleSubmit(async ({ email }) => {
-    if (await send(email)) {
-      navigation.navigate('Inbox', { email });
-    }
-  });
+  const { control, submit, isBusy, problem } = useEmailForm(email =>
+    navigation.navigate('Inbox', { email }),
+  );
 
   return (
     <Screen
@@ -29,11 +17,7 @@ export default function EmailScreen({
       footer={
         <>
           <ProblemNotice problem={problem} />
-          <Button
-            label="Send the link"
-            busy={isBusy}
-            onPress={() => submit()}
-          />
+          <Button label="Send the link" busy={isBusy} onPress={submit} />
         </>
       }
     >

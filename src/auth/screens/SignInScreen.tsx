@@ -1,5 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Button, Notice, ProblemNotice, Screen, Text } from '../../components';
+import {
+  Button,
+  Notice,
+  ProblemNotice,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
+import { LegalLinks } from '../../settings/LegalLinks';
 import { useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { Welcome } from '../components/Welcome';
@@ -50,13 +58,17 @@ export default function SignInScreen({
         disabled={isBusy}
         onPress={() => navigation.navigate('Email')}
       />
-      <Text tone="muted" align="center">
-        No password to remember.
-      </Text>
+      <Stack gap="none" style={styles.smallPrint}>
+        <Text variant="caption" tone="muted" align="center">
+          By continuing, you agree to our terms.
+        </Text>
+        <LegalLinks />
+      </Stack>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   ways: { justifyContent: 'center', paddingHorizontal: spacing.xxl },
+  smallPrint: { marginBottom: -spacing.md },
 });

@@ -13,9 +13,9 @@ import {
   onNotificationEvent,
   startNotificationEvents,
 } from './notificationEvents';
+import { answerIn } from './notificationParts';
 import { surfaces } from './surfaces';
 import { androidSurfaces, handleWidgetTask } from './surfaces/android';
-import { answerIn } from './surfaces/ongoingVote';
 import { tray } from './tray';
 
 /** iOS has no ongoing notification to go on in, so the one that was answered returns with the next card. */
@@ -24,6 +24,10 @@ async function answerOnIos(
   { id = '', title = '', body = '', data }: Notification = {},
 ) {
   const glance = await sendAnswer(await surfaces.readPass(), answer);
+  // They may have signed out while the server was answering.
+  if (!(await surfaces.readPass())) {
+    return;
+  }
   const asked = {
     id,
     title,

@@ -37,9 +37,13 @@ export const withNotificationTaps = (links: Links): Links => ({
   subscribe(listener) {
     const stops = [
       links.subscribe(listener),
-      onNotificationEvent(({ type, detail }) => {
+      onNotificationEvent(async ({ type, detail }) => {
         const link = type === EventType.PRESS && linkIn(detail.notification);
-        return link && listener(link);
+        if (link) {
+          listener(link);
+          // Android holds every tap as the initial one until asked, and would open it again with the next activity.
+          await notifee.getInitialNotification();
+        }
       }),
     ];
     return () => stops.forEach(stop => stop());

@@ -6,6 +6,7 @@ import notifee, {
 import { HOUR } from '../../../domain';
 import { registerBackgroundTasks } from './backgroundTasks';
 import { createPush } from './push';
+import { surfaces } from './surfaces';
 import { tray } from './tray';
 
 jest.mock('react-native-notify-kit', () =>
@@ -122,6 +123,16 @@ test('an answer that could not be sent says so, and keeps its card', async () =>
     body: 'That didn’t send. Try again.\nFish & Co?',
     data: { link, ...card },
   });
+});
+
+test('a reply that comes after signing out shows nothing', async () => {
+  await tray.show(note);
+  fetch.mockImplementation(async () => {
+    jest.spyOn(surfaces, 'readPass').mockResolvedValueOnce(null);
+    throw new TypeError('Network request failed');
+  });
+  await press('yes');
+  expect(onShow().body).toBe(note.body);
 });
 
 test('a reminder is left with the phone, and showing it early takes it back', async () => {

@@ -9,7 +9,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import type { Note } from '../../../domain';
 import type { Tray } from '../push';
-import { androidLook, yesAndNo } from './surfaces/ongoingVote';
+import { androidLook, yesAndNo } from './notificationParts';
 
 const CARD_CATEGORY = 'card';
 

@@ -1,6 +1,6 @@
 import { Card, Row, Stack, Text } from '../../components';
 
-export interface Figure {
+interface Figure {
   label: string;
   /** Undefined until it is known. */
   value: string | number | undefined;

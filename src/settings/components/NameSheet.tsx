@@ -16,12 +16,14 @@ export function NameSheet({ displayName, visible, onClose }: Props) {
   const saving = useRequest(saveName);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { displayName },
+    values: { displayName },
+    // A refused save puts the old name back, and must not take the typed one with it.
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
   });
   const save = form.handleSubmit(async typed => {
     const { problem } = await saving.run(userId, typed.displayName);
     if (!problem) {
-      form.reset(typed);
+      form.reset(typed, { keepDirty: false, keepDirtyValues: false });
       onClose();
     }
   });

@@ -9,7 +9,7 @@ export function ProfileHero({ user }: { user: User | null | undefined }) {
   }
   return (
     <GradientHeader overlap>
-      <Stack gap="xxs" align="center">
+      <Stack gap="xs" align="center">
         <RingedAvatar
           id={user.id}
           name={user.displayName}

@@ -21,11 +21,12 @@ export function ProofSheet({ visible, methods, onProved, onClose }: Props) {
   const problem = proving.problem ?? mailing.problem;
 
   async function confirmWith(method: AuthMethod) {
+    proving.clearProblem();
+    mailing.clearProblem();
     if (method === 'email') {
-      proving.clearProblem();
-      await mailing
-        .send(signedInEmail(backend) ?? '')
-        .then(wasSent => wasSent && onClose());
+      if (await mailing.send(signedInEmail(backend) ?? '')) {
+        onClose();
+      }
       return;
     }
     const { reply: proof } = await proving.run(method);

@@ -10,6 +10,7 @@ import { NameRow } from '../components/NameRow';
 import { ProfileHero } from '../components/ProfileHero';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { SignOutRow } from '../components/SignOutRow';
+import { LegalLinks } from '../LegalLinks';
 import { useProfile } from '../useProfile';
 
 export default function ProfileScreen() {
@@ -57,6 +58,7 @@ export default function ProfileScreen() {
         <AppearanceRow />
         <SignOutRow />
       </SettingsGroup>
+      <LegalLinks />
     </Screen>
   );
 }

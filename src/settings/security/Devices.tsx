@@ -1,11 +1,9 @@
-import { useState } from 'react';
-import { MINUTE } from '../../../domain';
 import {
+  AskFirst,
   Button,
   Card,
   ListRow,
   Loaded,
-  RequestDialog,
   SectionHeader,
   SkeletonRows,
   Text,
@@ -20,8 +18,7 @@ const PHONE = 'phone-portrait-outline';
 export function Devices() {
   const { thisPhone, others } = useDevices();
   const signingOut = useSignOutOthers();
-  const now = useNow(MINUTE);
-  const [isAsking, setAsking] = useState(false);
+  const now = useNow();
 
   return (
     <>
@@ -47,22 +44,23 @@ export function Devices() {
             ))
           }
         </Loaded>
-        <Button
-          variant="tinted"
-          label="Sign out other devices"
-          onPress={() => setAsking(true)}
-        />
+        <AskFirst
+          icon="log-out-outline"
+          title="Sign out other devices?"
+          message="They lose access at once, with their widgets and notifications. This phone stays signed in."
+          confirmLabel="Sign them out"
+          request={signingOut.run}
+          onDone={() => toast('Your other devices are signed out')}
+        >
+          {ask => (
+            <Button
+              variant="tinted"
+              label="Sign out other devices"
+              onPress={ask}
+            />
+          )}
+        </AskFirst>
       </Card>
-      <RequestDialog
-        visible={isAsking}
-        icon="log-out-outline"
-        title="Sign out other devices?"
-        message="They lose access at once, with their widgets and notifications. This phone stays signed in."
-        confirmLabel="Sign them out"
-        request={signingOut.run}
-        onDone={() => toast('Your other devices are signed out')}
-        onClose={() => setAsking(false)}
-      />
     </>
   );
 }

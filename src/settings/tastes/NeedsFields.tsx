@@ -1,15 +1,14 @@
 import { upperFirst } from 'es-toolkit';
-import type { PropsWithChildren } from 'react';
 import { allergens, diets } from '../../../domain';
 import { Card, Chip, ChipGroup, Notice, SectionHeader } from '../../components';
 import { useChoices } from './useChoices';
 
-type Props = PropsWithChildren<{
+type Props = {
   title: string;
   choices: ReturnType<typeof useChoices>;
-}>;
+};
 
-function NeedsCard({ title, choices, children }: Props) {
+function NeedsCard({ title, choices }: Props) {
   return (
     <Card gap="sm" role="group" aria-label={title}>
       <SectionHeader title={title} small />
@@ -23,7 +22,6 @@ function NeedsCard({ title, choices, children }: Props) {
           />
         ))}
       </ChipGroup>
-      {children}
     </Card>
   );
 }
@@ -31,14 +29,16 @@ function NeedsCard({ title, choices, children }: Props) {
 export function NeedsFields() {
   return (
     <>
-      <NeedsCard title="Allergies" choices={useChoices('allergens', allergens)}>
-        <Notice
-          tone="warning"
-          title="We can’t tell you a place is safe."
-          message="We avoid obvious clashes, but can’t see into a kitchen. Always ask."
-        />
-      </NeedsCard>
+      <NeedsCard
+        title="Allergies"
+        choices={useChoices('allergens', allergens)}
+      />
       <NeedsCard title="Diets" choices={useChoices('diets', diets)} />
+      <Notice
+        tone="warning"
+        title="We can’t tell you a place is safe."
+        message="We avoid obvious clashes, but can’t see into a kitchen. Always ask."
+      />
     </>
   );
 }

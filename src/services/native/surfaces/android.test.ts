@@ -220,6 +220,12 @@ test('the winner replaces the vote on the Lock Screen, and stays away once dismi
   expect(lockScreen).toBeUndefined();
 });
 
+test('a muted vote leaves the Lock Screen and stays on the widget', async () => {
+  await show({ ...asking('a', 'Forno'), isMuted: true });
+  expect(lockScreen).toBeUndefined();
+  expect(widgetWords()).toContain('Forno');
+});
+
 test('signing out clears both, whatever reply was still on its way', async () => {
   let late;
   const reply = await new Promise(asked => {
@@ -243,7 +249,7 @@ test('with no widget and no leave to notify, the server is not asked', async () 
   expect(fetch).not.toHaveBeenCalled();
 });
 
-test('a tap on the notification arrives as the vote’s link, from a cold start too', async () => {
+test('a tap on the notification arrives as the vote’s link, from a cold start too, and only once', async () => {
   const links = withNotificationTaps({
     initial: async () => null,
     subscribe: () => () => {},
@@ -254,6 +260,9 @@ test('a tap on the notification arrives as the vote’s link, from a cold start 
   expect(await links.initial()).toBe(inVote.link);
 
   const opened = jest.fn();
+  notifee.getInitialNotification.mockResolvedValueOnce({
+    notification: lockScreen,
+  });
   const stop = links.subscribe(opened);
   await backgroundEvent({
     type: EventType.PRESS,
@@ -261,4 +270,5 @@ test('a tap on the notification arrives as the vote’s link, from a cold start 
   });
   stop();
   expect(opened.mock.calls).toEqual([[inVote.link]]);
+  expect(await links.initial()).toBeNull();
 });

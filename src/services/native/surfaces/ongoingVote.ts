@@ -2,55 +2,17 @@ import { compact, escape } from 'es-toolkit';
 import notifee, {
   AndroidImportance,
   AndroidStyle,
-  AndroidVisibility,
   AuthorizationStatus,
-  EventType,
-  type AndroidAction,
-  type Event,
 } from 'react-native-notify-kit';
-import {
-  glanceSchema,
-  HOUR,
-  SECOND,
-  swipeAnswerSchema,
-  type Glance,
-} from '../../../../domain';
-import { lightColors } from '../../../theme/colors';
+import { glanceSchema, HOUR, SECOND, type Glance } from '../../../../domain';
+import { androidLook, yesAndNo } from '../notificationParts';
 
 const ID = 'ongoing-vote';
-
-/** For any notification whose data has a card's `groupId`, `voteId` and `placeId`. */
-export const yesAndNo: AndroidAction[] = [
-  { title: 'No', pressAction: { id: 'no' } },
-  { title: 'Yes', pressAction: { id: 'yes' } },
-];
-
-/** The answer given, if the event is a press on one of those. */
-export function answerIn({
-  type,
-  detail: { pressAction, notification },
-}: Event) {
-  const id = type === EventType.ACTION_PRESS && pressAction?.id;
-  return id === 'yes' || id === 'no'
-    ? swipeAnswerSchema.safeParse({
-        ...notification?.data,
-        isYes: id === 'yes',
-      }).data
-    : undefined;
-}
 
 export async function mayShowOngoingVote() {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   return authorizationStatus === AuthorizationStatus.AUTHORIZED;
 }
-
-export const androidLook = {
-  smallIcon: 'ic_notification',
-  color: lightColors.action,
-  visibility: AndroidVisibility.PRIVATE,
-  onlyAlertOnce: true,
-  pressAction: { id: 'default' },
-};
 
 const appearance = async (body: string, deadline: number | undefined) => ({
   // Android keeps channels of lower importance off the Lock Screen. This one has no sound.
@@ -111,7 +73,7 @@ async function glanceOnShow() {
 /** Keeps the open vote on the Lock Screen. Its winner takes its place, but never returns once dismissed. */
 export async function showOngoingVote(glance: Glance) {
   const shown = await glanceOnShow();
-  switch (glance.state) {
+  switch (glance.isMuted ? 'noVote' : glance.state) {
     case 'voting':
     case 'voted':
       return display(glance);
