@@ -20,6 +20,7 @@ export const groupRequests = {
     type: z.enum(groupTypes),
   }),
   joinGroup: z.object({ code: z.string().max(1000) }),
+  renameGroup: groupKeySchema.extend({ name: groupNameSchema }),
   renewInvite: groupKeySchema,
   removeMember: groupKeySchema.extend({ memberId: idSchema }),
   leaveGroup: groupKeySchema.extend({ successorId: idSchema.optional() }),
@@ -29,6 +30,7 @@ export const groupRequests = {
 export interface GroupReplies {
   createGroup: GroupKey;
   joinGroup: GroupKey;
+  renameGroup: Done;
   renewInvite: Done;
   removeMember: Done;
   leaveGroup: Done;

@@ -6,7 +6,7 @@ import { freshInvite } from './freshInvite';
 import { mayOwnAnother } from './ownership';
 
 export const createGroup = defineAction('createGroup', {
-  async run(server, { groupId, name, type }, { uid }) {
+  async run(server, { groupId, name, type }, { uid, user }) {
     const { db, now } = server;
     const ref = db.groups().doc(groupId);
 
@@ -16,7 +16,11 @@ export const createGroup = defineAction('createGroup', {
         return;
       }
       // Taking a deleted group's id would open whatever is still stored below it.
-      if (existing || (await tx.get(db.deletedGroups().doc(groupId))).exists) {
+      if (
+        existing ||
+        user.formerGroupIds?.includes(groupId) ||
+        (await tx.get(db.deletedGroups().doc(groupId))).exists
+      ) {
         throw new Refusal('notAllowed');
       }
       if (!(await mayOwnAnother(server, tx, uid))) {

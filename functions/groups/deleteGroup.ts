@@ -9,7 +9,7 @@ export const deleteGroup = defineAction('deleteGroup', {
       const group = await findGroupAs(server, groupId, uid, tx);
       if (group) {
         requireOwner(group, uid);
-        await dissolve(server, tx, groupId);
+        await dissolve(server, tx, group);
       }
       return group !== undefined;
     });

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { MINUTE } from '../../domain';
+import { MINUTE, type Group } from '../../domain';
 import type { Server } from '../core/server';
 import { attemptEach } from '../core/sweep';
 import { followMembership } from './followMembership';
@@ -8,15 +8,11 @@ import { followMembership } from './followMembership';
 const LAST_WRITES = 2 * MINUTE;
 
 /** Shuts everyone out at once, and leaves a marker by which the sweep finishes the job after a crash. */
-export async function dissolve(
-  server: Server,
-  tx: Transaction,
-  groupId: string,
-) {
+export async function dissolve(server: Server, tx: Transaction, group: Group) {
   const { db, now } = server;
-  await followMembership(server, tx, groupId, []);
-  tx.delete(db.groups().doc(groupId));
-  tx.set(db.deletedGroups().doc(groupId), { deletedAt: now() });
+  await followMembership(server, tx, group, []);
+  tx.delete(db.groups().doc(group.id));
+  tx.set(db.deletedGroups().doc(group.id), { deletedAt: now() });
 }
 
 export const clearContents = ({ db }: Server, groupId: string) =>

@@ -8,12 +8,14 @@ import { invitePage } from './invitePage';
 import { joinGroup } from './joinGroup';
 import { leaveGroup } from './leaveGroup';
 import { removeMember } from './removeMember';
+import { renameGroup } from './renameGroup';
 import { renewInvite } from './renewInvite';
 
 export const groups: Feature = {
   actions: [
     createGroup,
     joinGroup,
+    renameGroup,
     renewInvite,
     removeMember,
     leaveGroup,

@@ -44,10 +44,10 @@ test('removing or leaving a second time changes nothing', async () => {
   expect(await removeAndLeave()).toEqual(await removeAndLeave());
 });
 
-test.each(['renewInvite', 'removeMember', 'deleteGroup'])(
+test.each(['renameGroup', 'renewInvite', 'removeMember', 'deleteGroup'])(
   '%s is the owner’s alone',
   async action => {
-    const request = { groupId, memberId: priya.uid };
+    const request = { groupId, memberId: priya.uid, name: 'Mine now' };
     const stranger = await server.person();
 
     await expect(jonas.call(action, request)).rejects.toMatchObject({

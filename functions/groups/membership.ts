@@ -15,11 +15,11 @@ type Changes = Partial<Pick<Group, 'ownerId' | 'inviteCode' | 'inviteExpires'>>;
 async function writeMembers(
   server: Server,
   tx: Transaction,
-  groupId: string,
+  group: Group,
   changes: Changes & Pick<Group, 'memberIds' | 'members'>,
 ) {
-  await followMembership(server, tx, groupId, changes.memberIds);
-  changeGroup(server, tx, groupId, changes);
+  await followMembership(server, tx, group, changes.memberIds);
+  changeGroup(server, tx, group.id, changes);
 }
 
 export async function addMember(
@@ -28,7 +28,7 @@ export async function addMember(
   group: Group,
   uid: string,
 ) {
-  await writeMembers(server, tx, group.id, {
+  await writeMembers(server, tx, group, {
     memberIds: [...group.memberIds, uid],
     members: { ...group.members, [uid]: await newMember(server, tx, uid) },
   });
@@ -48,11 +48,11 @@ export async function dropMember(
   const isDissolved = await server.db.transaction(async tx => {
     const group = await findGroupAs(server, groupId, uid, tx);
     if (group?.memberIds.length === 1) {
-      await dissolve(server, tx, groupId);
+      await dissolve(server, tx, group);
       return true;
     }
     if (group) {
-      await writeMembers(server, tx, groupId, {
+      await writeMembers(server, tx, group, {
         ...(await alsoChange(tx, group)),
         memberIds: group.memberIds.filter(id => id !== uid),
         members: omit(group.members, [uid]),

@@ -1,7 +1,5 @@
 import { collections } from '../../domain';
-import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
-import { changeRecord } from './records';
 
 export const myGroupsFeed = (userId: string) =>
   listFeed(collections.groups(), {
@@ -11,6 +9,3 @@ export const myGroupsFeed = (userId: string) =>
 
 export const groupFeed = (groupId: string) =>
   recordFeed(collections.groups(), groupId, { keep: true });
-
-export const renameGroup = (backend: Backend, groupId: string, name: string) =>
-  changeRecord(backend, collections.groups(), groupId, { name });

@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useRef } from 'react';
 import { hasRoomForGroup, type GroupType } from '../../domain';
 import { profileFeed } from '../api/accounts';
+import { isPassing } from '../api/problems';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAction, useFeed, useNow, useUserId } from '../store';
 import { useMyGroups } from './useMyGroups';
@@ -10,14 +11,16 @@ import { useMyGroups } from './useMyGroups';
 export function useCreateGroup() {
   const navigation = useAppNavigation();
   const { run } = useAction('createGroup');
-  // An id is kept until its group is made, so trying again after a lost reply makes no second one.
+  // An id is kept until the server has answered, so trying again after a lost reply makes no second one.
   const ids = useRef<Partial<Record<GroupType, string>>>({}).current;
 
   return async function create(type: GroupType, name?: string) {
     const groupId = (ids[type] ??= nanoid());
     const { problem } = await run({ groupId, type, name });
-    if (!problem) {
+    if (!problem || !isPassing(problem)) {
       delete ids[type];
+    }
+    if (!problem) {
       navigation.navigate('Group', { groupId, tab: 'members' });
     }
     return problem;

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Group } from '../../../domain';
-import { renameGroup } from '../../api/groups';
 import { IconButton, MenuSheet, type MenuAction } from '../../components';
 import { useMuteActions } from '../../notifications/useMuteActions';
-import { useRequest, useUserId } from '../../store';
+import { useAction, useUserId } from '../../store';
 import { spacing } from '../../theme';
 import { GroupNameSheet } from '../components/GroupNameSheet';
 import { DeleteDialog } from './DeleteDialog';
@@ -13,7 +12,7 @@ import { LeaveDialog } from './LeaveDialog';
 /** The header's button, and everything that it opens. */
 export function GroupMenu({ group }: { group: Group }) {
   const isOwner = useUserId() === group.ownerId;
-  const renaming = useRequest(renameGroup);
+  const renaming = useAction('renameGroup');
   const muting = useMuteActions(group);
   const [open, setOpen] = useState<'menu' | 'rename' | 'leave' | 'delete'>();
   const close = () => setOpen(undefined);
@@ -56,7 +55,9 @@ export function GroupMenu({ group }: { group: Group }) {
         title="Rename group"
         saveLabel="Save"
         name={group.name}
-        onSave={async name => (await renaming.run(group.id, name)).problem}
+        onSave={async name =>
+          (await renaming.run({ groupId: group.id, name })).problem
+        }
         onClose={close}
       />
       <LeaveDialog group={group} visible={open === 'leave'} onClose={close} />
