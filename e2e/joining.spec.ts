@@ -6,7 +6,7 @@ import {
   memberRows,
   openMembers,
 } from './steps/groups';
-import { continueToStep } from './steps/signIn';
+import { finishOnboarding } from './steps/signIn';
 import { expect, expectAccessible, test } from './support';
 
 let maya, jonas, group, link;
@@ -69,10 +69,7 @@ test('an invite link waits through sign-in and onboarding', async ({
   const phone = await openPhone(undefined, { link });
   const { page } = phone;
   await tap(page, 'Continue with Google');
-  for (const step of [2, 3, 4]) {
-    await continueToStep(phone, step);
-  }
-  await tap(page, 'Let’s eat');
+  await finishOnboarding(phone);
 
   await expect(codeField(page)).toHaveValue(group.inviteCode);
   await tap(page, 'Join group');
