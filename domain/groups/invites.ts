@@ -3,6 +3,12 @@ import type { Group } from './records';
 
 export const INVITE_LIFETIME = 7 * DAY;
 
+/** What a code tells of its group before joining. It names nobody. */
+export interface InvitePreview extends Pick<Group, 'id' | 'name' | 'type'> {
+  memberCount: number;
+  isMember: boolean;
+}
+
 export const hasInviteExpired = (
   { inviteExpires }: Pick<Group, 'inviteExpires'>,
   now: number,

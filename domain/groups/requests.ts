@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema, type Done } from '../core';
+import type { InvitePreview } from './invites';
 import { FREE_GROUP_LIMIT, GROUP_NAME_LIMIT, MEMBER_LIMIT } from './limits';
 import { groupTypes } from './records';
 
@@ -12,6 +13,8 @@ export const groupNameSchema = textSchema(
   'Give the group a name',
 );
 
+const enteredCodeSchema = z.object({ code: z.string().max(1000) });
+
 export const groupRequests = {
   /** The phone makes the id, so a repeated request makes no second group. */
   createGroup: groupKeySchema.extend({
@@ -19,7 +22,8 @@ export const groupRequests = {
     name: groupNameSchema.optional(),
     type: z.enum(groupTypes),
   }),
-  joinGroup: z.object({ code: z.string().max(1000) }),
+  previewInvite: enteredCodeSchema,
+  joinGroup: enteredCodeSchema,
   renameGroup: groupKeySchema.extend({ name: groupNameSchema }),
   renewInvite: groupKeySchema,
   removeMember: groupKeySchema.extend({ memberId: idSchema }),
@@ -29,6 +33,7 @@ export const groupRequests = {
 
 export interface GroupReplies {
   createGroup: GroupKey;
+  previewInvite: InvitePreview;
   joinGroup: GroupKey;
   renameGroup: Done;
   renewInvite: Done;

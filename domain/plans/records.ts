@@ -38,6 +38,8 @@ export const planDaySchema = z.object({ eventId: idSchema, day: z.iso.date() });
 
 export type PlanDay = z.infer<typeof planDaySchema>;
 
+export const rsvpAnswers = ['going', 'maybe', 'notGoing'] as const;
+
 export interface Rsvp extends PlanDay {
   userId: string;
   answer: RsvpAnswer;

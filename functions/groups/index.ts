@@ -7,6 +7,7 @@ import { copyFaceToGroups } from './faces';
 import { invitePage } from './invitePage';
 import { joinGroup } from './joinGroup';
 import { leaveGroup } from './leaveGroup';
+import { previewInvite } from './previewInvite';
 import { removeMember } from './removeMember';
 import { renameGroup } from './renameGroup';
 import { renewInvite } from './renewInvite';
@@ -14,6 +15,7 @@ import { renewInvite } from './renewInvite';
 export const groups: Feature = {
   actions: [
     createGroup,
+    previewInvite,
     joinGroup,
     renameGroup,
     renewInvite,

@@ -124,3 +124,30 @@ test('the association files name our apps and links', async () => {
     },
   ]);
 });
+
+test('a code names its group to whoever holds it, until it expires', async () => {
+  const [host, guest] = await server.people('Maya', 'Jonas');
+  const { id, name, type, inviteCode: code } = await server.group([host]);
+
+  expect(await guest.call('previewInvite', { code })).toEqual({
+    id,
+    name,
+    type,
+    memberCount: 1,
+    isMember: false,
+  });
+  server.clock.advance(7 * DAY);
+  await expect(guest.call('previewInvite', { code })).rejects.toThrow(
+    'Invite not valid',
+  );
+});
+
+test('previewing and joining share one allowance of wrong codes', async () => {
+  const guest = await server.person();
+  const wrong = { code: '000000' };
+  for (let guess = 0; guess < 10; guess++) {
+    await Promise.allSettled([guest.call('previewInvite', wrong)]);
+  }
+
+  await expect(guest.call('joinGroup', wrong)).rejects.toThrow('Too many');
+});

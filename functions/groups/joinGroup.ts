@@ -1,53 +1,19 @@
-import {
-  hasInviteExpired,
-  isGroupFull,
-  MINUTE,
-  readInviteCode,
-  Refusal,
-} from '../../domain';
-import { defineAction, type Caller } from '../core/feature';
-import { spendAllowance } from '../core/rateLimit';
-import type { Server } from '../core/server';
-import { groupsWithCode } from './freshInvite';
+import { hasInviteExpired, isGroupFull, Refusal } from '../../domain';
+import { defineAction } from '../core/feature';
+import { findByCode } from './findByCode';
 import { addMember } from './membership';
 
-const perPerson = {
-  max: 10,
-  per: 15 * MINUTE,
-  message: 'Too many wrong codes. Try again in 15 minutes.',
-};
-// Accounts are free to make, so an address has a limit too, with room for a full table on one wifi.
-const perAddress = { ...perPerson, max: 100 };
-
-async function countGuesses(
-  server: Server,
-  { uid, ip }: Caller,
-  count: number,
-) {
-  await spendAllowance(server, `inviteGuess/${uid}`, perPerson, count);
-  await spendAllowance(server, `inviteGuess/${ip}`, perAddress, count);
-}
-
 export const joinGroup = defineAction('joinGroup', {
-  async run(server, input, caller) {
-    const code = readInviteCode(input.code);
-    if (!code) {
-      throw new Refusal('inviteNotValid');
-    }
-    // A guess is counted first and given back if right, so that a burst cannot outrun the count.
-    await countGuesses(server, caller, 1);
-    const [found] = (await groupsWithCode(server, code).get()).docs;
-    if (!found) {
-      throw new Refusal('inviteNotValid');
-    }
-    await countGuesses(server, caller, -1);
+  async run(server, { code }, caller) {
+    const { db, now } = server;
+    const { id: groupId, inviteCode } = await findByCode(server, code, caller);
 
-    await server.db.transaction(async tx => {
-      const group = (await tx.get(found.ref)).data();
+    await db.transaction(async tx => {
+      const group = (await tx.get(db.groups().doc(groupId))).data();
       if (group?.memberIds.includes(caller.uid)) {
         return;
       }
-      if (group?.inviteCode !== code || hasInviteExpired(group, server.now())) {
+      if (group?.inviteCode !== inviteCode || hasInviteExpired(group, now())) {
         throw new Refusal('inviteNotValid');
       }
       if (isGroupFull(group)) {
@@ -55,6 +21,6 @@ export const joinGroup = defineAction('joinGroup', {
       }
       await addMember(server, tx, group, caller.uid);
     });
-    return { groupId: found.id };
+    return { groupId };
   },
 });

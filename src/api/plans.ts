@@ -10,7 +10,7 @@ import {
 } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
-import { changeRecord, writeRecord, writeRecordOnce } from './records';
+import { changeRecord, writeRecordOnce } from './records';
 
 type Chosen = PlanFields & Pick<Plan, 'placeId'>;
 
@@ -64,4 +64,7 @@ export const setSkipped = (
   });
 
 export const sendRsvp = (backend: Backend, groupId: string, rsvp: Rsvp) =>
-  writeRecord(backend, collections.rsvps(groupId), rsvpIdOf(rsvp), rsvp);
+  writeRecordOnce(backend, collections.rsvps(groupId), rsvpIdOf(rsvp), rsvp, {
+    isDone: ({ answer }) => answer === rsvp.answer,
+    refusal: 'dateCalledOff',
+  });

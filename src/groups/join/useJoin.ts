@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { INVITE_CODE_LENGTH, readInviteCode } from '../../../domain';
-import type { Problem } from '../../api/problems';
-import { useAction } from '../../store';
+import { isPassing, type Problem } from '../../api/problems';
+import { useAction, useAnswer } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { editCode } from './editCode';
 
@@ -13,17 +13,21 @@ export function useJoin({
 }: ScreenProps<'Join'>) {
   const { run, isBusy } = useAction('joinGroup');
   const [code, setCode] = useState(params?.code ?? '');
-  const [problem, setProblem] = useState<Problem>();
+  const [setback, setSetback] = useState<Problem>();
+  const isLinked = code === params?.code;
+  const preview = useAnswer('previewInvite', isLinked ? { code } : undefined);
+  const isDeadLink = preview.problem?.reason === 'inviteNotValid' && isLinked;
+  const problem = setback ?? (isDeadLink ? preview.problem : undefined);
 
   // Another invite may be tapped while this screen is open.
   useEffect(() => {
     setCode(params?.code ?? '');
-    setProblem(undefined);
+    setSetback(undefined);
   }, [params]);
 
   function fill(next: string | undefined) {
     setCode(next ?? code);
-    setProblem(
+    setSetback(
       next === undefined
         ? slip('There’s no invite code in what you pasted.')
         : undefined,
@@ -32,12 +36,12 @@ export function useJoin({
 
   async function joinWith(entered: string) {
     if (entered.length < INVITE_CODE_LENGTH) {
-      return setProblem(slip(`A code has ${INVITE_CODE_LENGTH} characters.`));
+      return setSetback(slip(`A code has ${INVITE_CODE_LENGTH} characters.`));
     }
     fill(entered);
     const outcome = await run({ code: entered });
     if (outcome.problem) {
-      setProblem(outcome.problem);
+      setSetback(outcome.problem);
     } else if (navigation.isFocused()) {
       navigation.replace('Group', outcome.reply);
     }
@@ -46,6 +50,9 @@ export function useJoin({
   return {
     code,
     problem,
+    preview: preview.data,
+    isInvited: isLinked && !problem,
+    canRetry: problem !== undefined && isPassing(problem),
     isBusy,
     join: () => joinWith(code),
     type: (text: string) => fill(editCode(code, text)),
@@ -54,7 +61,7 @@ export function useJoin({
       const scanned = readInviteCode(text);
       return scanned
         ? joinWith(scanned)
-        : setProblem(slip('That QR code isn’t a Tallyfork invite.'));
+        : setSetback(slip('That QR code isn’t a Tallyfork invite.'));
     },
   };
 }

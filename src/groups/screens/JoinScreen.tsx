@@ -1,5 +1,4 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { isPassing } from '../../api/problems';
 import { Button, Card, Notice, Row, Screen } from '../../components';
 import type { ScreenProps } from '../../types/navigation';
 import { CodeField } from '../join/CodeField';
@@ -12,32 +11,32 @@ import { useJoin } from '../join/useJoin';
 const readClipboard = () => Clipboard.getString().catch(() => '');
 
 export default function JoinScreen(props: ScreenProps<'Join'>) {
-  const { code, problem, isBusy, join, type, paste, scan } = useJoin(props);
+  const { code, problem, preview, isInvited, canRetry, ...entry } =
+    useJoin(props);
   const camera = useCamera();
-  const linkedCode = props.route.params?.code;
-  const canRetry = problem !== undefined && isPassing(problem);
+  const action = preview?.isMember ? 'Open group' : 'Join group';
 
   return (
     <Screen
-      hero={<JoinHeader isInvited={code === linkedCode && !problem} />}
+      hero={<JoinHeader isInvited={isInvited} preview={preview} />}
       footer={
         <Button
-          label={canRetry ? 'Retry' : 'Join group'}
-          busy={isBusy}
-          onPress={join}
+          label={canRetry ? 'Retry' : action}
+          busy={entry.isBusy}
+          onPress={entry.join}
         />
       }
     >
       <Card gap="lg">
         {camera.status === 'on' && (
-          <ScanWindow onScan={scan} onFail={camera.fail} />
+          <ScanWindow onScan={entry.scan} onFail={camera.fail} />
         )}
         <CodeField
           code={code}
           invalid={problem !== undefined && !canRetry}
-          autoFocus={!linkedCode}
-          onChangeText={type}
-          onSubmitEditing={join}
+          autoFocus={!props.route.params?.code}
+          onChangeText={entry.type}
+          onSubmitEditing={entry.join}
         />
         {problem && <JoinProblem {...problem} />}
         <Row gap="md">
@@ -47,7 +46,7 @@ export default function JoinScreen(props: ScreenProps<'Join'>) {
             label="Paste"
             variant="tinted"
             icon="clipboard-outline"
-            onPress={() => readClipboard().then(paste)}
+            onPress={() => readClipboard().then(entry.paste)}
           />
           {camera.status !== 'unavailable' && (
             <Button
