@@ -30,6 +30,8 @@ test('a link from the inbox survives a scanner and a restart, and signs in once 
   expect(await (await fetch(link)).text()).toContain('On a laptop?');
   await phone.restart();
   await phone.openLink(link);
+  await tap(page, 'Continue');
+  await expect(page.getByText('what to call you')).toBeVisible();
   await field(page, 'Your name').fill('Maya');
   await skipThroughOnboarding(phone);
 

@@ -1,5 +1,6 @@
 import { freshEmail } from '../../dev/testing';
-import { button, heading, tab, tap } from '../steps/controls';
+import { invitePath } from '../../domain';
+import { button, field, heading, tab, tap } from '../steps/controls';
 import {
   answerProviderAs,
   askToSignOut,
@@ -19,6 +20,9 @@ test('signing in', async ({ server, openPhone }) => {
   const phone = await openPhone(undefined, { switchedOn: ['signInFails'] });
   await expect(heading(phone.page, 'Tallyfork')).toBeVisible();
   await shoot(phone, 'sign-in');
+  await phone.openLink(server.origin + invitePath('K7M4QX'));
+  await expect(phone.page.getByText('You’re invited.')).toBeVisible();
+  await shoot(phone, 'sign-in-invited');
   await tap(phone.page, 'Continue with Apple');
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await shoot(phone, 'sign-in-refused');
@@ -54,7 +58,7 @@ test('the mail and its landing page', async ({ server, openPhone }) => {
 
 test('onboarding', async ({ openPhone }) => {
   const phone = await openPhone();
-  await answerProviderAs(phone, { name: 'Maya Chen', email: freshEmail() });
+  await answerProviderAs(phone, { name: '', email: freshEmail() });
   const held = [];
   await phone.page.route('**/api', route => held.push(route));
   await tap(phone.page, 'Continue with Apple');
@@ -68,6 +72,7 @@ test('onboarding', async ({ openPhone }) => {
   await tap(phone.page, 'Retry');
   await expect(heading(phone.page, 'Step 1 of 4')).toBeVisible();
   await shoot(phone, 'onboarding-1-name');
+  await field(phone.page, 'Your name').fill('Maya Chen');
   await continueToStep(phone, 2);
   await pick(phone, 'Japanese', 'Thai', 'Pizza', 'Middle Eastern');
   await shoot(phone, 'onboarding-2-cuisines');

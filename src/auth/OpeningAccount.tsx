@@ -23,7 +23,7 @@ export function OpeningAccount() {
   }, [dispatch, isOnboarded]);
 
   return account.data && !isOnboarded ? (
-    <Onboarding face={account.data} />
+    <Onboarding displayName={account.data.displayName} />
   ) : (
     <OpeningScreen account={account} />
   );

@@ -4,7 +4,7 @@ import { Gradient, LightStatusBar, Mark, Row, Text } from '../../components';
 import { gradients, radii, spacing } from '../../theme';
 import { DishFan } from './DishFan';
 
-export function Welcome() {
+export function Welcome({ isInvited }: { isInvited: boolean }) {
   const { top } = useSafeAreaInsets();
   return (
     <Gradient
@@ -26,7 +26,9 @@ export function Welcome() {
         </Text>
       </Row>
       <Text variant="lead" tone="white" align="center">
-        Everyone votes.{'\n'}Dinner is decided in a minute.
+        {isInvited
+          ? 'You’re invited.\nSign in to join your group.'
+          : 'Everyone votes.\nDinner is decided in a minute.'}
       </Text>
     </Gradient>
   );

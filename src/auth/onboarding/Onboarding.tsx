@@ -1,31 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import type { Face } from '../../../domain';
+import { displayNameSchema } from '../../../domain';
 import { CuisinesField } from '../../settings/tastes/CuisinesField';
 import { NeedsFields } from '../../settings/tastes/NeedsFields';
 import { PriceField } from '../../settings/tastes/PriceField';
 import { Question } from '../components/Question';
-import {
-  introductionSchema,
-  steps,
-  type Introduction,
-  type StepName,
-  type StepRoutes,
-} from './introduction';
+import { introductionSchema, type Introduction } from './introduction';
 import { NameQuestion } from './NameQuestion';
 import StepScreen from './StepScreen';
 
-const Stack = createNativeStackNavigator<StepRoutes>();
+const Stack = createNativeStackNavigator();
 
-/** One form across four screens, so that going back by any means loses nothing. */
-export function Onboarding({ face }: { face: Face }) {
+/** One form across several screens, so that going back by any means loses nothing. */
+export function Onboarding({ displayName }: { displayName: string }) {
   const form = useForm<Introduction>({
     resolver: zodResolver(introductionSchema),
     mode: 'onChange',
     defaultValues: {
-      displayName: face.displayName,
+      displayName,
       cuisines: [],
       diets: [],
       allergens: [],
@@ -33,8 +26,11 @@ export function Onboarding({ face }: { face: Face }) {
     },
   });
 
-  const questions: Record<StepName, ReactNode> = {
-    Name: <NameQuestion photoUrl={face.photoUrl} />,
+  const questions = {
+    // Someone who gave their name to Apple or Google is not asked for it again.
+    ...(displayNameSchema.safeParse(displayName).error && {
+      Name: <NameQuestion />,
+    }),
     Cuisines: (
       <>
         <Question title="What do you love?">
@@ -46,7 +42,7 @@ export function Onboarding({ face }: { face: Face }) {
     Needs: (
       <>
         <Question title="Anything off the menu?">
-          Allergies and diets. Groups see how many, never who.
+          Groups see how many, never who.
         </Question>
         <NeedsFields />
       </>
@@ -64,9 +60,9 @@ export function Onboarding({ face }: { face: Face }) {
   return (
     <FormProvider {...form}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {steps.map(step => (
+        {Object.entries(questions).map(([step, question]) => (
           <Stack.Screen key={step} name={step}>
-            {() => <StepScreen step={step}>{questions[step]}</StepScreen>}
+            {() => <StepScreen>{question}</StepScreen>}
           </Stack.Screen>
         ))}
       </Stack.Navigator>

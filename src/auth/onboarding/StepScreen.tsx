@@ -7,24 +7,21 @@ import {
   Screen,
 } from '../../components';
 import { SignOutDialog } from '../components/SignOutDialog';
-import { steps, type StepName } from './introduction';
 import { useStep } from './useStep';
 
-export default function StepScreen({
-  step,
-  children,
-}: PropsWithChildren<{ step: StepName }>) {
-  const { number, isLast, problem, goOn } = useStep(step);
+export default function StepScreen({ children }: PropsWithChildren) {
+  const { number, count, problem, goOn } = useStep();
+  const isLast = number === count;
   const [isLeaving, setLeaving] = useState(false);
 
   return (
     <Screen
       header={
         <Header
-          title={`Step ${number} of ${steps.length}`}
+          title={`Step ${number} of ${count}`}
           onLeave={number === 1 ? () => setLeaving(true) : undefined}
         >
-          <ProgressBar value={number / steps.length} leading height={4} />
+          <ProgressBar value={number / count} leading height={4} />
         </Header>
       }
       footer={

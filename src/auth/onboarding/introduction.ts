@@ -6,8 +6,3 @@ export const introductionSchema = tastesSchema.extend({
 });
 
 export type Introduction = z.infer<typeof introductionSchema>;
-
-export const steps = ['Name', 'Cuisines', 'Needs', 'Price'] as const;
-
-export type StepName = (typeof steps)[number];
-export type StepRoutes = Record<StepName, undefined>;

@@ -1,22 +1,24 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { useFormContext } from 'react-hook-form';
 import { saveIntroduction } from '../../api/accounts';
 import { useAppDispatch, useRequest, useUserId } from '../../store';
 import { accountReadied } from '../state';
-import {
-  steps,
-  type Introduction,
-  type StepName,
-  type StepRoutes,
-} from './introduction';
+import type { Introduction } from './introduction';
 
-export function useStep(step: StepName) {
-  const navigation = useNavigation<NavigationProp<StepRoutes>>();
+export function useStep() {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const steps = useNavigationState(state => state.routeNames);
   const dispatch = useAppDispatch();
   const userId = useUserId();
   const form = useFormContext<Introduction>();
   const saving = useRequest(saveIntroduction);
-  const number = steps.indexOf(step) + 1;
+  const number = steps.indexOf(useRoute().name) + 1;
   const next = steps[number];
 
   const finish = form.handleSubmit(async introduction => {
@@ -34,5 +36,5 @@ export function useStep(step: StepName) {
     }
   }
 
-  return { number, isLast: !next, problem: saving.problem, goOn };
+  return { number, count: steps.length, problem: saving.problem, goOn };
 }

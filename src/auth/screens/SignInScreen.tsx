@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { readInviteLink } from '../../../domain';
 import {
   Button,
   Notice,
@@ -21,9 +22,12 @@ export default function SignInScreen({
   const { meansToStay: wasShutOut, hasDeletedAccount } = useAppSelector(
     state => state.signIn,
   );
+  const isInvited = useAppSelector(state =>
+    state.device.links.some(readInviteLink),
+  );
 
   return (
-    <Screen hero={<Welcome />} contentStyle={styles.ways}>
+    <Screen hero={<Welcome isInvited={isInvited} />} contentStyle={styles.ways}>
       <ProblemNotice problem={problem} />
       {wasShutOut && !problem && (
         <Notice

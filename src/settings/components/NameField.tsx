@@ -2,10 +2,8 @@ import { useFormContext } from 'react-hook-form';
 import type { Face } from '../../../domain';
 import { FormField } from '../../components';
 
-type Props = { onSubmit: () => void; autoFocus?: boolean };
-
 /** The `displayName` of the surrounding form. */
-export function NameField({ onSubmit, autoFocus }: Props) {
+export function NameField({ onSubmit }: { onSubmit: () => void }) {
   const { control } = useFormContext<Pick<Face, 'displayName'>>();
   return (
     <FormField
@@ -15,7 +13,7 @@ export function NameField({ onSubmit, autoFocus }: Props) {
       autoComplete="name"
       autoCapitalize="words"
       autoCorrect={false}
-      autoFocus={autoFocus}
+      autoFocus
       enterKeyHint="done"
       onSubmitEditing={() => onSubmit()}
     />

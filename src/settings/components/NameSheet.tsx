@@ -39,7 +39,7 @@ export function NameSheet({ displayName, visible, onClose }: Props) {
       }
     >
       <FormProvider {...form}>
-        <NameField onSubmit={save} autoFocus />
+        <NameField onSubmit={save} />
       </FormProvider>
       <ProblemNotice problem={saving.problem} />
     </Sheet>

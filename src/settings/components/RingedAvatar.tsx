@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Avatar, Gradient, type Face } from '../../components';
 import { backdrops, makeStyles, radii } from '../../theme';
 
-export const RING_SIZE = 104;
+const RING_SIZE = 104;
 const BAND = 4;
 
 export function RingedAvatar(face: Face) {

@@ -5,7 +5,7 @@ import {
   ListRow,
   Loaded,
   SectionHeader,
-  SkeletonRows,
+  Skeleton,
   Text,
   toast,
 } from '../../components';
@@ -30,7 +30,7 @@ export function Devices() {
         <Loaded
           source={others}
           compact
-          skeleton={<SkeletonRows count={1} />}
+          skeleton={<Skeleton width="60%" height={20} />}
           empty={<Text tone="muted">No other device is signed in.</Text>}
         >
           {devices =>

@@ -29,11 +29,11 @@ function NeedsCard({ title, choices }: Props) {
 export function NeedsFields() {
   return (
     <>
+      <NeedsCard title="Diets" choices={useChoices('diets', diets)} />
       <NeedsCard
         title="Allergies"
         choices={useChoices('allergens', allergens)}
       />
-      <NeedsCard title="Diets" choices={useChoices('diets', diets)} />
       <Notice
         tone="warning"
         title="We can’t tell you a place is safe."
