@@ -1,6 +1,7 @@
 import { splitAmong } from '../dev/testing/fixtures/splitAmong';
 import {
   addItem,
+  fillItem,
   jonasNames,
   openBill,
   shares,
@@ -10,6 +11,7 @@ import {
 import { checkbox, choose, field, heading, tap } from './steps/controls';
 import { groupRow } from './steps/groups';
 import { subscribe } from './steps/premium';
+import { openMemory } from './steps/visits';
 import { enterResult, voteAmong, words } from './steps/voting';
 import { expect, expectAccessible, test } from './support';
 
@@ -62,7 +64,7 @@ test('an itemised split needs somebody on every item, and survives being offline
   await choose(page, 'Other tip');
   await field(page, 'Tip in percent').fill('12,5');
   await choose(page, 'By item');
-  await addItem(page, 'Steak', '30', 'Maya');
+  await fillItem(page, 'Steak', '30', 'Maya');
   await addItem(page, 'Mistake', '99', 'Priya');
   await addItem(page, 'Soup', '10,00');
   await addItem(page, 'Wine', '10', 'Everyone');
@@ -70,6 +72,7 @@ test('an itemised split needs somebody on every item, and survives being offline
   await tap(page, 'Remove item');
   await tap(page, 'Send to the group');
   await expect(words(page, 'Choose who had this')).toBeVisible();
+  await expect(words(page, 'Not sent yet. Check “Soup”.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Soup' }).click();
   await checkbox(page, 'Priya').click();
@@ -154,7 +157,7 @@ test('Home drops a deleted split, and the bills of a group that I have left', as
   await expect(openBill(page)).toBeHidden();
 });
 
-test('from Winner, a free member subscribes and finds those who went ticked', async ({
+test('from Winner, a free member subscribes and finds those who went ticked, and a friend reaches that bill for free', async ({
   server,
   openPhone,
 }) => {
@@ -176,4 +179,9 @@ test('from Winner, a free member subscribes and finds those who went ticked', as
   await tap(page, 'Save and send');
   await expect(heading(page, 'You are owed $25.00')).toBeVisible();
   await expect(heading(page, await vote.winnerName())).toBeVisible();
+
+  const friend = (await openPhone(priya)).page;
+  await openMemory(friend);
+  await tap(friend, /^See the bill/);
+  await expect(heading(friend, 'You owe Maya $25.00')).toBeVisible();
 });

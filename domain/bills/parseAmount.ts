@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp, memoize } from 'es-toolkit';
 import { z } from 'zod';
 import {
   currencies,
@@ -21,6 +21,12 @@ const WHOLE_NUMBER =
 const LONE_MARK = /^([1-9]\d{0,2})([,.])(\d{3})$/;
 /** Receipts write "no cents" as 100,- or 100.-- or 100:- or 100/-. */
 const NO_CENTS = /(\d)[,.:/]--?(?!\d)/;
+/** What a receipt, a message or a spreadsheet puts around an amount. */
+const WORDS_AROUND =
+  /^["“]?(?:(?:total|about|around|[~≈]):? ?)?|(?: ?(?:each|pp|per person))?["”]?$/g;
+const FULL_STOP = /([.,]\d\d?)\.$/;
+/** Two lines or cells, which must not be read as one figure with a space in it. */
+const TWO_FIGURES = /\d *[\t\r\n]\s*\d/;
 
 function labelsOf({ code, name, signs }: Currency) {
   const unit = name.slice(name.lastIndexOf(' ') + 1);
@@ -93,7 +99,14 @@ export function parseAmount(text: string, currencyCode: string): number {
   if (text.trim().length > LONGEST_TEXT) {
     throw new MoneyError('That’s too long to be an amount');
   }
-  const plain = plainCharacters(text).toLowerCase().replace(NO_CENTS, '$1');
+  if (TWO_FIGURES.test(text)) {
+    throw new MoneyError('That looks like two amounts. Keep just one');
+  }
+  const plain = plainCharacters(text)
+    .toLowerCase()
+    .replace(WORDS_AROUND, '')
+    .replace(FULL_STOP, '$1')
+    .replace(NO_CENTS, '$1');
   if (plain === '') {
     throw new MoneyError('Enter an amount');
   }
@@ -123,5 +136,6 @@ export const amountSchema = z
   .max(1e12, TOO_LARGE);
 
 /** For forms: typed text in, an amount out. */
-export const typedAmountSchema = (currency: string) =>
-  schemaReading(text => parseAmount(text, currency)).pipe(amountSchema);
+export const typedAmountSchema = memoize((currency: string) =>
+  schemaReading(text => parseAmount(text, currency)).pipe(amountSchema),
+);

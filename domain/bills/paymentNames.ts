@@ -13,19 +13,21 @@ const paymentApps = {
   },
   paypal: {
     links: [
-      /(?:^|\s)(?:https?:\/\/)?(?:www\.)?paypal\.(?:me|com\/paypalme)\/@?([^/?#\s]+)/i,
+      /(?:^|\s)(?:https?:\/\/)?(?:www\.)?paypal\.(?:me|com\/(?:[a-z]{2}\/)?paypalme)\/@?([^/?#\s]+)/i,
     ],
     name: /^[a-z\d]{1,20}$/i,
     advice:
-      'A PayPal.Me name has up to 20 letters or digits. Type it, or paste your paypal.me link',
+      'A PayPal.Me name has up to 20 letters or digits, and isn’t your email address. Type it, or paste your paypal.me link',
   },
 };
 
 export type PaymentApp = keyof typeof paymentApps;
 
 const LONGEST_PASTE = 500;
+/** What a sentence puts around a name or a link, and a keyboard adds at a double space. */
+const PUNCTUATION = /[<>()"“”«»]|[.,!]+(?=[\s>)"”»]|$)/g;
 
-/** The name in "name", "@name" or a link to that person's page. */
+/** The name in "name", "@name", "Pay me @name" or a link to that person's page. */
 export function readPaymentName(
   app: PaymentApp,
   text: string,
@@ -37,10 +39,12 @@ export function readPaymentName(
   const plain = text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(PUNCTUATION, ' ')
     .trim();
   const found =
     links.map(link => link.exec(plain)?.[1]).find(Boolean) ??
-    plain.replace(/^@\s*/, '');
+    plain.replace(/^(.*[\s:])?@\s*/s, '');
   return name.test(found) ? found : undefined;
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 import { idSchema, textSchema } from '../core';
 import { MEMBER_LIMIT } from '../groups/limits';
@@ -60,11 +61,12 @@ function termsWith<Figure>(
 export const splitTermsSchema = termsWith(amountSchema, tipSchema);
 
 /** The same terms as a form holds them, with each figure still the text that was typed. */
-export const typedTermsSchema = (currency: string) =>
+export const typedTermsSchema = memoize((currency: string) =>
   termsWith(
     typedAmountSchema(currency),
     schemaReading(parseTip).pipe(tipSchema),
-  );
+  ),
+);
 
 export type SplitTerms = z.output<typeof splitTermsSchema>;
 

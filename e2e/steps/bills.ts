@@ -28,13 +28,12 @@ export async function startSplitFromChat(page: Page) {
   await page.getByRole('button', { name: 'Split a bill' }).click();
 }
 
-export async function addItem(
+export async function fillItem(
   page: Page,
   name: string,
   price: string,
   ...people: string[]
 ) {
-  await tap(page, 'Add an item');
   await page.getByRole('textbox', { name: /^Item \d/ }).fill(name);
   await field(page, 'Price').fill(price);
   for (const person of people) {
@@ -44,3 +43,8 @@ export async function addItem(
       .click();
   }
 }
+
+export const addItem: typeof fillItem = async (page, ...item) => {
+  await tap(page, 'Add an item');
+  await fillItem(page, ...item);
+};

@@ -1,41 +1,48 @@
-import type { ComponentProps } from 'react';
-import { ListRow, Text, type TextProps } from '../components';
-import { Figure } from './Figure';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, Stack, Text, type TextProps } from '../components';
+import { spacing, touchSize } from '../theme';
 
-type Props = Omit<ComponentProps<typeof ListRow>, 'subtitle'> & {
+type Props = {
+  title: string;
   subtitle?: string;
   figure?: string;
   tone?: TextProps['tone'];
+  leading?: ReactNode;
+  trailing?: ReactNode;
 };
 
-/** What fits beside a name on a small phone. */
-const LONGEST_BESIDE = 9;
-
-/** A ListRow with an amount at its end, or beneath its title when the amount is long. */
+/** Words with an amount beside them. Where both do not fit, the amount drops beneath rather than squeeze the words. */
 export function AmountRow({
-  figure = '',
-  tone,
+  title,
   subtitle,
+  figure,
+  tone,
+  leading,
   trailing,
-  ...row
 }: Props) {
-  const amount = figure ? <Figure tone={tone}>{figure}</Figure> : null;
-  const isLong = figure.length > LONGEST_BESIDE;
   return (
-    <ListRow
-      {...row}
-      subtitle={
-        <>
-          {isLong && amount}
-          {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-        </>
-      }
-      trailing={
-        <>
-          {!isLong && amount}
-          {trailing}
-        </>
-      }
-    />
+    <Row gap="md" style={styles.row}>
+      {leading}
+      <Stack grow gap="none">
+        <Row wrap gap="none" justify="between" style={styles.line}>
+          <Text variant="title" numberOfLines={2}>
+            {title}
+          </Text>
+          {figure ? (
+            <Text variant="title" tone={tone} tabular>
+              {figure}
+            </Text>
+          ) : null}
+        </Row>
+        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+      </Stack>
+      {trailing}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: touchSize },
+  line: { columnGap: spacing.sm },
+});

@@ -1,26 +1,32 @@
-import { personIn, type BillItem, type Group } from '../../domain';
+import type { ReactNode } from 'react';
+import { listWords, namesOf, type BillItem, type Group } from '../../domain';
+import { useNameOf } from '../groups/useNameOf';
+import { useUserId } from '../store';
 import { AmountRow } from './AmountRow';
 
-type Props = {
+const MOST_NAMED = 6;
+
+type Props = Pick<BillItem, 'userIds'> & {
   group: Group;
-  item: Omit<BillItem, 'amount'>;
-  index: number;
+  title: string;
   figure: string;
-  onPress?: () => void;
+  /** How many share the whole bill. */
+  headcount: number;
+  trailing?: ReactNode;
 };
 
-export function ItemRow({ group, item, index, figure, onPress }: Props) {
-  const title = item.name.trim() || `Item ${index + 1}`;
-  const names =
-    item.userIds.map(id => personIn(group, id).name).join(', ') || 'Nobody yet';
-  return (
-    <AmountRow
-      title={title}
-      subtitle={names}
-      figure={figure}
-      label={`${title}, ${figure}, ${names}`}
-      chevron={onPress !== undefined}
-      onPress={onPress}
-    />
-  );
+export function ItemRow({ group, userIds, headcount, ...row }: Props) {
+  const myId = useUserId();
+  const nameOf = useNameOf(group);
+
+  function whoHadIt() {
+    if (userIds.length > 1 && userIds.length === headcount) {
+      return 'Everyone';
+    }
+    return userIds.length > MOST_NAMED
+      ? namesOf(group, userIds, { id: myId, called: 'You' })
+      : listWords(userIds.map((id, at) => nameOf(id, at ? 'you' : 'You')));
+  }
+
+  return <AmountRow {...row} subtitle={whoHadIt() || 'Nobody yet'} />;
 }

@@ -1,6 +1,12 @@
 import type { Group, Split } from '../../domain';
 import { myOpenSplitsFeed } from '../api/bills';
-import { Button, Card, SectionHeader } from '../components';
+import {
+  Button,
+  Card,
+  IconCircle,
+  SectionHeader,
+  Touchable,
+} from '../components';
 import { useMyGroups } from '../groups/useMyGroups';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useFeed, useNow, useUserId } from '../store';
@@ -43,16 +49,19 @@ function OpenBill({ group, split }: { group: Group; split: Split }) {
   const { kind, headline, figure } = stakeWords(split, group, useUserId());
   const occasion = `${split.title || group.name} · ${dayWords(split.createdAt, useNow())}`;
   return (
-    <AmountRow
-      icon="receipt"
-      title={headline}
-      subtitle={occasion}
-      figure={figure}
-      tone={kind === 'owes' ? 'action' : 'success'}
+    <Touchable
       label={`${headline} ${figure}. ${occasion}`}
       onPress={() =>
         navigation.navigate('Bill', { groupId: group.id, splitId: split.id })
       }
-    />
+    >
+      <AmountRow
+        leading={<IconCircle icon="receipt" />}
+        title={headline}
+        subtitle={occasion}
+        figure={figure}
+        tone={kind === 'owes' ? 'action' : 'success'}
+      />
+    </Touchable>
   );
 }

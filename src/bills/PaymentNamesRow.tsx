@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { ListRow } from '../components';
+import { handleWords } from './billWords';
 import { PaymentNamesSheet } from './names/PaymentNamesSheet';
 import { usePaymentNames } from './names/usePaymentNames';
 
@@ -8,8 +9,8 @@ export function PaymentNamesRow() {
   const [isOpen, setOpen] = useState(false);
   const names = usePaymentNames().data;
   const summary = compact([
-    names?.venmo && `Venmo @${names.venmo}`,
-    names?.paypal && `paypal.me/${names.paypal}`,
+    names?.venmo && `Venmo ${handleWords('venmo', names.venmo)}`,
+    names?.paypal && handleWords('paypal', names.paypal),
   ]).join('\n');
   return (
     <>

@@ -1,6 +1,5 @@
 import { formatAmount } from '../../domain';
 import { Row, Text } from '../components';
-import { Figure } from './Figure';
 
 type Props = {
   label: string;
@@ -12,11 +11,13 @@ type Props = {
 export function ReceiptLine({ label, amount, currency, isSum }: Props) {
   const variant = isSum ? 'title' : 'lead';
   return (
-    <Row accessible gap="md">
+    <Row accessible gap="md" align="start">
       <Text variant={variant} grow>
         {label}
       </Text>
-      <Figure variant={variant}>{formatAmount(amount, currency)}</Figure>
+      <Text variant={variant} tabular>
+        {formatAmount(amount, currency)}
+      </Text>
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import {
   personIn,
   stakeIn,
   type Group,
+  type PaymentApp,
   type Split,
 } from '../../domain';
 
@@ -29,3 +30,10 @@ export const paidCount = ({ shares }: Split) =>
 
 export const progressWords = (split: Split) =>
   `${paidCount(split)} of ${split.shares.length} settled`;
+
+export const itemTitle = (name: string, index: number) =>
+  name.trim() || `Item ${index + 1}`;
+
+/** A payment name as its app writes it. */
+export const handleWords = (app: PaymentApp, name: string) =>
+  app === 'venmo' ? `@${name}` : `paypal.me/${name}`;

@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { formatAmount } from '../../../domain';
 import { Card, SectionHeader } from '../../components';
 import { BeyondItems } from '../BeyondItems';
+import { itemTitle } from '../billWords';
 import { ItemRow } from '../ItemRow';
+import { FirstFew } from './FirstFew';
 import type { Bill } from './useBill';
 
 export function Items({ bill: { group, split } }: { bill: Bill }) {
@@ -9,15 +12,21 @@ export function Items({ bill: { group, split } }: { bill: Bill }) {
     <>
       <SectionHeader title="Who had what" />
       <Card gap="sm">
-        {split.items.map((item, index) => (
-          <ItemRow
-            key={index}
-            group={group}
-            item={item}
-            index={index}
-            figure={formatAmount(item.amount, split.currency)}
-          />
-        ))}
+        <FirstFew items={split.items} count={10}>
+          {items =>
+            items.map(({ name, amount, userIds }, index) => (
+              <View key={index} accessible>
+                <ItemRow
+                  group={group}
+                  title={itemTitle(name, index)}
+                  figure={formatAmount(amount, split.currency)}
+                  userIds={userIds}
+                  headcount={split.shares.length}
+                />
+              </View>
+            ))
+          }
+        </FirstFew>
         <BeyondItems bill={split} />
       </Card>
     </>

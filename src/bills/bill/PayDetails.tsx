@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { personIn, plainAmount } from '../../../domain';
 import { Card, Icon, ListRow, Notice, SectionHeader } from '../../components';
 import { copyText } from '../../sharing/copyText';
+import { handleWords } from '../billWords';
 import { transferFor } from './transferFor';
 import type { Bill } from './useBill';
 
@@ -16,10 +17,13 @@ export function PayDetails({
   const { note, links } = transferFor(split, amount);
   const details = compact([
     { what: 'Amount', text: plainAmount(amount, split.currency) },
-    links.venmo && { what: 'Venmo name', text: `@${split.payTo.venmo}` },
+    links.venmo && {
+      what: 'Venmo name',
+      text: handleWords('venmo', split.payTo.venmo),
+    },
     links.paypal && {
       what: 'PayPal link',
-      text: `paypal.me/${split.payTo.paypal}`,
+      text: handleWords('paypal', split.payTo.paypal),
     },
     { what: 'Note', text: note },
   ]);

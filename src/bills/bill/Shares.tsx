@@ -1,10 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { View } from 'react-native';
 import { formatAmount, personIn, type Share } from '../../../domain';
-import { Card, SectionHeader } from '../../components';
+import { Card, SectionHeader, Stack } from '../../components';
 import { useUserId } from '../../store';
 import { progressWords } from '../billWords';
 import { ShareRow } from '../ShareRow';
+import { FirstFew } from './FirstFew';
 import type { Bill } from './useBill';
 import { useMarkShare } from './useMarkShare';
 
@@ -31,29 +32,36 @@ export function Shares({ bill }: { bill: Bill }) {
   const mayMark = ({ userId }: Share) =>
     split.debtorIds.includes(userId) &&
     [userId, split.creatorId].includes(myId);
-  const payeeFirst = sortBy(split.shares, [
+  const payeeThenMe = sortBy(split.shares, [
     share => Number(share.userId !== split.creatorId),
+    share => Number(share.userId !== myId),
   ]);
   return (
     <>
       <SectionHeader title="Shares" aside={progressWords(split)} />
-      <Card gap="sm" role="list" aria-label="Shares">
-        {payeeFirst.map(share => (
-          <View key={share.userId} role="listitem">
-            <ShareRow
-              person={personIn(group, share.userId)}
-              figure={formatAmount(share.amount, split.currency)}
-              status={statusOf(share, bill)}
-              tone="success"
-              isTicked={share.paid}
-              onToggle={
-                mayMark(share)
-                  ? () => mark(share.userId, !share.paid)
-                  : undefined
-              }
-            />
-          </View>
-        ))}
+      <Card gap="sm">
+        <FirstFew items={payeeThenMe} count={8}>
+          {shares => (
+            <Stack gap="sm" role="list" aria-label="Shares">
+              {shares.map(share => (
+                <View key={share.userId} role="listitem">
+                  <ShareRow
+                    person={personIn(group, share.userId)}
+                    figure={formatAmount(share.amount, split.currency)}
+                    status={statusOf(share, bill)}
+                    tone="success"
+                    isTicked={share.paid}
+                    onToggle={
+                      mayMark(share)
+                        ? () => mark(share.userId, !share.paid)
+                        : undefined
+                    }
+                  />
+                </View>
+              ))}
+            </Stack>
+          )}
+        </FirstFew>
       </Card>
     </>
   );

@@ -1,31 +1,45 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { formatAmount, typedAmountSchema, type Group } from '../../../domain';
-import { FieldError } from '../../components';
+import { Divider, FieldError, Icon, Touchable } from '../../components';
+import { itemTitle } from '../billWords';
 import { ItemRow } from '../ItemRow';
-import { useSplitForm } from './splitForm';
+import type { SplitForm } from './splitForm';
 
-type Props = { group: Group; index: number; onOpen: () => void };
+type Props = SplitForm['items'][number] & {
+  group: Group;
+  index: number;
+  currency: string;
+  headcount: number;
+  error: string | undefined;
+  onOpen(index: number): void;
+};
 
-export function FoldedItem({ group, index, onOpen }: Props) {
-  const { control } = useSplitForm();
-  const [currency, item] = useWatch({
-    control,
-    name: ['currency', `items.${index}`],
-  });
-  const errors = useFormState({ control }).errors.items?.[index];
-  const amount = typedAmountSchema(currency).safeParse(item.amount).data;
+/** The form hands out copies of its values, so they are compared by content. */
+export const FoldedItem = memo(function Folded({
+  index,
+  name,
+  amount,
+  currency,
+  error,
+  onOpen,
+  ...row
+}: Props) {
+  const title = itemTitle(name, index);
+  const price = typedAmountSchema(currency).safeParse(amount).data;
+  const figure = price ? formatAmount(price, currency) : 'No price';
   return (
     <>
-      <ItemRow
-        group={group}
-        item={item}
-        index={index}
-        figure={amount ? formatAmount(amount, currency) : '?'}
-        onPress={onOpen}
-      />
-      <FieldError
-        message={(errors?.amount ?? errors?.userIds ?? errors?.name)?.message}
-      />
+      <Touchable label={`${title}, ${figure}`} onPress={() => onOpen(index)}>
+        <ItemRow
+          {...row}
+          title={title}
+          figure={figure}
+          trailing={<Icon name="chevron-down" size={18} tone="hint" />}
+        />
+      </Touchable>
+      <FieldError message={error} />
+      <Divider />
     </>
   );
-}
+}, isEqual);

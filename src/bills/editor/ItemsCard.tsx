@@ -1,29 +1,44 @@
-import { Fragment, useState } from 'react';
-import { useFieldArray, useFormState } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { BILL_ITEM_LIMIT, type Group } from '../../../domain';
-import { Button, Card, Divider, FieldError, Text } from '../../components';
+import { Button, Card, FieldError, Text } from '../../components';
 import { BeyondItems } from '../BeyondItems';
 import { FoldedItem } from './FoldedItem';
 import { ItemFields } from './ItemFields';
-import { usePreview, useSplitForm } from './splitForm';
+import { usePreview } from './preview';
+import { blankItem, useSplitForm } from './splitForm';
 
 /** The receipt's lines. One is open at a time, so a long bill stays short on screen. */
 export function ItemsCard({ group }: { group: Group }) {
   const { control, trigger } = useSplitForm();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
-  const error = useFormState({ control, name: 'items' }).errors.items;
-  const [openIndex, setOpenIndex] = useState<number>();
+  const [items, currency, sharers] = useWatch({
+    control,
+    name: ['items', 'currency', 'userIds'],
+  });
+  const errors = useFormState({ control, name: 'items' }).errors.items;
+  const [openIndex, setOpenIndex] = useState(
+    fields.length === 1 ? 0 : undefined,
+  );
 
-  function open(index: number) {
-    if (openIndex !== undefined) {
-      trigger(`items.${openIndex}`);
-    }
-    setOpenIndex(index);
+  // An item is checked as it folds.
+  useEffect(
+    () => () => {
+      if (openIndex !== undefined) {
+        trigger(`items.${openIndex}`);
+      }
+    },
+    [openIndex, trigger],
+  );
+
+  function errorAt(index: number) {
+    const { amount, userIds, name } = errors?.[index] ?? {};
+    return (amount ?? userIds ?? name)?.message;
   }
 
   function addItem() {
-    append({ name: '', amount: '', userIds: [] });
-    open(fields.length);
+    append(blankItem());
+    setOpenIndex(fields.length);
   }
 
   function removeItem(index: number) {
@@ -36,27 +51,30 @@ export function ItemsCard({ group }: { group: Group }) {
       {fields.length === 0 && (
         <>
           <Text tone="muted">Add each dish or drink, and tick who had it.</Text>
-          <FieldError message={error?.root?.message ?? error?.message} />
+          <FieldError message={errors?.root?.message ?? errors?.message} />
         </>
       )}
-      {fields.map(({ id }, index) => (
-        <Fragment key={id}>
-          {index > 0 && <Divider />}
-          {index === openIndex ? (
-            <ItemFields
-              group={group}
-              index={index}
-              onRemove={() => removeItem(index)}
-            />
-          ) : (
-            <FoldedItem
-              group={group}
-              index={index}
-              onOpen={() => open(index)}
-            />
-          )}
-        </Fragment>
-      ))}
+      {fields.map(({ id, ...field }, index) =>
+        index === openIndex ? (
+          <ItemFields
+            key={id}
+            group={group}
+            index={index}
+            onRemove={() => removeItem(index)}
+          />
+        ) : (
+          <FoldedItem
+            key={id}
+            {...(items[index] ?? field)}
+            group={group}
+            index={index}
+            currency={currency}
+            headcount={sharers.length}
+            error={errorAt(index)}
+            onOpen={setOpenIndex}
+          />
+        ),
+      )}
       {fields.length < BILL_ITEM_LIMIT ? (
         <Button
           small

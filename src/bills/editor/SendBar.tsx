@@ -2,20 +2,19 @@ import { sumBy } from 'es-toolkit';
 import { useFormState } from 'react-hook-form';
 import type { Problem } from '../../api/problems';
 import { Button, FieldError, ProblemNotice } from '../../components';
+import { itemTitle } from '../billWords';
 import { ReceiptLine } from '../ReceiptLine';
-import { usePreview } from './splitForm';
+import { usePreview } from './preview';
+import { useSplitForm } from './splitForm';
 
 type Props = { isSending: boolean; problem?: Problem; onSend: () => void };
 
 export function SendBar({ isSending, problem, onSend }: Props) {
   const preview = usePreview();
-  const { errors, isSubmitted } = useFormState();
   return (
     <>
       <ProblemNotice problem={problem} />
-      {isSubmitted && Object.keys(errors).length > 0 && (
-        <FieldError message="Not sent yet. Check what’s marked above." />
-      )}
+      <NotSent />
       {preview && (
         <ReceiptLine
           isSum
@@ -32,4 +31,18 @@ export function SendBar({ isSending, problem, onSend }: Props) {
       />
     </>
   );
+}
+
+/** Names the item at fault, which on a long bill may be far out of sight. */
+function NotSent() {
+  const { control, getValues } = useSplitForm();
+  const { errors, isSubmitted } = useFormState({ control });
+  if (!isSubmitted || Object.keys(errors).length === 0) {
+    return null;
+  }
+  const [faulty = 'what’s marked above'] = getValues('items').flatMap(
+    ({ name }, index) =>
+      errors.items?.[index] ? [`“${itemTitle(name, index)}”`] : [],
+  );
+  return <FieldError message={`Not sent yet. Check ${faulty}.`} />;
 }

@@ -3,7 +3,8 @@ import { useController } from 'react-hook-form';
 import { formatAmount, personIn, type Group } from '../../../domain';
 import { Card, FieldError, SectionHeader } from '../../components';
 import { ShareRow } from '../ShareRow';
-import { usePreview, useSplitForm } from './splitForm';
+import { usePreview } from './preview';
+import { useSplitForm } from './splitForm';
 
 /** Who is in the split, each beside their share as it stands. */
 export function SharersCard({ group }: { group: Group }) {

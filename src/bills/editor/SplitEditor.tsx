@@ -5,6 +5,7 @@ import { PaymentNamesSheet } from '../names/PaymentNamesSheet';
 import { useBillTitle } from '../useBillTitle';
 import { AlreadySplit } from './AlreadySplit';
 import { ItemsCard } from './ItemsCard';
+import { PreviewProvider } from './preview';
 import { SendBar } from './SendBar';
 import { SharersCard } from './SharersCard';
 import { TotalCard } from './TotalCard';
@@ -29,31 +30,33 @@ export function SplitEditor({
 
   return (
     <FormProvider {...form}>
-      <Screen
-        header={
-          <Header
-            title="Split the bill"
-            subtitle={placeName ?? group.name}
-            leave="close"
+      <PreviewProvider>
+        <Screen
+          header={
+            <Header
+              title="Split the bill"
+              subtitle={placeName ?? group.name}
+              leave="close"
+            />
+          }
+          footer={
+            <SendBar isSending={isSending} problem={problem} onSend={submit} />
+          }
+        >
+          {dinner && !isSending && (
+            <AlreadySplit group={group} dinnerId={dinner.id} />
+          )}
+          <TotalCard asksForTitle={!dinner?.placeId} />
+          <Segmented
+            label="How to split"
+            options={modes}
+            value={mode.value}
+            onChange={mode.onChange}
           />
-        }
-        footer={
-          <SendBar isSending={isSending} problem={problem} onSend={submit} />
-        }
-      >
-        {dinner && !isSending && (
-          <AlreadySplit group={group} dinnerId={dinner.id} />
-        )}
-        <TotalCard asksForTitle={!dinner?.placeId} />
-        <Segmented
-          label="How to split"
-          options={modes}
-          value={mode.value}
-          onChange={mode.onChange}
-        />
-        {mode.value === 'itemised' && <ItemsCard group={group} />}
-        <SharersCard group={group} />
-      </Screen>
+          {mode.value === 'itemised' && <ItemsCard group={group} />}
+          <SharersCard group={group} />
+        </Screen>
+      </PreviewProvider>
       <PaymentNamesSheet {...namesSheet} saveLabel="Save and send" />
       <Dialog {...guard.dialog} />
     </FormProvider>

@@ -8,7 +8,7 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { usePaidFeature } from '../../premium/usePaidFeature';
 import { useAction, useUserId } from '../../store';
 import { usePaymentNames } from '../names/usePaymentNames';
-import { resolver } from './splitForm';
+import { blankItem, resolver } from './splitForm';
 
 export function useSplitEditor(group: Group, dinner: Dinner | undefined) {
   const navigation = useAppNavigation();
@@ -28,7 +28,7 @@ export function useSplitEditor(group: Group, dinner: Dinner | undefined) {
       currency: localCurrency,
       mode: 'equal',
       userIds: likelySharers(group.memberIds, userId, dinner),
-      items: [],
+      items: [blankItem()],
     },
   });
   const guard = useLeaveGuard(form.formState.isDirty);

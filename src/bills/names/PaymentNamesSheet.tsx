@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { noPaymentNames, paymentNamesSchema } from '../../../domain';
 import {
   Button,
-  FormField,
   Loaded,
   ProblemNotice,
   Sheet,
@@ -12,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import { useAction } from '../../store';
+import { PaymentNameField } from './PaymentNameField';
 import { usePaymentNames } from './usePaymentNames';
 
 type Props = {
@@ -23,11 +23,6 @@ type Props = {
 };
 
 const resolver = zodResolver(paymentNamesSchema);
-const asTyped = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-} as const;
 
 export function PaymentNamesSheet({
   saveLabel = 'Save',
@@ -73,20 +68,18 @@ export function PaymentNamesSheet({
               Friends get a Pay button with their share filled in. Leave out any
               that you don’t use.
             </Text>
-            <FormField
+            <PaymentNameField
               control={control}
               name="venmo"
               label="Venmo"
               placeholder="@name or your link"
               hint="For bills in US dollars"
-              {...asTyped}
             />
-            <FormField
+            <PaymentNameField
               control={control}
               name="paypal"
               label="PayPal"
               placeholder="paypal.me/name"
-              {...asTyped}
             />
           </>
         )}

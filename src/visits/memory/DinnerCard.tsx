@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Group, SeatedDinner } from '../../../domain';
-import { useNewSplit } from '../../bills/useNewSplit';
+import { useDinnerBill } from '../../bills/useDinnerBill';
 import { Button, Card, Row, Stack } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { placeName, usePlace } from '../../places';
@@ -15,7 +15,7 @@ type Props = { group: Group; dinner: SeatedDinner };
 
 export const DinnerCard = memo(function PastDinner({ group, dinner }: Props) {
   const navigation = useAppNavigation();
-  const newSplit = useNewSplit(group);
+  const bill = useDinnerBill(group, dinner.id);
   const { placeId } = dinner;
   const place = usePlace(placeId);
   const stars = useMembersStars(group, placeId);
@@ -45,9 +45,8 @@ export const DinnerCard = memo(function PastDinner({ group, dinner }: Props) {
             variant="outline"
             small
             grow
-            label="Split the bill"
-            spokenLabel={`Split the bill from ${placeName(place)}`}
-            onPress={() => newSplit(dinner.id)}
+            {...bill}
+            spokenLabel={`${bill.label} from ${placeName(place)}`}
           />
         </Row>
       </Stack>

@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components';
+
+type Props<Item> = {
+  items: Item[];
+  count: number;
+  children(shown: Item[]): ReactNode;
+};
+
+/** The start of a long list, and a link to the rest. A lone last item takes no more room than that link. */
+export function FirstFew<Item>({ items, count, children }: Props<Item>) {
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isFolded = !isUnfolded && items.length > count + 1;
+  return (
+    <>
+      {children(isFolded ? items.slice(0, count) : items)}
+      {isFolded && (
+        <Button
+          variant="link"
+          label={`Show ${items.length - count} more`}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </>
+  );
+}
