@@ -21,6 +21,14 @@ test('tonight’s picks', async ({ server, openPhone }) => {
   await button(phone.page, 'Retry').click();
   await pickNames(phone.page, 3);
   await shoot(phone, 'picks-home');
+
+  await grantPremium(server, robin);
+  await phone.page.route('**/api', () => {});
+  await tab(phone.page, 'For you').click();
+  await tab(phone.page, 'My picks').waitFor();
+  await shoot(phone, 'picks-loading');
+  await tab(phone.page, 'Group picks').click();
+  await shoot(phone, 'picks-no-group');
 });
 
 test('for you', async ({ server, openPhone }) => {

@@ -6,6 +6,9 @@ import type { Server } from '../core/server';
 /** A close is stamped before it commits, so the cursor keeps this far behind. */
 export const LEARN_AFTER = 2 * MINUTE;
 
+/** A backlog is worked off over several sweeps, so that none runs out of time and starts again. */
+const VOTES_PER_SWEEP = 200;
+
 export async function learnFromVote(
   { db }: Server,
   { id: voteId, groupId, mode, result }: Vote,
@@ -39,11 +42,14 @@ export const learnFromClosedVotes: Chore = async server => {
     .all('votes')
     .where('result.closedAt', '>', Math.max(reached, until - PLACE_LIFETIME))
     .where('result.closedAt', '<=', until)
-    .get();
-  if (!closed.empty) {
-    await Promise.all(
-      recordsOf(closed).map(vote => learnFromVote(server, vote)),
-    );
-    await cursor.set({ reached: until });
+    .orderBy('result.closedAt')
+    .limit(VOTES_PER_SWEEP)
+    .get()
+    .then(recordsOf);
+  if (closed.length > 0) {
+    await Promise.all(closed.map(vote => learnFromVote(server, vote)));
+    // Others may have closed in the same millisecond as the last of a full batch.
+    const cutAt = closed[VOTES_PER_SWEEP - 1]?.result?.closedAt;
+    await cursor.set({ reached: cutAt ? cutAt - 1 : until });
   }
 };

@@ -5,7 +5,6 @@ import {
   GradientHeader,
   ListRow,
   Screen,
-  SectionHeader,
   Stack,
   Text,
 } from '../../components';
@@ -71,8 +70,7 @@ export function Upsell({ onUnlock }: { onUnlock(): void }) {
         memberCount={5}
         note="An example, for a group of five."
       />
-      <SectionHeader title="Always free" />
-      <TonightLink />
+      <TonightLink title="Always free" />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { Card, IconCircle, ListRow, SectionHeader } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-export function TonightLink() {
+export function TonightLink({ title = 'On your own' }) {
   const navigation = useAppNavigation();
   return (
     <>
-      <SectionHeader title="On your own" />
+      <SectionHeader title={title} />
       <Card padding="md">
         <ListRow
           title="Tonight’s three picks"

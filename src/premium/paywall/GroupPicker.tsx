@@ -16,7 +16,7 @@ export function GroupPicker({ offer }: { offer: Offer }) {
       <Text tone="muted" aria-hidden>
         {QUESTION}
       </Text>
-      <ChipGroup>
+      <ChipGroup scroll>
         {offer.groups.map(group => (
           <Chip
             key={group.id}

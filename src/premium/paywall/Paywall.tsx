@@ -1,11 +1,5 @@
-import {
-  EmptyState,
-  Loaded,
-  Notice,
-  Segmented,
-  Sheet,
-  Skeleton,
-} from '../../components';
+import { Loaded, Notice, Segmented, Sheet, Skeleton } from '../../components';
+import { LegalLinks } from '../../settings/LegalLinks';
 import { radii } from '../../theme';
 import type { Wish } from '../PaywallContext';
 import { tierNames } from '../premiumWords';
@@ -44,7 +38,6 @@ export function Paywall({ wish, onGone }: { wish: Wish; onGone(): void }) {
         onChange={offer.setTier}
       />
       {offer.tier === 'group' && <GroupPicker offer={offer} />}
-      <Perks tier={offer.tier} />
       {offer.obstacle ? (
         <Notice message={offer.obstacle} />
       ) : (
@@ -53,11 +46,10 @@ export function Paywall({ wish, onGone }: { wish: Wish; onGone(): void }) {
           compact
           skeleton={<Skeleton height={96} radius={radii.card} />}
           empty={
-            <EmptyState
-              compact
+            <Notice
               icon="storefront-outline"
-              title="Purchases are unavailable"
-              hint="Premium isn’t on sale here yet. Voting, chat and plans stay free."
+              title="Purchases are unavailable."
+              message="Premium isn’t on sale here yet. Voting, chat and plans stay free."
             />
           }
         >
@@ -70,6 +62,8 @@ export function Paywall({ wish, onGone }: { wish: Wish; onGone(): void }) {
           )}
         </Loaded>
       )}
+      <Perks tier={offer.tier} />
+      <LegalLinks />
     </Sheet>
   );
 }

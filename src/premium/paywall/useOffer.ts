@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import {
   hasGroupPremium,
@@ -17,11 +18,11 @@ export function useOffer(wish: Wish) {
   const [period, setPeriod] = useState<BillingPeriod>('year');
   const [groupId, setGroupId] = useState(wish.groupId);
 
-  const groups = access.myGroups;
-  const group =
-    groups.find(({ id }) => id === groupId) ??
-    groups.find(mine => !hasGroupPremium(mine, access.now)) ??
-    groups[0];
+  const groups = sortBy(access.myGroups, [
+    ({ id }) => Number(id !== wish.groupId),
+    mine => Number(hasGroupPremium(mine, access.now)),
+  ]);
+  const group = groups.find(({ id }) => id === groupId) ?? groups[0];
   const choice = { tier, group };
   const obstacle = obstacleTo(choice, access);
   const onSale = (products.data ?? [])
