@@ -9,6 +9,7 @@ import {
   reviewText,
   wellKnownPlaces,
 } from './steps/places';
+import { openHistory } from './steps/visits';
 import { words } from './steps/voting';
 import { expect, expectAccessible, test } from './support';
 
@@ -198,4 +199,40 @@ test('a favourite made offline outlives a restart, can be removed and brought ba
   expect((await runningVote(page, server, group)).vote.placeIds).toContain(
     place.placeId,
   );
+});
+
+test('offline, a heart beyond the first page is as last seen, and never guessed to be empty', async ({
+  server,
+  openPhone,
+}) => {
+  const { maya } = await hungryCrew(server);
+  const [plain, unseen] = otherPlaces;
+  const newer = Array.from({ length: 10 }, (_, n) => ({ placeId: `new${n}` }));
+  await giveFavourites(server, maya, [...newer, place, unseen]);
+  for (const { placeId } of [place, plain, unseen]) {
+    await maya.call('addVisit', { placeId });
+  }
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  async function expectHeart({ name }, state) {
+    await openPlace(page, name);
+    await expect(checkbox(page, 'Favourite')).toHaveAttribute(
+      'aria-checked',
+      state,
+    );
+    await button(page, 'Back').click();
+  }
+
+  await openHistory(page);
+  await expectHeart(place, 'true');
+  await expectHeart(plain, 'false');
+  await expect
+    .poll(() => page.evaluate(() => Object.values(sessionStorage).join()))
+    .toContain(`${plain.placeId}\\":null`);
+  await phone.setOffline(true);
+  await phone.restart();
+  await openHistory(page);
+  await expectHeart(place, 'true');
+  await expectHeart(plain, 'false');
+  await expectHeart(unseen, 'mixed');
 });

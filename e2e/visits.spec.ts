@@ -88,7 +88,6 @@ test('Memory takes "I went" and an answer, leads to a review, and puts the place
   await radio(page, 'Lively').click();
   await costField(page).fill('25,00');
   await button(page, 'Send').click();
-  await button(page, 'Review this place').click();
   await radio(page, '4 stars').click();
   await button(page, /^Post/).click();
 

@@ -41,6 +41,7 @@ export const tableFor = (
   lookUpPhoto: ['account', { placeId: 'a', index: 0 }],
   suggestTonight: ['account', { ...diner, mealAt: Date.now() }],
   suggestForMe: ['account', diner],
+  addVisit: ['account', { placeId: 'a' }],
   dismissPick: ['account', { placeId: 'a', isDismissed: true }],
   savePaymentNames: ['account', { venmo: 'maya-pays', paypal: 'MayaPays' }],
   redeemReceipt: ['account', { receipt: 'r' }],

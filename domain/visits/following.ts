@@ -3,7 +3,7 @@ import { DAY, HOUR } from '../core';
 import { hasBegun, whoIsComing } from '../dinners/attendance';
 import type { Dinner } from '../dinners/records';
 import { hasAnswers, noAnswers } from './answers';
-import { visitIdOf, type Visit } from './records';
+import { visitIdOf, type DinnerVisit, type Visit } from './records';
 
 const QUESTION_DELAY = 2 * HOUR;
 const QUESTION_WAITS = 7 * DAY;
@@ -35,7 +35,10 @@ const questionTime = ({ mealAt, onTheWay }: Dinner, userId: string) =>
 export const isQuestionDue = ({ askAt }: Pick<Visit, 'askAt'>, now: number) =>
   askAt !== null && now >= askAt && now < askAt + QUESTION_WAITS;
 
-export const newVisit = (dinner: SeatedDinner, userId: string): Visit => ({
+export const newVisit = (
+  dinner: SeatedDinner,
+  userId: string,
+): DinnerVisit => ({
   id: visitIdOf({ groupId: dinner.groupId, dinnerId: dinner.id }),
   userId,
   groupId: dinner.groupId,
@@ -53,9 +56,11 @@ export function visitFollowing(
   dinner: Dinner,
   visit: Visit,
   now: number,
-): Visit {
+): DinnerVisit {
   const moved = {
     ...visit,
+    groupId: dinner.groupId,
+    dinnerId: dinner.id,
     placeId: dinner.placeId ?? visit.placeId,
     date: dinner.mealAt,
   };

@@ -18,8 +18,8 @@ export interface VisitAnswers {
 /** Someone who went to a dinner, as their group sees them. */
 export type Diner = VisitAnswers;
 
-/** One person at one dinner. */
-export interface Visit extends VisitAnswers {
+/** One person at one of a group's dinners. */
+export interface DinnerVisit extends VisitAnswers {
   id: string;
   userId: string;
   groupId: string;
@@ -37,6 +37,15 @@ export interface Visit extends VisitAnswers {
   askAt: number | null;
 }
 
+/** A meal outside any group. Its question is asked as it is made, so none waits. */
+export interface SoloVisit extends Omit<DinnerVisit, keyof VisitKey> {
+  groupId: null;
+  dinnerId: null;
+  askAt: null;
+}
+
+export type Visit = DinnerVisit | SoloVisit;
+
 /** What everyone said of the place whose id it has. */
 export interface PlaceTotals {
   answerCount: number;
@@ -50,7 +59,7 @@ export interface CountedAnswers extends VisitAnswers {
   placeId: string;
 }
 
-export type VisitKey = Pick<Visit, 'groupId' | 'dinnerId'>;
+export type VisitKey = Pick<DinnerVisit, 'groupId' | 'dinnerId'>;
 
 export const visitIdOf = ({ groupId, dinnerId }: VisitKey) =>
   `${groupId}_${dinnerId}`;

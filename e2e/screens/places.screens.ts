@@ -11,6 +11,7 @@ import {
   reviewCards,
   reviewText,
 } from '../steps/places';
+import { openHistory } from '../steps/visits';
 import { words } from '../steps/voting';
 import { expect, shoot, test } from '../support';
 
@@ -55,6 +56,7 @@ async function regular(server, openPhone) {
 }
 
 test('a place and its reviews', async ({ server, openPhone }) => {
+  server.googleStandIn.setSwatches(true);
   const { phone, place } = await regular(server, openPhone);
   const { page } = phone;
   await storeReviews(server, place.placeId, reviews);
@@ -93,7 +95,7 @@ test('favourites', async ({ server, openPhone }) => {
 });
 
 test('little or nothing to show', async ({ server, openPhone }) => {
-  const [maya] = await server.people('Maya');
+  const maya = await server.person({ tastes: { allergens: ['soy'] } });
   const phone = await openPhone(maya);
   const { page } = phone;
   await openSaved(page);
@@ -118,4 +120,19 @@ test('little or nothing to show', async ({ server, openPhone }) => {
   await openSaved(page);
   await openPlace(page, bare.name);
   await shootAt(phone, 'back online', 'place-offline');
+});
+
+test('a place that is slow, and then fails', async ({ server, openPhone }) => {
+  const { maya } = await hungryCrew(server);
+  await maya.call('addVisit', { placeId: 'unknown' });
+  server.googleStandIn.setFault('unavailable');
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  await openHistory(page);
+  await shootAt(phone, 'Its name didn’t load', 'history-error');
+  await button(page, /^A restaurant/).click();
+  await shootAt(phone, 'That didn’t load', 'place-error');
+  await page.route('**/api', () => {});
+  await button(page, 'Retry').click();
+  await shoot(phone, 'place-loading');
 });

@@ -32,7 +32,11 @@ export const openSaved = page =>
   page.getByRole('tab', { name: 'Saved' }).click();
 
 export async function openPlace(page, name) {
-  await page.getByRole('button', { name }).first().click();
+  await page
+    .getByRole('button', { name })
+    .filter({ hasText: name })
+    .first()
+    .click();
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 

@@ -10,17 +10,16 @@ export const countVisit = whenWritten<Visit>()(
   async (server, { params: { userId, visitId }, before, after }) => {
     const { db } = server;
     const known = after ?? before;
-    if (!known) {
-      return;
-    }
     // Read outside the transaction, so that a table answering at once does not queue for its lock.
-    const dinner = await db.dinners(known.groupId).doc(known.dinnerId).get();
+    const dinner = known?.groupId
+      ? await db.dinners(known.groupId).doc(known.dinnerId).get()
+      : undefined;
 
     await db.transaction(async tx => {
       const visit = (await tx.get(db.visits(userId).doc(visitId))).data();
       const standing = visit?.status === 'went' ? visit : undefined;
       await recount(server, tx, `${userId}_${visitId}`, standing);
-      if (dinner.exists) {
+      if (dinner?.exists) {
         tx.update(
           dinner.ref,
           new FieldPath('diners', userId),

@@ -7,16 +7,17 @@ type Props = {
   name?: string;
 };
 
-/** The heart that floats over a place's photo. */
+/** The heart that floats over a place's photo. Offline, one that the phone has never heard about is half full. */
 export function FavouriteButton({ placeId, name }: Props) {
-  const { isFavourite, toggle } = useFavourite(placeId);
+  const { isFavourite, isUnknown, toggle } = useFavourite(placeId);
+  const heart = isFavourite ? 'heart' : 'heart-outline';
   return (
     <IconButton
       role="checkbox"
-      aria-checked={isFavourite}
+      aria-checked={isUnknown ? 'mixed' : isFavourite}
       label={name ? `Favourite: ${name}` : 'Favourite'}
       variant="floating"
-      icon={isFavourite ? 'heart' : 'heart-outline'}
+      icon={isUnknown ? 'heart-half' : heart}
       tone={isFavourite ? 'accent' : 'onWhite'}
       onPress={toggle}
     />

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit';
-import type { Favourite, FavouriteChange } from '../../domain';
+import type { FavouriteChange } from '../../domain';
 import { parcelQueued, type OutboxItem } from '../store/outbox/outboxSlice';
 
 export const favouriteParcelId = (placeId: string) => `favourite/${placeId}`;
@@ -12,7 +12,7 @@ export const favouriteChanged = (change: FavouriteChange) =>
   });
 
 /** The favourites as they will be once the outbox is empty, newest first. Each has its place's id. */
-export function withUnsent(stored: Favourite[], outbox: OutboxItem[]) {
+export function withUnsent(stored: FavouriteChange[], outbox: OutboxItem[]) {
   const unsent = outbox.flatMap(({ parcel, problem }) =>
     parcel.kind === 'favourite' && !problem ? [parcel] : [],
   );

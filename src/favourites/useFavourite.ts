@@ -1,6 +1,10 @@
 import { compact } from 'es-toolkit';
 import { useEffect } from 'react';
-import { favouriteFeed, favouritesFeed } from '../api/favourites';
+import {
+  favouriteFeed,
+  FAVOURITES_PER_PAGE,
+  favouritesFeed,
+} from '../api/favourites';
 import { toast } from '../components';
 import {
   parcelRemoved,
@@ -8,29 +12,37 @@ import {
   useAppDispatch,
   useAppSelector,
   useFeed,
+  useIsOnline,
   useUserId,
 } from '../store';
 import { favouriteChanged, favouriteParcelId, withUnsent } from './changes';
 
-/** All hearts share the list's first page. Only one that may lie beyond it is read by itself. */
-function useStoredFavourite(placeId: string) {
+/**
+ * When the place became a favourite, null if it is none, and undefined while the phone cannot tell.
+ * All hearts share the list's first page. Only one that may lie beyond it is read by itself.
+ */
+function useAddedAt(placeId: string) {
   const userId = useUserId();
-  const { data, hasMore } = useFeed(favouritesFeed(userId));
+  const { data, hasMore, isLive } = useFeed(favouritesFeed(userId));
   const listed = data?.find(favourite => favourite.placeId === placeId);
-  const beyond = useFeed(
-    !listed && hasMore ? favouriteFeed(userId, placeId) : undefined,
-  );
-  return listed ?? beyond.data;
+  useFeed(!listed && hasMore ? favouriteFeed(userId, placeId) : undefined);
+  const lastHeard = useAppSelector(state => state.places.hearts[placeId]);
+  const isWhole = isLive ? !hasMore : data && data.length < FAVOURITES_PER_PAGE;
+  return listed?.addedAt ?? (isWhole ? null : lastHeard);
 }
 
 export function useFavourite(placeId: string) {
   const dispatch = useAppDispatch();
   const parcelId = favouriteParcelId(placeId);
-  const stored = useStoredFavourite(placeId);
+  const isOnline = useIsOnline();
+  const storedAt = useAddedAt(placeId);
   const unsent = useAppSelector(state =>
     state.outbox.items.find(({ id }) => id === parcelId),
   );
-  const [favourite] = withUnsent(compact([stored]), compact([unsent]));
+  const [favourite] = withUnsent(
+    [{ placeId, addedAt: storedAt ?? null }],
+    compact([unsent]),
+  );
 
   const isRefused = unsent?.problem !== undefined;
   useEffect(() => {
@@ -46,6 +58,7 @@ export function useFavourite(placeId: string) {
 
   return {
     isFavourite: favourite !== undefined,
+    isUnknown: !isOnline && !unsent && storedAt === undefined,
     toggle() {
       if (favourite) {
         change(null);

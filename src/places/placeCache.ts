@@ -30,9 +30,9 @@ function worthKeeping(byId: Record<string, Place>) {
   );
 }
 
-export const placeCacheSchema = z.object({
-  byId: z.record(z.string(), z.custom<Place>()).transform(worthKeeping),
-});
+export const placeCacheSchema = z
+  .record(z.string(), z.custom<Place>())
+  .transform(worthKeeping);
 
 const isDeckFeed = ({ path }: Feed) => path.endsWith('/decks');
 
@@ -42,18 +42,18 @@ export const placesLearned = createAction<Place[]>('places/learned');
 /** The places this person has been shown. It is trimmed to the freshest at each start. */
 export const placeCacheSlice = createSlice({
   name: 'places',
-  initialState: { byId: {} as Record<string, Place> },
+  initialState: {} as Record<string, Place>,
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(placesWanted, ({ byId }, { payload: placeIds }) => {
+      .addCase(placesWanted, (byId, { payload: placeIds }) => {
         placeIds.forEach(placeId => delete byId[placeId]);
       })
-      .addCase(placesLearned, ({ byId }, { payload: places }) => {
+      .addCase(placesLearned, (byId, { payload: places }) => {
         places.forEach(place => (byId[place.placeId] = place));
       })
       // A vote's winner is then known the moment it closes, with nothing to load.
-      .addCase(feedDelivered, ({ byId }, { payload: { key, data } }) => {
+      .addCase(feedDelivered, (byId, { payload: { key, data } }) => {
         if (isDeckFeed(feedFrom(key))) {
           (data as Deck | null)?.cards.forEach(card => {
             // An equally fresh card is the same one again, now with its photos.

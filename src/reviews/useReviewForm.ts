@@ -7,15 +7,24 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { useRequest, useUserId } from '../store';
 
-export function useReviewForm(placeId: string, earlier: Verdict | null) {
+export type ReviewStart = {
+  placeId: string;
+  earlier: Verdict | null;
+  stars?: number;
+};
+
+export function useReviewForm({ placeId, earlier, stars }: ReviewStart) {
   const navigation = useAppNavigation();
   const userId = useUserId();
   const saving = useRequest(saveReview);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(verdictSchema),
-    defaultValues: { stars: earlier?.stars ?? 0, text: earlier?.text ?? '' },
+    defaultValues: {
+      stars: stars ?? earlier?.stars ?? 0,
+      text: earlier?.text ?? '',
+    },
   });
-  const guard = useLeaveGuard(formState.isDirty);
+  const guard = useLeaveGuard(formState.isDirty || stars !== undefined);
 
   return {
     control,

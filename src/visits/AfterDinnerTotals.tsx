@@ -21,7 +21,7 @@ export function AfterDinnerTotals({ placeId }: { placeId: string }) {
       <ListRow
         icon="chatbubble-ellipses"
         title="No answers yet"
-        subtitle="Eat here with a group, and we’ll ask how it was."
+        subtitle="Once you’ve been, we’ll ask how busy and loud it was."
       />
     </Card>
   );

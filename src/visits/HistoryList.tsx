@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { Visit } from '../../domain';
 import { historyFeed } from '../api/visits';
 import { EmptyState } from '../components';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { PlacePages } from '../places/components/PlacePages';
 import { useFeed, useUserId } from '../store';
 import { HistoryRow } from './history/HistoryRow';
@@ -9,6 +10,7 @@ import { VisitMenu } from './history/VisitMenu';
 
 /** Everywhere I have been, newest first. */
 export function HistoryList() {
+  const navigation = useAppNavigation();
   const history = useFeed(historyFeed(useUserId()));
   const [inMenu, setInMenu] = useState<Visit>();
   return (
@@ -22,7 +24,11 @@ export function HistoryList() {
           <EmptyState
             dish="pin"
             title="No visits yet"
-            hint="Say “On my way” to a winner, or “Going” to a plan, and the place is kept here."
+            hint="Dinners with your groups are kept here. On your own? Tap “I went today” on any place."
+            action={{
+              label: 'See tonight’s picks',
+              onPress: () => navigation.navigate('Tonight'),
+            }}
           />
         }
       />

@@ -5,6 +5,7 @@ import type { Place } from '../../../domain';
 import { Pill, Row, Touchable } from '../../components';
 import { radii, spacing } from '../../theme';
 import { PlacePhoto } from '../components/PlacePhoto';
+import { usePlacePhoto } from '../usePlacePhoto';
 import { PhotoCredit } from './PhotoCredit';
 
 /** A page at rest can be a fraction of a point off, which must not count as showing the next photo. */
@@ -16,7 +17,8 @@ export function Gallery({ place }: { place: Place }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [shown, setShown] = useState(0);
   const [furthest, setFurthest] = useState(0);
-  const count = place.photoRefs.length;
+  // With no photo to be had, every page would be the same artwork.
+  const count = usePlacePhoto(place).url ? place.photoRefs.length : 1;
   const next = (shown + 1) % count;
 
   function follow(offset: number) {
@@ -40,7 +42,7 @@ export function Gallery({ place }: { place: Place }) {
         onScroll={event => follow(event.nativeEvent.contentOffset.x)}
         onLayout={event => setSize(event.nativeEvent.layout)}
       >
-        {place.photoRefs.map((photoRef, index) => (
+        {place.photoRefs.slice(0, count).map((photoRef, index) => (
           <View key={photoRef} style={{ width, height }}>
             {index <= furthest && <PlacePhoto place={place} index={index} />}
           </View>

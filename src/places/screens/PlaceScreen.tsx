@@ -1,13 +1,22 @@
 import { directionsUrl } from '../../../domain';
-import { Button, Loaded, Notice, SkeletonRows, Text } from '../../components';
+import {
+  Button,
+  Loaded,
+  Notice,
+  Row,
+  SkeletonRows,
+  Text,
+} from '../../components';
 import { FavouriteButton } from '../../favourites/FavouriteButton';
 import { useOpenLink } from '../../sharing/useOpenLink';
 import type { ScreenProps } from '../../types/navigation';
+import { IWentButton } from '../../visits/IWentButton';
 import { OnTheBallot } from '../../votes/components/OnTheBallot';
 import { PlacePhoto } from '../components/PlacePhoto';
 import { AboutPlace } from '../detail/AboutPlace';
 import { FromMembers } from '../detail/FromMembers';
 import { Gallery } from '../detail/Gallery';
+import { MyCautions } from '../detail/MyCautions';
 import { PhotoScreen } from '../detail/PhotoScreen';
 import { placeName, usePlace } from '../usePlaces';
 
@@ -40,11 +49,15 @@ export default function PlaceScreen({ route }: ScreenProps<'Place'>) {
       right={<FavouriteButton placeId={placeId} />}
       footer={
         place && (
-          <Button
-            icon="navigate"
-            label="Directions"
-            onPress={() => openLink(directionsUrl(place))}
-          />
+          <Row gap="md" align="stretch">
+            {!vote && <IWentButton placeId={placeId} />}
+            <Button
+              grow
+              icon="navigate"
+              label="Directions"
+              onPress={() => openLink(directionsUrl(place))}
+            />
+          </Row>
         )
       }
     >
@@ -56,7 +69,11 @@ export default function PlaceScreen({ route }: ScreenProps<'Place'>) {
       >
         {loaded => <AboutPlace place={loaded} />}
       </Loaded>
-      {vote && <OnTheBallot voteKey={vote} placeId={placeId} />}
+      {vote ? (
+        <OnTheBallot voteKey={vote} placeId={placeId} />
+      ) : (
+        place && <MyCautions place={place} />
+      )}
       <FromMembers placeId={placeId} isRetired={place === null} />
     </PhotoScreen>
   );

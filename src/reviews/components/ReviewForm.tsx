@@ -1,4 +1,4 @@
-import { REVIEW_LIMIT, type Verdict } from '../../../domain';
+import { REVIEW_LIMIT } from '../../../domain';
 import {
   Button,
   Card,
@@ -10,16 +10,12 @@ import {
   Screen,
 } from '../../components';
 import { GoogleCredit, PlaceRow } from '../../places';
-import { useReviewForm } from '../useReviewForm';
+import { useReviewForm, type ReviewStart } from '../useReviewForm';
 import { StarsField } from './StarsField';
 
-type Props = { placeId: string; earlier: Verdict | null };
-
-export function ReviewForm({ placeId, earlier }: Props) {
-  const { control, problem, leaveDialog, save } = useReviewForm(
-    placeId,
-    earlier,
-  );
+export function ReviewForm(start: ReviewStart) {
+  const { placeId, earlier } = start;
+  const { control, problem, leaveDialog, save } = useReviewForm(start);
   return (
     <Screen
       header={<Header title="Your review" leave="close" />}

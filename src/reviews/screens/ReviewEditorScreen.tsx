@@ -7,7 +7,7 @@ import { useMyReview } from '../useReviews';
 export default function ReviewEditorScreen({
   route,
 }: ScreenProps<'ReviewEditor'>) {
-  const { placeId } = route.params;
+  const { placeId, stars } = route.params;
   const mine = useMyReview(placeId);
   // The form opens on what was first heard, and nothing heard later takes it away.
   const [earlier, setEarlier] = useState(mine.data);
@@ -20,6 +20,6 @@ export default function ReviewEditorScreen({
       <Loaded source={mine} />
     </Screen>
   ) : (
-    <ReviewForm placeId={placeId} earlier={earlier} />
+    <ReviewForm placeId={placeId} earlier={earlier} stars={stars} />
   );
 }

@@ -26,7 +26,9 @@ export function VisitMenu({ visit: chosen, onClose }: Props) {
     {
       icon: 'trash-outline',
       label: 'Remove from history',
-      hint: 'You and your answers leave the group’s Memory of it too.',
+      hint: visit.groupId
+        ? 'You and your answers leave the group’s Memory of it too.'
+        : undefined,
       destructive: true,
       async onPress() {
         const problem = await remove(visit);

@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { busyLevels, noiseLevels } from '../../../domain';
-import { Button, ProblemNotice, Row } from '../../components';
+import { Button, ProblemNotice, Row, Text } from '../../components';
 import { AmountField, CurrencyPicker } from '../../money';
 import { busyWords, noiseWords } from '../answerWords';
 import { LevelField } from './LevelField';
@@ -61,17 +61,24 @@ export function Questions(props: AnswerFormProps) {
         }
       />
       <ProblemNotice problem={problem} />
-      <Button
-        label={isEdit ? 'Save' : 'Send'}
-        busy={isSending}
-        onPress={send}
-      />
-      {!isEdit && (
-        <Row justify="around">
+      <Row gap="md" align="stretch">
+        {!isEdit && <Button variant="outline" label="Skip" onPress={skip} />}
+        <Button
+          grow
+          label={isEdit ? 'Save' : 'Send'}
+          busy={isSending}
+          onPress={send}
+        />
+      </Row>
+      <Row gap="lg">
+        <Text variant="caption" tone="muted" grow>
+          {props.visit.groupId && 'Your group sees your answers. '}
+          Others see only averages.
+        </Text>
+        {!isEdit && (
           <Button variant="link" label="I didn’t go" onPress={deny} />
-          <Button variant="link" label="Skip" onPress={skip} />
-        </Row>
-      )}
+        )}
+      </Row>
     </>
   );
 }

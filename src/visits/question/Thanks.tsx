@@ -1,19 +1,22 @@
-import { Appear, Button, EmptyState } from '../../components';
+import { Appear, Button, Divider, Stack, Stars, Text } from '../../components';
 
-type Props = { onReview(): void; onClose(): void };
+type Props = { onRate(stars: number): void; onClose(): void };
 
-export function Thanks({ onReview, onClose }: Props) {
+export function Thanks({ onRate, onClose }: Props) {
   return (
     <>
+      <Divider />
       <Appear>
-        <EmptyState
-          compact
-          dish="star"
-          title="And the food?"
-          hint="Your group sees your answers in Memory, and everyone else sees only averages. A few stars would help them choose."
-        />
+        <Stack gap="xs" align="center">
+          <Text variant="section" align="center" heading>
+            And the food?
+          </Text>
+          <Stars label="Rate the food" value={0} onChange={onRate} />
+          <Text tone="muted" align="center">
+            Tap a star to start a review.
+          </Text>
+        </Stack>
       </Appear>
-      <Button icon="star" label="Review this place" onPress={onReview} />
       <Button variant="link" label="Not now" onPress={onClose} />
     </>
   );

@@ -17,12 +17,12 @@ export default function AfterDinnerScreen({
   const [isOpen, setOpen] = useState(true);
   const [answeredId, setAnsweredId] = useState<string>();
   const isAnswered = answeredId === route.params.visitId;
-  const placeToReview = useRef<string>(undefined);
+  const rating = useRef<{ placeId: string; stars: number }>(undefined);
   const close = () => setOpen(false);
 
   function leave() {
-    if (placeToReview.current) {
-      navigation.replace('ReviewEditor', { placeId: placeToReview.current });
+    if (rating.current) {
+      navigation.replace('ReviewEditor', rating.current);
     } else {
       navigation.goBack();
     }
@@ -60,8 +60,8 @@ export default function AfterDinnerScreen({
             {isAnswered ? (
               <Thanks
                 onClose={close}
-                onReview={() => {
-                  placeToReview.current = visit.placeId;
+                onRate={stars => {
+                  rating.current = { placeId: visit.placeId, stars };
                   close();
                 }}
               />
