@@ -178,7 +178,6 @@ service cloud.firestore {
 
     match /groups/{groupId} {
       allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
-      allow update: if isSelf(resource.data.ownerId) && changesOnly(['name']) && isText(incoming().name, 40);
 
       match /votes/{voteId} {
         allow read: if isMember(groupId);

@@ -19,8 +19,9 @@ const settle = (page: Page) =>
     ]);
   }, FRAMES_TO_SETTLE);
 
+// A web page or a mail is not the app, and has no such setting.
 const setTextSize = (page: Page, scale: number) =>
-  page.evaluate(size => window.phone.setTextSize(size), scale);
+  page.evaluate(size => window.phone?.setTextSize(size), scale);
 
 /** Saves the screen in each look to build/screens, and checks access in light and contrast in dark. */
 export async function shoot({ page }: Phone, name: string) {

@@ -95,7 +95,11 @@ export function Header({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  plain: { backgroundColor: colors.card },
+  plain: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.card,
+  },
   onGradient: {},
   overPhoto: {
     position: 'absolute',

@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +31,7 @@ export function Overlay({
 }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const slides = !useReducedMotion() && placement === 'bottom';
   const close = () => onClose();
   const turn = useOverlayTurn({ visible, onClose, onHidden });
@@ -44,6 +50,8 @@ export function Overlay({
       animationOut={slides ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durations.change}
       animationOutTiming={durations.change}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.5}
       customBackdrop={
         <View

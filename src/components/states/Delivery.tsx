@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/Row';
 import { Stack } from '../basics/Stack';
@@ -19,7 +18,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Wraps something on its way to the server: dimmed while it waits, with Retry and Discard if it failed. */
+/** Wraps something on its way to the server: says that it waits, or offers Retry and Discard if it failed. */
 export function Delivery({
   status,
   pendingText = 'Sends when you’re back online',
@@ -31,7 +30,7 @@ export function Delivery({
 }: Props) {
   return (
     <Stack gap="xs">
-      <Stack style={status !== 'sent' && styles.dimmed}>{children}</Stack>
+      {children}
       {status === 'pending' && (
         <Row gap="xs" justify={align}>
           <Icon name="time-outline" size={14} tone="muted" />
@@ -61,8 +60,3 @@ export function Delivery({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  // Lowering the opacity would take the words below 4.5:1.
-  dimmed: { filter: 'saturate(0.5) brightness(0.96)' },
-});
