@@ -34,7 +34,7 @@ function claimsIn(authorization = '') {
 export const callableRoute = (server: Server) =>
   express
     .Router()
-    .use(cors(), express.json())
+    .use(cors(), express.json({ limit: '10mb' }))
     .post('/', async (request, response) => {
       try {
         response.json({

@@ -8,11 +8,14 @@ export const idSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,512}$/);
 
 export const timeSchema = z.number().int().nonnegative();
 
+const UNSEEN = /^[\s\p{Cc}\p{Cf}]*$/u;
+
 /** Typed text, trimmed and measured in UTF-16 units, as the Firestore rules measure it. */
 export const textSchema = (max: number, whenBlank?: string) =>
   z
     .string()
-    .trim()
+    .normalize()
+    .overwrite(text => (UNSEEN.test(text) ? '' : text.trim()))
     .min(whenBlank ? 1 : 0, whenBlank)
     .refine(
       text => text.length <= max,
