@@ -21,8 +21,8 @@ const inNode = {
 };
 
 module.exports = {
-  // Longer than `eventually` waits for a broken stream.
-  testTimeout: 180_000,
+  // The Firestore emulator can hold a lock for 30 seconds.
+  testTimeout: 60_000,
   // Server tests mostly wait for the emulator, so even two cores take two workers.
   maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
@@ -52,6 +52,7 @@ module.exports = {
       ...inNode,
       displayName: 'server',
       testRegex: serverTests,
+      resolver: '<rootDir>/jest.server.resolver.js',
       setupFilesAfterEnv: ['<rootDir>/jest.server.setup.js'],
     },
   ],

@@ -31,6 +31,7 @@ export async function soakPhone(
   const queued = new Map<string, Write>();
   const mishaps = { restarts: 0, outages: 0, lostReplies: 0 };
   let session = await openSession(services, uid);
+  let isRunning = true;
 
   const outbox = () => session.store.getState().outbox.items;
   const itemWith = (id: string) => outbox().find(item => item.id === id);
@@ -78,6 +79,7 @@ export async function soakPhone(
   }
 
   async function quit() {
+    isRunning = false;
     await session.close();
     // Firestore's unanswered writes end with the app.
     await deleteApp(services.backend.auth.app);
@@ -128,7 +130,10 @@ export async function soakPhone(
     },
 
     loseNextReplies() {
-      loseReply(network.firestore, '/documents/');
+      // Catching up saves the seconds that Firestore would wait before it tried again.
+      loseReply(network.firestore, 'documents').then(
+        () => isRunning && session.catchUp(),
+      );
       loseReply(network.functions, '/api');
     },
 
@@ -142,6 +147,7 @@ export async function soakPhone(
       services.backend = await network.signIn(uid);
       session = await openSession(services, uid);
       openScreens(session.store, uid, forget);
+      isRunning = true;
       mishaps.restarts += 1;
     },
 

@@ -1,8 +1,11 @@
 import { retry } from 'es-toolkit';
+import { SECOND } from '../../domain';
 
-/**
- * Tries a check until it passes, for what arrives through a listener or a trigger. It allows 100 seconds:
- * now and then the emulator garbles a frame, and the SDK waits up to 90 before it listens again.
- */
-export const eventually = <Result>(check: () => Result | Promise<Result>) =>
-  retry(async () => check(), { retries: 4000, delay: 25 });
+/** Tries a check for 30 seconds, for what arrives through a listener or a trigger. */
+export function eventually<Result>(check: () => Result | Promise<Result>) {
+  const end = performance.now() + 30 * SECOND;
+  return retry(async () => check(), {
+    delay: 25,
+    shouldRetry: () => performance.now() < end,
+  });
+}

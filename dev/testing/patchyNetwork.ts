@@ -21,10 +21,16 @@ async function openLine(toPort: number) {
         loss.hasBegun = true;
       }
     });
-    far.on('data', bytes =>
-      loss?.hasBegun ? loss.report() : near.write(bytes),
-    );
-    far.on('error', noop).on('close', () => near.end());
+    let isDead = false;
+    far.on('data', bytes => {
+      if (loss?.hasBegun) {
+        isDead = true;
+        loss.report();
+      } else if (!isDead) {
+        near.write(bytes);
+      }
+    });
+    far.on('error', noop).on('close', () => isDead || near.end());
     near.on('error', noop).on('close', () => {
       sockets.delete(near);
       far.destroy();
@@ -32,9 +38,13 @@ async function openLine(toPort: number) {
   }).listen(0, HOST);
   await once(relay, 'listening');
 
+  function mend() {
+    loss = undefined;
+  }
+
   function cut() {
     sockets.forEach(socket => socket.destroy());
-    loss = undefined;
+    mend();
   }
 
   return {
@@ -42,7 +52,9 @@ async function openLine(toPort: number) {
     /** From the next request that holds this text, nothing comes back. Resolves when the first reply is lost. */
     deafenAt: (cue: string) =>
       new Promise<void>(report => (loss = { cue, hasBegun: false, report })),
-    /** Drops the connections. The next ones are sound. */
+    /** The next connections are sound. Those that lost a reply stay open and silent. */
+    mend,
+    /** The same, but the phone is told that its connections have gone. */
     cut,
     close() {
       relay.close();

@@ -13,24 +13,27 @@ export function runUnattended(server: TestServer) {
   const { signal } = stopping;
 
   let deliveries = Promise.resolve();
-  for (const trigger of triggers) {
+  const deliverers = triggers.map(trigger => {
     const look = watchTrigger(server, trigger);
-    const collection = basename(dirname(trigger.document));
-    const stop = server.db.firestore
-      .collectionGroup(collection)
-      .onSnapshot(() => {
-        deliveries = deliveries.then(async () => {
-          for (const deliver of signal.aborted ? [] : await look()) {
-            await deliver();
-          }
-        });
+    function deliverChanges() {
+      deliveries = deliveries.then(async () => {
+        for (const deliver of signal.aborted ? [] : await look()) {
+          await deliver();
+        }
       });
+    }
+    const stop = server.db.firestore
+      .collectionGroup(basename(dirname(trigger.document)))
+      .onSnapshot(deliverChanges);
     signal.addEventListener('abort', stop);
-  }
+    return deliverChanges;
+  });
 
   async function keepSweeping() {
     while (!signal.aborted) {
       await delay(SWEEP_EVERY, { signal }).then(server.sweep, noop);
+      // The server's SDK speaks only gRPC, on which the emulator can leave a listener deaf.
+      deliverers.forEach(deliverChanges => deliverChanges());
     }
   }
   const sweeping = keepSweeping();

@@ -6,6 +6,7 @@ import { grantPremium } from '../../dev/testing/premium';
 import { DAY, reviewIdOf } from '../../domain';
 import { saveName } from './accounts';
 import { sendMessage } from './chat';
+import { reconnect } from './network';
 import { createPlan } from './plans';
 import { sendAnswer } from './polls';
 import { saveReview } from './reviews';
@@ -26,8 +27,8 @@ afterAll(async () => {
   await server.close();
 });
 
-/** The write is stored, its reply is lost, and the SDK sends it again by itself. */
-async function withReplyLost(send, ref, { meanwhile, cue = ref.path } = {}) {
+/** The write is stored, its reply is lost, and the SDK sends it again on its next connection. */
+async function withReplyLost(send, ref, { meanwhile, cue = ref.id } = {}) {
   // The SDK sends nothing on a stream until it has heard back on it.
   await saveName(backend, maya.uid, 'Maya');
   network.firestore.deafenAt(cue);
@@ -35,6 +36,7 @@ async function withReplyLost(send, ref, { meanwhile, cue = ref.path } = {}) {
   await eventually(async () => expect((await ref.get()).exists).toBe(true));
   await meanwhile?.();
   network.firestore.cut();
+  reconnect(backend);
   return sending;
 }
 

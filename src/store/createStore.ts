@@ -12,6 +12,7 @@ import { parts } from './parts';
 import { serverApi } from './server/serverApi';
 import { sessionOpened } from './session';
 import { keptReducer, storageKey } from './statePart';
+import { createWatchdog, type Watchdog } from './watchdog';
 
 export type RootState = {
   [Name in keyof typeof parts]: ReturnType<(typeof parts)[Name]['reducer']>;
@@ -20,7 +21,7 @@ export type RootState = {
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   RootState,
-  Services & { feeds: FeedHub },
+  Services & { feeds: FeedHub; watchdog: Watchdog },
   UnknownAction
 >;
 
@@ -39,19 +40,23 @@ export function createStore(services: Services, userId: string | null) {
   const feeds: FeedHub = createFeedHub(services.backend, action =>
     store.dispatch(action),
   );
+  const watchdog: Watchdog = createWatchdog(
+    services.backend,
+    () => store.getState().session.isOnline,
+  );
   const store = configureStore({
     reducer,
     devTools: false,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { ...services, feeds } },
+        thunk: { extraArgument: { ...services, feeds, watchdog } },
         // Both checks walk the whole state at every action, and redux-persist's actions fail the first.
         serializableCheck: false,
         immutableCheck: false,
       }).concat(serverApi.middleware),
   });
   store.dispatch(sessionOpened(userId));
-  return { store, feeds };
+  return { store, feeds, watchdog };
 }
 
 export type AppStore = ReturnType<typeof createStore>['store'];

@@ -14,7 +14,7 @@ import { storageKey } from './statePart';
  */
 export async function openSession(services: Services, userId: string | null) {
   const { backend, connection, storage } = services;
-  const { store, feeds } = createStore(services, userId);
+  const { store, feeds, watchdog } = createStore(services, userId);
   const persistor = await new Promise<Persistor>(resolve => {
     const opening: Persistor = persistStore(store, null, () =>
       resolve(opening),
@@ -46,7 +46,8 @@ export async function openSession(services: Services, userId: string | null) {
       }
     }),
     onTokenChange(backend, feeds.retryFailed),
-    startCourier(store, backend),
+    startCourier(store, backend, watchdog),
+    watchdog.stop,
     feeds.close,
   ];
 
