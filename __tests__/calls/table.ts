@@ -33,6 +33,7 @@ export const tableFor = (
   registerDevice: ['account', { ...device, model: 'iPhone', platform: 'ios' }],
   forgetDevice: ['account', device],
   createGroup: ['account', { groupId: 'new', name: 'Crew', type: 'custom' }],
+  previewInvite: ['account', { code: 'K7M4QX' }],
   joinGroup: ['account', { code: 'K7M4QX' }],
   leaveGroup: ['account', group],
   findAddress: ['account', { text: 'Market Street' }],
@@ -99,6 +100,7 @@ export const tableFor = (
   setDatePlace: ['member', { ...plan, day: '2030-01-31', placeId: 'a' }],
   deletePlan: ['member', plan],
 
+  renameGroup: ['owner', { ...group, name: 'Club' }],
   renewInvite: ['owner', group],
   removeMember: ['owner', { ...group, memberId: 'someone' }],
   deleteGroup: ['owner', group],
