@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { compact } from 'es-toolkit';
 import ts from 'typescript';
 import type { Feed } from '../../src/api/feeds';
 
@@ -82,12 +83,13 @@ export const appQueries = (): QueryShape[] =>
         everywhere = false,
         where = [],
         orderBy,
+        gone,
       } = describe('a', 'b', 'c');
       return {
         origin,
         collection: basename(path),
         everywhere,
         where: where.map(([field, operator]) => [field, operator]),
-        orderBy: orderBy ? [orderBy] : [],
+        orderBy: compact([gone && ['updatedAt', 'asc'], orderBy]),
       };
     });

@@ -5,6 +5,7 @@ export const myGroupsFeed = (userId: string) =>
   listFeed(collections.groups(), {
     where: [['memberIds', 'array-contains', userId]],
     keep: true,
+    gone: { ...collections.users(), id: userId, field: 'formerGroupIds' },
   });
 
 export const groupFeed = (groupId: string) =>

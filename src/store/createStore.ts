@@ -37,8 +37,10 @@ export function createStore(services: Services, userId: string | null) {
       : part.reducer,
   ) as ReducersMapObject<RootState>;
 
-  const feeds: FeedHub = createFeedHub(services.backend, action =>
-    store.dispatch(action),
+  const feeds: FeedHub = createFeedHub(
+    services.backend,
+    action => store.dispatch(action),
+    key => store.getState().keptFeeds.copies[key]?.data,
   );
   const watchdog: Watchdog = createWatchdog(
     services.backend,

@@ -1,6 +1,7 @@
 import { authState } from '../auth/state';
 import { chatState } from '../chat/state';
 import { glanceState } from '../glance/state';
+import { rekeyMyGroups } from '../groups/rekeyMyGroups';
 import { momentState } from '../moments/state';
 import { notificationState } from '../notifications/state';
 import { placeState } from '../places/state';
@@ -24,6 +25,7 @@ export const parts = {
   keptFeeds: statePart(keptFeedsSlice, {
     per: 'account',
     schema: keptFeedsSchema,
+    migrations: [rekeyMyGroups],
     throttle: 250,
   }),
   outbox: statePart(outboxSlice, { per: 'account', schema: outboxSchema }),

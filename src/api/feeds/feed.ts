@@ -7,6 +7,9 @@ interface FeedOptions {
   keep?: boolean;
 }
 
+/** A record's field that holds ids. */
+export type IdsIn = { path: string; id: string; field: string };
+
 export interface ListOptions<
   Field extends string = string,
 > extends FeedOptions {
@@ -20,6 +23,8 @@ export interface ListOptions<
   everywhere?: boolean;
   /** Leave out this phone's writes until the server has taken them. */
   confirmedOnly?: boolean;
+  /** Where the ids that have left this list are. Given that, a kept list reads only records whose `updatedAt` is after its copy's. */
+  gone?: IdsIn;
 }
 
 /** A description of something to listen to. Equal descriptions share one listener. */

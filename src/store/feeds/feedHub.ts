@@ -21,7 +21,11 @@ interface Channel {
 }
 
 /** Holds one Firestore listener for each feed that something is watching, and reports to the store. */
-export function createFeedHub(backend: Backend, dispatch: Dispatch) {
+export function createFeedHub(
+  backend: Backend,
+  dispatch: Dispatch,
+  copyOf: (key: string) => unknown,
+) {
   const channels = new Map<string, Channel>();
 
   function open(key: string, channel: Channel) {
@@ -48,7 +52,12 @@ export function createFeedHub(backend: Backend, dispatch: Dispatch) {
       () => fail(problemFor('unreachable')),
       PATIENCE,
     );
-    channel.listener = listenTo(backend, feedFrom(key), { deliver, fail });
+    channel.listener = listenTo(
+      backend,
+      feedFrom(key),
+      { deliver, fail },
+      copyOf(key),
+    );
   }
 
   function stop(key: string, channel: Channel) {
