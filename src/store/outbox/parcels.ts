@@ -6,6 +6,7 @@ import {
   idSchema,
   voteKeySchema,
 } from '../../../domain';
+import { answerParcelSchema, deliverAnswer } from '../../api/answers';
 import { sendBallot } from '../../api/ballots';
 import { sendMessage } from '../../api/chat';
 import { sendFavourite } from '../../api/favourites';
@@ -28,6 +29,7 @@ export const parcelSchema = z.discriminatedUnion('kind', [
   }),
   messageParcelSchema,
   favouriteChangeSchema.extend({ kind: z.literal('favourite') }),
+  ...answerParcelSchema.options,
 ]);
 
 export type Parcel = z.infer<typeof parcelSchema>;
@@ -45,5 +47,8 @@ export function deliver(
       return sendMessage(backend, userId, parcel);
     case 'favourite':
       return sendFavourite(backend, userId, parcel);
+    case 'rsvp':
+    case 'pollAnswer':
+      return deliverAnswer(backend, userId, parcel);
   }
 }
