@@ -14,6 +14,7 @@ import type { Routes } from '../types/navigation';
 import { visitScreens } from '../visits/routes';
 import { voteScreens } from '../votes/routes';
 import { newVoteScreens } from '../votes/start/routes';
+import { guardScreen } from './guardScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -36,7 +37,10 @@ const screens = {
 
 export function SignedInNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(screens).map(([name, { component, options }]) => (
         <Stack.Screen

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { View as AnimatableView } from 'react-native-animatable';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Icon, Text, type IconName } from '../components';
-import { makeStyles, spacing } from '../theme';
+import { Icon, Text, Touchable, type IconName } from '../components';
+import { durations, makeStyles, spacing } from '../theme';
 import type { TabRoutes } from '../types/navigation';
 
 const tabs: Record<
@@ -30,17 +30,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isActive = index === state.index;
         const tone = isActive ? 'action' : 'hint';
         return (
-          <Pressable
+          <Touchable
             key={route.key}
             role="tab"
-            aria-label={label}
+            label={label}
             aria-selected={isActive}
             onPress={() => navigation.navigate(route.name)}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            style={styles.tab}
           >
             <AnimatableView
               animation={isActive && !isMotionReduced ? 'bounceIn' : undefined}
-              duration={500}
+              duration={durations.entrance}
             >
               <Icon name={isActive ? activeIcon : icon} size={24} tone={tone} />
             </AnimatableView>
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {label}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>
@@ -69,8 +69,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     flex: 1,
     minHeight: 56,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xxs,
   },
-  pressed: { opacity: 0.7 },
 }));

@@ -10,6 +10,7 @@ import ForYouScreen from '../picks/screens/ForYouScreen';
 import ProfileScreen from '../settings/screens/ProfileScreen';
 import type { TabRoutes } from '../types/navigation';
 import { useRefusedBallotNews } from '../votes/useRefusedBallotNews';
+import { guardScreen } from './guardScreen';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -23,7 +24,11 @@ export function TabNavigator() {
   useNotifications();
 
   return (
-    <Tabs.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      screenLayout={guardScreen}
+      tabBar={drawTabBar}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Saved" component={SavedScreen} />
       <Tabs.Screen name="ForYou" component={ForYouScreen} />

@@ -15,6 +15,8 @@ export type Face = {
   dimmed?: boolean;
 };
 
+type Props = Face & { size?: number; overGradient?: boolean };
+
 /** A person's photo, or their initial on a colour that stays theirs; silent, so name them beside it. */
 export function Avatar({
   id,
@@ -23,9 +25,11 @@ export function Avatar({
   among,
   dimmed,
   size = 40,
-}: Face & { size?: number }) {
+  overGradient,
+}: Props) {
   const { colors } = useTheme();
-  const backgroundColor = dimmed ? colors.track : avatarColorOf(id, among);
+  const ground = overGradient ? colors.overGradient : avatarColorOf(id, among);
+  const backgroundColor = dimmed ? colors.track : ground;
   return (
     <View
       aria-hidden
