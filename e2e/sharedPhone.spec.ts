@@ -7,7 +7,7 @@ import {
 import { enterVote, GROUP_NAME, topCard, voteAmong } from './steps/voting';
 import { expect, test } from './support';
 
-test('a second person on the same phone sees and sends nothing of the first’s', async ({
+test('a second person on the same phone sees and sends nothing of the first’s @stack', async ({
   server,
   openPhone,
 }) => {
