@@ -1,14 +1,17 @@
 import { countBy, isEqual, sumBy, xor } from 'es-toolkit';
-import { hasOpened, plannedDinnerId, type Group } from '../../domain';
+import { hasOpened } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
 import type { Server } from '../../functions/core/server';
+import { auditPlaces } from './auditPlaces';
+import { auditPlans } from './auditPlans';
 import { auditVotes } from './auditVotes';
 import { broken } from './broken';
-import type { World } from './world';
+import type { Circle, World } from './world';
 
-type GroupAudit = (server: Server, group: Group) => Promise<string[]>;
+type GroupAudit = (server: Server, group: Circle) => Promise<string[]>;
 
-const auditMembers: GroupAudit = async ({ db }, { id, memberIds }) => {
+const auditMembers: GroupAudit = async ({ db }, { id, ownerId, memberIds }) => {
+  const users = recordsOf(await db.users().get());
   const stored = (await db.groups().doc(id).get()).data();
   const votes = recordsOf(await db.votes(id).get());
   const hasThem = (ids: string[] = []) =>
@@ -16,6 +19,13 @@ const auditMembers: GroupAudit = async ({ db }, { id, memberIds }) => {
   return broken(`Group ${id}`, {
     'has those who joined and did not leave': hasThem(stored?.memberIds),
     'has a name for each of them': hasThem(Object.keys(stored?.members ?? {})),
+    'calls them what they call themselves': users
+      .filter(user => memberIds.includes(user.id))
+      .every(
+        user => stored?.members[user.id]?.displayName === user.displayName,
+      ),
+    'is owned by whoever it was last handed to':
+      !stored || stored.ownerId === ownerId,
     'lets just them vote': votes.every(
       vote => vote.status !== 'open' || hasThem(vote.memberIds),
     ),
@@ -76,19 +86,6 @@ const auditPolls: GroupAudit = async ({ db, now }, { id: groupId }) => {
   return (await Promise.all(faults)).flat();
 };
 
-const auditRsvps: GroupAudit = async ({ db }, { id, memberIds }) => {
-  const dinners = recordsOf(await db.dinners(id).get());
-  return recordsOf(await db.rsvps(id).get())
-    .filter(({ userId }) => memberIds.includes(userId))
-    .flatMap(({ userId, answer, ...date }) => {
-      const dinnerId = plannedDinnerId(date);
-      const dinner = dinners.find(each => each.id === dinnerId);
-      return broken(`Dinner ${dinnerId}`, {
-        [`has the RSVP of ${userId}`]: dinner?.rsvps[userId] === answer,
-      });
-    });
-};
-
 const auditChat: GroupAudit = async ({ db }, { id }) => {
   const [messages, votes, polls, splits, plans] = await Promise.all([
     db.messages(id).get().then(recordsOf),
@@ -114,9 +111,12 @@ const auditChat: GroupAudit = async ({ db }, { id }) => {
     'tells of each vote once': votes.every(
       vote => told('voteStarted', vote) === Number(hasOpened(vote)),
     ),
-    'tells of each close, and of a draw after it': votes.every(vote => {
+    'tells of each close, draw and switch': votes.every(vote => {
       const moments = [vote.result?.closedAt, vote.draw?.drawnAt];
-      return told('winner', vote) === new Set(moments.filter(Boolean)).size;
+      return (
+        told('winner', vote) ===
+        new Set(moments.filter(Boolean)).size + vote.passedOver.length
+      );
     }),
   });
 };
@@ -125,7 +125,7 @@ const ofEachGroup = [
   auditMembers,
   auditSplits,
   auditPolls,
-  auditRsvps,
+  auditPlans,
   auditChat,
 ];
 
@@ -134,7 +134,10 @@ export async function audit({ server, ledger, groups }: World) {
   const faults = await Promise.all([
     ledger.faults(server),
     auditVotes(server),
-    ...groups.flatMap(group => ofEachGroup.map(check => check(server, group))),
+    auditPlaces(server),
+    ...groups
+      .filter(({ memberIds }) => memberIds.length > 0)
+      .flatMap(group => ofEachGroup.map(check => check(server, group))),
   ]);
   return faults.flat();
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
-import { noop, xor } from 'es-toolkit';
+import { isEqual, noop, xor, xorWith } from 'es-toolkit';
+import type { Group } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
 import { CHAT_PAGE_SIZE, messagesFeed } from '../../src/api/chat';
 import { myGroupsFeed } from '../../src/api/groups';
@@ -12,11 +13,15 @@ type Records = { id: string }[];
 
 const idsOf = (records: Records) => records.map(({ id }) => id);
 
-const areSame = (shown: Records = [], stored: Records) =>
-  xor(idsOf(shown), idsOf(stored)).length === 0;
+const areSame = (shown: Records = [], due: Records) =>
+  xor(idsOf(shown), idsOf(due)).length === 0;
+
+/** The two SDKs round a stamp differently. */
+const unstamped = (group: Group) => ({ ...group, updatedAt: 0 });
 
 /** With no prompting, each phone comes to show what the server holds, and nothing of a group that it left. */
 export async function auditPhones({ server: { db }, phones, groups }: World) {
+  const stored = recordsOf(await db.groups().get());
   const votes = recordsOf(await db.all('votes').get());
   const messages = recordsOf(await db.all('messages').get()).sort(
     (a, b) => b.createdAt - a.createdAt,
@@ -33,6 +38,12 @@ export async function auditPhones({ server: { db }, phones, groups }: World) {
           .slice(0, CHAT_PAGE_SIZE);
       return broken(`The phone of ${uid}`, {
         'shows its groups': areSame(sees(myGroupsFeed(uid)), mine),
+        'shows them as they now are':
+          xorWith(
+            (sees(myGroupsFeed(uid)) ?? []).map(unstamped),
+            stored.filter(({ id }) => isMine({ groupId: id })).map(unstamped),
+            isEqual,
+          ).length === 0,
         'shows their open votes': areSame(
           sees(myOpenVotesFeed(uid)),
           votes.filter(vote => vote.status === 'open' && isMine(vote)),

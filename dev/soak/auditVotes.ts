@@ -21,7 +21,14 @@ function recount({ placeIds, mode }: Vote, ballots: Ballot[]) {
 }
 
 async function auditVote({ db }: Server, vote: Vote) {
-  const { id: voteId, groupId, memberIds, result, winnerPlaceId } = vote;
+  const {
+    id: voteId,
+    groupId,
+    memberIds,
+    result,
+    winnerPlaceId,
+    passedOver,
+  } = vote;
   const ballots = recordsOf(await db.ballots({ groupId, voteId }).get());
   const voterIds = ballots.map(({ userId }) => userId);
   const haveAllVoted = isSubset(voterIds, memberIds);
@@ -44,12 +51,21 @@ async function auditVote({ db }: Server, vote: Vote) {
       new Map(result.standings.map(({ placeId, score }) => [placeId, score])),
       scores,
     ),
-    'is won by a top score':
-      scores.get(String(winnerPlaceId)) === Math.max(...scores.values()),
+    'is won by the top score of those with a table':
+      scores.get(String(winnerPlaceId)) ===
+      Math.max(
+        ...[...scores].flatMap(([id, score]) =>
+          passedOver.includes(id) ? [] : score,
+        ),
+      ),
+    'passes a place over once':
+      new Set([...passedOver, winnerPlaceId]).size === passedOver.length + 1,
     'waits for everyone': result.closedBy !== 'everyone' || haveAllVoted,
     'seats its dinner':
       dinner !== undefined &&
-      (dinner.voteId !== voteId || dinner.placeId === winnerPlaceId),
+      (dinner.voteId !== voteId ||
+        dinner.isSkipped ||
+        dinner.placeId === winnerPlaceId),
   });
 }
 

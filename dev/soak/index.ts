@@ -1,13 +1,15 @@
 import assert from 'node:assert';
-import { delay, pull, range, sumBy, uniq } from 'es-toolkit';
+import { delay, difference, pull, range, sumBy, uniq } from 'es-toolkit';
 import { HOUR } from '../../domain';
 import { recordsOf } from '../../functions/core/database';
 import { diceFor } from '../google/towns/dice';
 import { eventually, type TestServer } from '../testing';
 import { audit } from './audit';
 import { auditPhones } from './auditPhones';
+import { auditRemains } from './auditRemains';
 import { lateTriggers } from './lateTriggers';
 import { takeTurn } from './moves';
+import type { SoakPhone } from './soakPhone';
 import { openWorld, type World } from './world';
 
 interface SoakOptions {
@@ -26,17 +28,17 @@ const BREATH = 20;
 
 async function play(world: World, { seed, turns, within }: SoakOptions) {
   const end = Date.now() + within;
-  const idle = [...world.phones];
+  const busy: SoakPhone[] = [];
   let taken = 0;
   await Promise.all(
     range(TURNS_AT_ONCE).map(async () => {
       while (taken < turns && Date.now() < end) {
         const dice = diceFor(`${seed}/${taken++}`);
-        const phone = dice.pick(idle);
-        pull(idle, [phone]);
+        const phone = dice.pick(difference(world.phones, busy));
+        busy.push(phone);
         await takeTurn({ ...world, phone, dice });
         await delay(BREATH);
-        idle.push(phone);
+        pull(busy, [phone]);
       }
     }),
   );
@@ -71,11 +73,11 @@ async function soakIn(world: World, options: SoakOptions) {
   await triggers.deliverAll();
   faults.push(...(await audit(world)), ...(await auditPhones(world)));
 
-  // Whatever is still open meets its deadline.
+  // Whatever is still open meets its deadline, and deletions get their second pass.
   server.clock.advance(HOUR);
   await server.sweep();
   await triggers.deliverAll();
-  faults.push(...(await audit(world)));
+  faults.push(...(await audit(world)), ...(await auditRemains(world)));
 
   const votes = recordsOf(await server.db.all('votes').get());
   return {
@@ -89,6 +91,13 @@ async function soakIn(world: World, options: SoakOptions) {
       triggers: triggers.delivered(),
       closedVotes: votes.filter(({ result }) => result).length,
       countedBallots: sumBy(votes, ({ result }) => result?.ballotCount ?? 0),
+      switches: sumBy(votes, ({ passedOver }) => passedOver.length),
+      countedAnswers: (await server.db.countedAnswers().get()).size,
+      curtailedPlans: world.curtailedPlanIds.size,
+      deletedGroups: world.groups.filter(
+        ({ memberIds }) => memberIds.length === 0,
+      ).length,
+      deletedAccounts: world.deletedUserIds.length,
       splits: (await server.db.all('splits').get()).size,
     },
   };

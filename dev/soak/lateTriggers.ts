@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, retry } from 'es-toolkit';
 import type { Server } from '../../functions/core/server';
 import { triggers } from '../../functions/features';
 import type { Dice } from '../google/towns/dice';
@@ -17,7 +17,8 @@ export function lateTriggers(server: Server, dice: Dice) {
     const [due, later] = partition(waiting, () => dice.chance(share));
     backlog = later;
     for (const run of due) {
-      await run();
+      // Firestore delivers a trigger again when it throws.
+      await retry(run, 1);
       delivered += 1;
     }
     return waiting.length;

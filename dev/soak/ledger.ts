@@ -18,6 +18,7 @@ export const writeTo = (
 /** What each document may hold at the end, going by what the phones were told. */
 export function createLedger() {
   const entries = new Map<string, { due: Content[]; excused: Content[] }>();
+  const losses: ((path: string) => boolean)[] = [];
   const counts = { acknowledged: 0, refused: 0, unanswered: 0 };
 
   function entryAt(path: string) {
@@ -44,6 +45,11 @@ export function createLedger() {
       entryAt(path).excused.push(content);
     },
 
+    /** For what may rightly be deleted along with something else. It is asked at the end. */
+    mayGo(isAmong: (path: string) => boolean) {
+      losses.push(isAmong);
+    },
+
     async faults({ db }: Server) {
       const stored = await db.firestore.getAll(
         ...[...entries.keys()].map(path => db.firestore.doc(path)),
@@ -54,7 +60,9 @@ export function createLedger() {
         const isRight = [...due, ...excused].some(content =>
           content ? isEqual({ ...fields, ...content }, fields) : !fields,
         );
-        return isRight
+        const isRightlyGone =
+          !fields && losses.some(isAmong => isAmong(doc.ref.path));
+        return isRight || isRightlyGone
           ? []
           : `${doc.ref.path} holds ${JSON.stringify(fields)}, and should match one of ${JSON.stringify(due)}`;
       });

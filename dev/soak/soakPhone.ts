@@ -11,12 +11,19 @@ import { selectFeed } from '../../src/store/feeds/useFeed';
 import { openSession } from '../../src/store/openSession';
 import { act } from '../../src/store/server/serverApi';
 import { headlessPhone, type TestServer } from '../testing';
+import { firstOf } from '../testing/firstOf';
 import { patchyNetwork } from '../testing/patchyNetwork';
 import type { Ledger, Write } from './ledger';
 import { openScreens } from './openScreens';
 
 /** Long enough for the server to finish what it was asked. */
 const DEAF_FOR = 60;
+
+/** Someone who has been shut out cannot learn whether an earlier try got through. */
+const answerIn = ({ reason }: Problem) =>
+  ['notAllowed', 'notMember', 'signedOut'].includes(reason)
+    ? 'unanswered'
+    : 'refused';
 
 /** The app's own store, outbox and api, with every answer that they get noted in the ledger. */
 export async function soakPhone(
@@ -25,9 +32,7 @@ export async function soakPhone(
   uid: string,
 ) {
   const network = await patchyNetwork(server.address);
-  const { services, controls, stored } = headlessPhone(
-    await network.signIn(uid),
-  );
+  const { services, controls } = headlessPhone(await network.signIn(uid));
   const queued = new Map<string, Write>();
   const mishaps = { restarts: 0, outages: 0, lostReplies: 0 };
   let session = await openSession(services, uid);
@@ -51,9 +56,7 @@ export async function soakPhone(
       if (!item) {
         close(id, whenGone);
       } else if (item.problem) {
-        // Someone who has left cannot find out whether an earlier try got through.
-        const hasLeft = item.problem.reason === 'notAllowed';
-        close(id, hasLeft ? 'unanswered' : 'refused');
+        close(id, answerIn(item.problem));
       }
     }
   }
@@ -67,7 +70,7 @@ export async function soakPhone(
   function noteAnswer(problem: Problem | undefined, write?: Write) {
     assert(problem?.reason !== 'badRequest', problem?.message);
     if (write) {
-      ledger.note(problem ? 'refused' : 'acknowledged', write);
+      ledger.note(problem ? answerIn(problem) : 'acknowledged', write);
     }
   }
 
@@ -89,12 +92,14 @@ export async function soakPhone(
   return {
     uid,
     mishaps,
-    stored,
     readOutbox,
     isOnline: () => !controls.isOn('offline'),
     isSending: () => outbox().some(({ problem }) => !problem),
     sees: <Data>(feed: Feed<Data>) =>
       selectFeed(session.store.getState(), feed),
+
+    opens: <Data>(feed: Feed<Data>) =>
+      firstOf(services.backend, feed).catch(() => undefined),
 
     /** `queue` puts one parcel in the outbox, and `writeOf` says what it should store. */
     post(
@@ -124,7 +129,7 @@ export async function soakPhone(
       return outcome;
     },
 
-    async request(send: (backend: Backend) => Promise<void>, write: Write) {
+    async request(send: (backend: Backend) => Promise<void>, write?: Write) {
       const sending = send(services.backend);
       noteAnswer(await sending.then(() => undefined, problemFrom), write);
     },
@@ -154,6 +159,8 @@ export async function soakPhone(
     async switchOff() {
       await quit();
       network.close();
+      readOutbox();
+      [...queued.keys()].forEach(id => close(id, 'unanswered'));
     },
   };
 }

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
-import type { Group, PlanDay } from '../../domain';
+import type { Group } from '../../domain';
 import type { Dice } from '../google/towns/dice';
 import type { TestServer } from '../testing';
-import { grantGroupPremium } from '../testing/premium';
-import { createLedger } from './ledger';
+import { grantGroupPremium, grantPremium } from '../testing/premium';
+import { createLedger, type Ledger } from './ledger';
 import { soakPhone, type SoakPhone } from './soakPhone';
 
 const PHONES = 20;
@@ -17,10 +17,22 @@ const CIRCLES = [
   range(12, PHONES),
 ];
 
+/** A group as it should be, going by what was acknowledged. A deleted one has no members. */
+export type Circle = Pick<Group, 'id' | 'ownerId' | 'memberIds'>;
+
+export async function newcomer(server: TestServer, ledger: Ledger) {
+  const person = await server.person();
+  await grantPremium(server, person);
+  return { ...person, phone: await soakPhone(server, ledger, person.uid) };
+}
+
 export async function openWorld(server: TestServer) {
   const ledger = createLedger();
-  const people = await server.people(...range(PHONES).map(n => `Diner ${n}`));
-  const groups: Group[] = [];
+  const people: Awaited<ReturnType<typeof newcomer>>[] = [];
+  while (people.length < PHONES) {
+    people.push(await newcomer(server, ledger));
+  }
+  const groups: Circle[] = [];
   for (const circle of CIRCLES) {
     const [owner, ...guests] = circle.flatMap(n => people[n] ?? []);
     if (owner) {
@@ -29,19 +41,26 @@ export async function openWorld(server: TestServer) {
       groups.push(group);
     }
   }
+  const inHand = new Set<string>();
 
   return {
     server,
     ledger,
-    /** Their `memberIds` follow each joining and leaving that was acknowledged. */
     groups,
-    phones: await Promise.all(
-      people.map(({ uid }) => soakPhone(server, ledger, uid)),
-    ),
-    /** The first date of each group's latest plan. */
-    dates: new Map<string, PlanDay>(),
+    phones: people.map(({ phone }) => phone),
+    deletedUserIds: [] as string[],
+    /** Plans that have lost a date, and any vote for it. */
+    curtailedPlanIds: new Set<string>(),
     ballotPaths: new Set<string>(),
-    sharesBeingMarked: new Set<string>(),
+
+    /** Of two changes at once either may stand, and the books could not say which, so the second is left out. */
+    async oneAtATime(things: string[], change: () => Promise<unknown>) {
+      if (!things.some(thing => inHand.has(thing))) {
+        things.forEach(thing => inHand.add(thing));
+        await change();
+        things.forEach(thing => inHand.delete(thing));
+      }
+    },
   };
 }
 
@@ -51,6 +70,3 @@ export interface Turn extends World {
   phone: SoakPhone;
   dice: Dice;
 }
-
-/** Gives all that a person could do of one kind, going by what their phone shows. */
-export type Move = (turn: Turn) => (() => unknown)[];

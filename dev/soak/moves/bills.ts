@@ -2,7 +2,10 @@ import { collections } from '../../../domain';
 import { markOwnShare, myOpenSplitsFeed } from '../../../src/api/bills';
 import { freshId } from '../../testing';
 import { writeTo } from '../ledger';
-import { myGroups, onEach } from './groups';
+import type { Turn } from '../world';
+import { myGroups, onEach } from './move';
+
+const openBills = ({ phone }: Turn) => phone.sees(myOpenSplitsFeed(phone.uid));
 
 export const split = onEach(
   myGroups,
@@ -34,22 +37,35 @@ export const split = onEach(
 );
 
 export const markPaid = onEach(
-  ({ phone }) => phone.sees(myOpenSplitsFeed(phone.uid)),
-  async ({ phone, dice, sharesBeingMarked }, bill) => {
+  openBills,
+  ({ phone, dice, oneAtATime }, bill) => {
     const isPayee = bill.creatorId === phone.uid;
     const key = { groupId: bill.groupId, splitId: bill.id };
     const userId = isPayee ? dice.pick(bill.debtorIds) : phone.uid;
     const paid = dice.chance(0.7);
     const mark = { ...key, userId, paid };
     const write = writeTo(collections.payments(key), userId, { paid });
-    // Of two marks at once either may stand, and the ledger could not say which.
-    if (sharesBeingMarked.has(write.path)) {
-      return;
+    return oneAtATime([write.path], () =>
+      isPayee
+        ? phone.call('markShare', mark, write)
+        : phone.request(backend => markOwnShare(backend, mark), write),
+    );
+  },
+);
+
+export const deleteSplit = onEach(
+  openBills,
+  async ({ phone, ledger }, { groupId, id: splitId }) => {
+    const { problem } = await phone.call('deleteSplit', { groupId, splitId });
+    // Its creator may hear that it was made only after this.
+    if (problem?.reason !== 'splitNotYours') {
+      ledger.mayGo(path => path.includes(splitId));
     }
-    sharesBeingMarked.add(write.path);
-    await (isPayee
-      ? phone.call('markShare', mark, write)
-      : phone.request(backend => markOwnShare(backend, mark), write));
-    sharesBeingMarked.delete(write.path);
+    if (!problem) {
+      ledger.note(
+        'acknowledged',
+        writeTo(collections.splits(groupId), splitId, null),
+      );
+    }
   },
 );

@@ -1,68 +1,117 @@
-import { union, without } from 'es-toolkit';
-import { collections, type Group } from '../../../domain';
-import { myGroupsFeed } from '../../../src/api/groups';
-import { queueMessage } from '../../../src/chat/composer/queueMessage';
-import { favouriteChanged } from '../../../src/favourites/changes';
+import { pull, union, without } from 'es-toolkit';
+import { collections } from '../../../domain';
+import { saveName } from '../../../src/api/accounts';
 import { freshId } from '../../testing';
 import { writeTo } from '../ledger';
-import type { Move, Turn } from '../world';
+import { newcomer, type Circle, type Turn } from '../world';
+import { atAnyTime, onEach } from './move';
 
-/** A move that can be made on each of the things that `find` gives. */
-export const onEach =
-  <Item>(
-    find: (turn: Turn) => Item[] | undefined,
-    play: (turn: Turn, item: Item) => unknown,
-  ): Move =>
-  turn =>
-    (find(turn) ?? []).map(item => () => play(turn, item));
+const joined = ({ groups, phone }: Turn) =>
+  groups.filter(({ memberIds }) => memberIds.includes(phone.uid));
 
-export const myGroups = ({ phone }: Turn): Group[] =>
-  phone.sees(myGroupsFeed(phone.uid)) ?? [];
+const owned = (turn: Turn) =>
+  joined(turn).filter(({ ownerId }) => ownerId === turn.phone.uid);
 
-export const join = onEach(
-  ({ groups, phone }) =>
-    groups.filter(({ memberIds }) => !memberIds.includes(phone.uid)),
-  async ({ phone }, group) => {
-    const { reply } = await phone.call('joinGroup', { code: group.inviteCode });
-    if (reply) {
-      group.memberIds = union(group.memberIds, [phone.uid]);
-    }
-  },
-);
+const others = (turn: Turn) =>
+  without(turn.groups, ...joined(turn)).filter(
+    ({ memberIds }) => memberIds.length > 0,
+  );
 
-export const leave = onEach(
-  ({ groups, phone: { uid } }) =>
-    groups.filter(
-      ({ memberIds, ownerId }) => memberIds.includes(uid) && ownerId !== uid,
-    ),
-  async ({ phone, ledger, ballotPaths }, group) => {
-    const { problem } = await phone.call('leaveGroup', { groupId: group.id });
-    if (!problem) {
-      group.memberIds = without(group.memberIds, phone.uid);
-      [...ballotPaths]
-        .filter(path => path.includes(group.id) && path.endsWith(phone.uid))
-        .forEach(path => ledger.excuse({ path, content: null }));
-    }
-  },
-);
+const onMembersOf = (
+  find: (turn: Turn) => Circle[],
+  change: (turn: Turn, group: Circle) => Promise<void>,
+) =>
+  onEach(find, (turn, group) =>
+    turn.oneAtATime([group.id], () => change(turn, group)),
+  );
 
-export const say = onEach(myGroups, ({ phone }, { id: groupId }) => {
-  const body = `Message ${freshId()}`;
-  phone.post(
-    dispatch => dispatch(queueMessage(groupId, body)),
-    id =>
-      writeTo(collections.messages(groupId), id, { body, senderId: phone.uid }),
+/** With no successor named, the longest-standing member takes over. */
+function noteLeaving(
+  { ledger, ballotPaths }: Turn,
+  group: Circle,
+  uid: string,
+  successorId?: string,
+) {
+  group.memberIds = without(group.memberIds, uid);
+  const [eldest] = group.memberIds;
+  if (!eldest) {
+    ledger.mayGo(path => path.includes(group.id) && !path.includes('/visits/'));
+  } else if (group.ownerId === uid) {
+    group.ownerId = successorId ?? eldest;
+  }
+  const ballots = [...ballotPaths].filter(
+    path => path.includes(group.id) && path.endsWith(uid),
+  );
+  ledger.mayGo(path => ballots.includes(path));
+}
+
+export const createGroup = atAnyTime(({ phone, groups }) => {
+  const id = freshId();
+  return phone
+    .call('createGroup', { groupId: id, type: 'custom' })
+    .then(() =>
+      groups.push({ id, ownerId: phone.uid, memberIds: [phone.uid] }),
+    );
+});
+
+export const join = onMembersOf(others, async ({ phone, server }, group) => {
+  const invite = (await server.db.groups().doc(group.id).get()).data();
+  const code = invite?.inviteCode ?? '';
+  if ((await phone.call('joinGroup', { code })).reply) {
+    group.memberIds = union(group.memberIds, [phone.uid]);
+  }
+});
+
+export const leave = onMembersOf(joined, async (turn, group) => {
+  const { phone, dice } = turn;
+  const [successorId] = dice.shuffle(without(group.memberIds, phone.uid));
+  const request = { groupId: group.id, successorId };
+  if (!(await phone.call('leaveGroup', request)).problem) {
+    noteLeaving(turn, group, phone.uid, successorId);
+  }
+});
+
+export const removeMember = onMembersOf(owned, async (turn, group) => {
+  const memberId = turn.dice.pick(group.memberIds);
+  const request = { groupId: group.id, memberId };
+  if (!(await turn.phone.call('removeMember', request)).problem) {
+    noteLeaving(turn, group, memberId);
+  }
+});
+
+export const deleteGroup = onMembersOf(owned, async (turn, group) => {
+  if (!(await turn.phone.call('deleteGroup', { groupId: group.id })).problem) {
+    group.memberIds.forEach(uid => noteLeaving(turn, group, uid));
+  }
+});
+
+/** A name holds its owner's id, by which the audit finds any copy that outlives the account. */
+export const rename = atAnyTime(({ phone }) => {
+  const displayName = `${phone.uid} ${freshId().slice(0, 8)}`;
+  return phone.request(
+    backend => saveName(backend, phone.uid, displayName),
+    writeTo(collections.users(), phone.uid, { displayName }),
   );
 });
 
-export const favour = onEach(
-  () => ['cafe', 'diner', 'tavern'],
-  ({ phone, dice }, placeId) => {
-    const addedAt = dice.chance(0.6) ? Date.now() : null;
-    const content = addedAt ? { addedAt } : null;
-    phone.post(
-      dispatch => dispatch(favouriteChanged({ placeId, addedAt })),
-      () => writeTo(collections.favourites(phone.uid), placeId, content),
-    );
-  },
-);
+/** Someone new takes their place among the twenty. */
+export const deleteAccount = atAnyTime(turn => {
+  const { phone, phones, server, ledger } = turn;
+  const groups = joined(turn);
+  return turn.oneAtATime(
+    groups.map(({ id }) => id),
+    async () => {
+      // A second try finds them signed out by the first.
+      const { problem } = await phone.call('deleteAccount', {});
+      if (!problem || problem.reason === 'signedOut') {
+        await phone.switchOff();
+        groups.forEach(group => noteLeaving(turn, group, phone.uid));
+        ledger.mayGo(
+          path => path.includes(phone.uid) && !/ballots|payments/.test(path),
+        );
+        turn.deletedUserIds.push(phone.uid);
+        pull(phones, [phone]).push((await newcomer(server, ledger)).phone);
+      }
+    },
+  );
+});

@@ -1,90 +1,115 @@
 import {
   collections,
   DAY,
+  MINUTE,
   planDayAt,
   rsvpIdOf,
   type Plan,
   type Rsvp,
 } from '../../../domain';
-import { messagesFeed } from '../../../src/api/chat';
-import { createPlan, sendRsvp } from '../../../src/api/plans';
-import { sendAnswer } from '../../../src/api/polls';
+import {
+  createPlan,
+  editPlan,
+  plansFeed,
+  sendRsvp,
+  setSkipped,
+} from '../../../src/api/plans';
 import { freshId } from '../../testing';
 import { writeTo } from '../ledger';
 import type { Turn } from '../world';
-import { myGroups, onEach } from './groups';
+import { fromList, inMyGroups, myGroups, onEach } from './move';
+import { places } from './places';
 
-export const plan = onEach(
-  myGroups,
-  async ({ phone, dates }, { id: groupId }) => {
-    const made = {
-      id: freshId(),
-      groupId,
-      authorId: phone.uid,
-      title: 'Supper club',
-      startsAt: Date.now() + 2 * DAY,
-      timeZone: 'UTC',
-      repeat: 'weekly',
-      placeId: null,
-    } satisfies Partial<Plan>;
-    await phone.request(
-      backend => createPlan(backend, made),
-      writeTo(collections.events(groupId), made.id, { authorId: phone.uid }),
-    );
-    const day = planDayAt(made, made.startsAt);
-    dates.set(groupId, { eventId: made.id, day });
-  },
-);
+/** Time enough for a vote, near enough to set off for, and begun by the last audit. */
+const SOON = 50 * MINUTE;
 
-export const rsvp = onEach(
-  turn =>
-    myGroups(turn).flatMap(({ id: groupId }) => {
-      const date = turn.dates.get(groupId);
-      return date ? [{ groupId, date }] : [];
-    }),
-  ({ phone, dice }, { groupId, date }) => {
-    const said: Rsvp = {
-      ...date,
-      userId: phone.uid,
-      answer: dice.pick(['going', 'maybe', 'notGoing']),
-    };
-    return phone.request(
-      backend => sendRsvp(backend, groupId, said),
-      writeTo(collections.rsvps(groupId), rsvpIdOf(said), said),
-    );
-  },
-);
+export const myPlans = inMyGroups(plansFeed);
 
-export const ask = onEach(myGroups, ({ phone }, { id: groupId }) => {
-  const pollId = freshId();
-  const asked = { question: 'When?', options: ['Friday', 'Sunday', 'Never'] };
-  return phone.call(
-    'createPoll',
-    { ...asked, groupId, pollId, minutes: 30, followUp: 'none' },
-    writeTo(collections.polls(groupId), pollId, asked),
-  );
+const isMine = ({ phone }: Turn, { authorId }: Plan) => authorId === phone.uid;
+
+export const firstDateOf = (plan: Plan) => ({
+  eventId: plan.id,
+  day: planDayAt(plan, plan.startsAt),
 });
 
-const latestPolls = (turn: Turn) =>
-  myGroups(turn).flatMap(({ id: groupId }) =>
-    (turn.phone.sees(messagesFeed(groupId)) ?? [])
-      .flatMap(({ news, senderId }) =>
-        news?.type === 'poll'
-          ? [{ key: { groupId, pollId: news.pollId }, senderId }]
-          : [],
-      )
-      .slice(0, 1),
-  );
-
-export const answerPoll = onEach(latestPolls, ({ phone, dice }, { key }) => {
-  const option = dice.pick([0, 1, 2]);
+export const makePlan = onEach(myGroups, ({ phone, dice }, { id: groupId }) => {
+  const made = {
+    id: freshId(),
+    groupId,
+    authorId: phone.uid,
+    title: freshId(),
+    startsAt: Date.now() + SOON,
+    timeZone: 'UTC',
+    repeat: 'weekly',
+    placeId: dice.pick([...places(), null]),
+  } satisfies Partial<Plan>;
   return phone.request(
-    backend => sendAnswer(backend, key, phone.uid, option),
-    writeTo(collections.answers(key), phone.uid, { option }),
+    backend => createPlan(backend, made),
+    writeTo(collections.events(groupId), made.id, { title: made.title }),
   );
 });
 
-export const closePoll = onEach(
-  turn => latestPolls(turn).filter(poll => poll.senderId === turn.phone.uid),
-  ({ phone }, { key }) => phone.call('closePoll', key),
+export const movePlan = fromList(
+  myPlans,
+  ({ phone, dice, curtailedPlanIds }, plan) => {
+    const chosen = {
+      title: freshId(),
+      startsAt: Date.now() + SOON + dice.pick([0, 0, DAY]),
+      repeat: plan.repeat,
+      placeId: dice.pick(places()),
+    };
+    if (planDayAt(plan, chosen.startsAt) !== firstDateOf(plan).day) {
+      curtailedPlanIds.add(plan.id);
+    }
+    return phone.request(
+      backend => editPlan(backend, plan, chosen),
+      writeTo(collections.events(plan.groupId), plan.id, chosen),
+    );
+  },
+  isMine,
 );
+
+export const skipDate = fromList(
+  myPlans,
+  ({ phone, curtailedPlanIds }, plan) => {
+    const { day } = firstDateOf(plan);
+    curtailedPlanIds.add(plan.id);
+    return phone.request(backend =>
+      setSkipped(backend, plan, day, !plan.skippedDays.includes(day)),
+    );
+  },
+  isMine,
+);
+
+export const deletePlan = fromList(
+  myPlans,
+  ({ phone, curtailedPlanIds }, { groupId, id }) => {
+    curtailedPlanIds.add(id);
+    return phone.call(
+      'deletePlan',
+      { groupId, eventId: id },
+      writeTo(collections.events(groupId), id, null),
+    );
+  },
+  isMine,
+);
+
+export const pickPlace = fromList(myPlans, ({ phone, dice }, plan) =>
+  phone.call('setDatePlace', {
+    ...firstDateOf(plan),
+    groupId: plan.groupId,
+    placeId: dice.pick([...places(), null]),
+  }),
+);
+
+export const rsvp = fromList(myPlans, ({ phone, dice }, plan) => {
+  const said: Rsvp = {
+    ...firstDateOf(plan),
+    userId: phone.uid,
+    answer: dice.pick(['going', 'maybe', 'notGoing']),
+  };
+  return phone.request(
+    backend => sendRsvp(backend, plan.groupId, said),
+    writeTo(collections.rsvps(plan.groupId), rsvpIdOf(said), said),
+  );
+});

@@ -1,16 +1,19 @@
 import {
   collections,
+  deciderOf,
   voteModes,
   type Choice,
+  type PlanDay,
   type Vote,
 } from '../../../domain';
-import { myOpenVotesFeed } from '../../../src/api/votes';
+import { myOpenVotesFeed, pastVotesFeed } from '../../../src/api/votes';
 import { castBallot } from '../../../src/votes/ballot/draftActions';
 import type { Dice } from '../../google/towns/dice';
 import { voteRequest } from '../../testing/fixtures/openVote';
 import { writeTo } from '../ledger';
 import type { Turn } from '../world';
-import { myGroups, onEach } from './groups';
+import { fromList, inMyGroups, myGroups, onEach } from './move';
+import { firstDateOf, myPlans } from './plans';
 
 const openVotes = ({ phone }: Turn) => phone.sees(myOpenVotesFeed(phone.uid));
 
@@ -22,23 +25,41 @@ function choiceIn({ mode, placeIds }: Vote, dice: Dice): Choice {
   return mode === 'swipe' ? { swipes } : { ranking: dice.shuffle(placeIds) };
 }
 
-export const startVote = onEach(
-  myGroups,
-  async ({ phone, dice, dates, ledger }, { id: groupId }) => {
-    const request = voteRequest(groupId, {
-      mode: dice.pick(voteModes),
-      date: dice.chance(0.3) ? dates.get(groupId) : undefined,
-    });
-    const { reply } = await phone.call('startVote', request);
-    if (reply?.outcome === 'started' || reply?.outcome === 'alreadyOpen') {
-      ledger.note(
-        reply.outcome === 'started' ? 'acknowledged' : 'refused',
-        writeTo(collections.votes(groupId), request.voteId, {
-          starterId: phone.uid,
-        }),
-      );
-    }
-  },
+const isMineToDecide = (turn: Turn, vote: Vote) =>
+  myGroups(turn).some(
+    group =>
+      group.id === vote.groupId &&
+      deciderOf({ vote, group }) === turn.phone.uid,
+  );
+
+async function start(
+  { phone, dice, ledger, curtailedPlanIds }: Turn,
+  groupId: string,
+  date?: PlanDay,
+) {
+  const request = voteRequest(groupId, { mode: dice.pick(voteModes), date });
+  const { reply } = await phone.call('startVote', request);
+  if (reply?.outcome === 'started' || reply?.outcome === 'alreadyOpen') {
+    ledger.note(
+      reply.outcome === 'started' ? 'acknowledged' : 'refused',
+      writeTo(collections.votes(groupId), request.voteId, {
+        starterId: phone.uid,
+      }),
+    );
+  }
+  if (date) {
+    ledger.mayGo(
+      path =>
+        path.includes(`votes/${request.voteId}`) &&
+        curtailedPlanIds.has(date.eventId),
+    );
+  }
+}
+
+export const startVote = onEach(myGroups, (turn, { id }) => start(turn, id));
+
+export const startPlannedVote = fromList(myPlans, (turn, plan) =>
+  start(turn, plan.groupId, firstDateOf(plan)),
 );
 
 export const cast = onEach(
@@ -60,7 +81,7 @@ export const cast = onEach(
 );
 
 export const endVote = onEach(
-  turn => openVotes(turn)?.filter(vote => vote.starterId === turn.phone.uid),
+  turn => openVotes(turn)?.filter(vote => isMineToDecide(turn, vote)),
   async ({ phone, dice }, { groupId, id: voteId, dinnerId }) => {
     const first = dice.pick(['closeVote', 'settleVote'] as const);
     await phone.call(first, { groupId, voteId });
@@ -71,4 +92,17 @@ export const endVote = onEach(
       await phone.call('announceOnMyWay', { groupId, dinnerId });
     }
   },
+);
+
+export const switchWinner = fromList(
+  inMyGroups(pastVotesFeed),
+  ({ phone }, { groupId, id: voteId, winnerPlaceId, passedOver }) =>
+    phone.call(
+      'switchToRunnerUp',
+      { groupId, voteId, fromPlaceId: String(winnerPlaceId) },
+      writeTo(collections.votes(groupId), voteId, {
+        passedOver: [...passedOver, winnerPlaceId],
+      }),
+    ),
+  isMineToDecide,
 );
