@@ -16,8 +16,13 @@ test.beforeEach(async ({ server }) => {
   group = await server.group([maya, jonas, priya]);
 });
 
+/** All but the profile's list of former groups. */
 const storageOf = page =>
-  expect.poll(() => page.evaluate(() => JSON.stringify(sessionStorage)));
+  expect.poll(() =>
+    page.evaluate(() =>
+      JSON.stringify(sessionStorage).replace(/formerGroupIds.*?]/, ''),
+    ),
+  );
 
 test('a named group and a one-tap group each open their invite', async ({
   openPhone,

@@ -1,7 +1,8 @@
+import { range } from 'es-toolkit';
 import moment from 'moment';
 import { makePlan } from '../dev/testing/fixtures/makePlan';
 import { openVoteIn } from '../dev/testing/fixtures/openVote';
-import { HOUR } from '../domain';
+import { DAY, HOUR } from '../domain';
 import { suggestMealTime } from '../src/time/mealTimes';
 import { radio, tap } from './steps/controls';
 import { addMatch, hungryCrew, runningVote, search } from './steps/newVote';
@@ -165,11 +166,39 @@ test('a plan takes a winner, and is skipped, edited, read offline and deleted', 
   await phone.setOffline(true);
   await rows.nth(1).click();
   await radio(page, 'Going').click();
-  await expect(words(page, 'Try again when you’re connected')).toBeVisible();
+  await expect(words(page, 'Sends when you’re back online')).toBeVisible();
   await phone.setOffline(false);
+  await expect
+    .poll(async () => (await plan.dateAt(1).dinner())?.rsvps)
+    .toEqual({ [maya.uid]: 'going' });
 
   await choosePlanOption(page, 'Delete plan');
   await tap(page, 'Delete for everyone');
   await expect(words(page, 'Nothing planned yet')).toBeVisible();
   expect(await placeOfFirst()).toBeNull();
+});
+
+test('more plans than a page holds are all reached, with their answers', async ({
+  server,
+  openPhone,
+}) => {
+  const maya = await server.person();
+  const group = await server.group([maya]);
+  for (const night of range(1, 15)) {
+    const plan = await makePlan(server, group.id, maya, {
+      title: `Night ${night}`,
+      startsAt: Date.now() + night * DAY,
+      repeat: 'none',
+    });
+    await plan.dateAt(0).answer(maya, 'going');
+  }
+  const { page } = await openPhone(maya);
+  await openPlans(page);
+
+  for (const night of [6, 12]) {
+    await dateRows(page, `Night ${night}`).scrollIntoViewIfNeeded();
+    await tap(page, 'Show later dates');
+  }
+  await expect(dateRows(page, 'Night 14')).toContainText('1 going');
+  await expect(words(page, 'Show later dates')).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { postPoll } from '../dev/testing/polls';
 import { grantPremium } from '../dev/testing/premium';
 import { followUpIdOf } from '../domain';
@@ -14,7 +15,8 @@ test('acceptance 11: a closed poll’s winner card opens New vote for the group'
   const { maya, jonas, group } = await hungryCrew(server);
   await grantPremium(server, jonas);
   const { page: his } = await openPhone(jonas);
-  const { page: hers } = await openPhone(maya);
+  const herPhone = await openPhone(maya);
+  const hers = herPhone.page;
   await openChat(hers);
   await openChat(his);
 
@@ -46,8 +48,13 @@ test('acceptance 11: a closed poll’s winner card opens New vote for the group'
   await expect(hers.getByText('2 of 3 answered')).toBeVisible();
   await expect(button(hers, 'Close now')).toBeHidden();
   await expectAccessible(hers);
+  await herPhone.setOffline(true);
+  await choose(hers, 'Pizza, 0 answers');
   await tap(his, 'Close now');
   await tap(his, 'Close the poll');
+  await expect(button(his, 'Pick a place for Sushi')).toBeVisible();
+  await herPhone.setOffline(false);
+  await expect(hers.getByText('Your answer wasn’t counted')).toBeVisible();
 
   await tap(hers, 'Pick a place for Sushi');
   await expect(hers.getByRole('heading', { name: 'New vote' })).toBeVisible();
@@ -64,7 +71,10 @@ test('a poll outlives Premium: it closes on time, its tie is broken, and it beco
 }) => {
   const { maya, jonas, group } = await hungryCrew(server);
   const premium = await grantPremium(server, jonas);
-  const poll = await postPoll(server, jonas, group, { followUp: 'plan' });
+  const poll = await postPoll(server, jonas, group, {
+    options: ['Friday', 'Tomorrow 8pm'],
+    followUp: 'plan',
+  });
   await poll.answer(0, maya);
   await premium.lapse();
   const phone = await openPhone(jonas);
@@ -73,25 +83,25 @@ test('a poll outlives Premium: it closes on time, its tie is broken, and it beco
   await expect(radio(page, 'Friday, 1 answer, Maya')).toBeVisible();
 
   await phone.setOffline(true);
-  await choose(page, 'Saturday, 0 answers');
-  await expect(page.getByText('Try again when you’re connected')).toBeVisible();
+  await choose(page, 'Tomorrow 8pm, 0 answers');
+  await expect(page.getByText('Sends when you’re back online')).toBeVisible();
   await phone.setOffline(false);
-  await choose(page, 'Saturday, 0 answers');
   const answers = server.db.answers(poll.key);
   await expect.poll(async () => (await answers.get()).size).toBe(2);
 
   const { pollId } = poll.key;
   await server.db.polls(group.id).doc(pollId).update({ deadline: Date.now() });
-  await tap(page, 'Saturday wins');
-  await tap(page, 'Make a plan for Saturday');
+  await tap(page, 'Tomorrow 8pm wins');
+  await tap(page, 'Make a plan for Tomorrow 8pm');
   await tap(page, 'Save the plan');
   const plan = server.db.events(group.id).doc(followUpIdOf(pollId));
-  await expect
-    .poll(async () => (await plan.get()).data()?.title)
-    .toBe('Saturday');
+  await expect(page.getByRole('group', { name: 'Going: You' })).toBeVisible();
+  const { startsAt } = (await plan.get()).data();
+  const tomorrow = moment((await poll.read()).createdAt).add(1, 'day');
+  expect(startsAt).toBe(tomorrow.hour(20).startOf('hour').valueOf());
 
   await phone.restart();
   await openChat(page);
   await tap(page, 'See the plan');
-  await expect(page.getByRole('heading', { name: 'Saturday' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Dinner' })).toBeVisible();
 });

@@ -25,7 +25,7 @@ export interface Message {
   groupId: string;
   /** Who wrote it, or whose doing the news is. Null when it is nobody's. */
   senderId: string | null;
-  kind: 'text' | 'poll' | 'onMyWay' | 'system';
+  kind: 'text' | 'poll' | 'plan' | 'bill' | 'onMyWay' | 'system';
   /** Empty unless the kind is `text`. */
   body: string;
   news?: News;

@@ -11,9 +11,11 @@ export interface Reader {
 export const isHiddenFrom = ({ blockedIds }: Reader, message: Message) =>
   message.kind === 'text' && blockedIds.has(message.senderId);
 
-/** Only what other people wrote counts. */
+/** What people write or ask of the group. A vote has its own card on Home. */
+export const countedKinds: Message['kind'][] = ['text', 'poll', 'plan', 'bill'];
+
 export const isUnreadBy = (reader: Reader, message: Message) =>
-  message.kind === 'text' &&
+  countedKinds.includes(message.kind) &&
   message.senderId !== reader.userId &&
   message.createdAt > reader.readUpTo &&
   !isHiddenFrom(reader, message);

@@ -1,11 +1,13 @@
+import { DAY } from '../core';
+import { FURTHEST_PLAN } from './editing';
 import { occurrencesFrom, onPlanClock, planDayAt } from './occurrences';
 import type { Plan, Schedule } from './records';
 
 const SHORTEST_MONTH = 28;
 const SINGLE_ENTRIES = 12;
 
-/** How far into a series people can look, and so skip. */
-export const MAX_DATES_AHEAD = 52;
+/** How far into a weekly series people can look, and so skip. */
+const MAX_DATES_AHEAD = Math.ceil(FURTHEST_PLAN / (7 * DAY));
 
 /** It names no place: Google's content may not be copied into a calendar. */
 export interface CalendarEntry extends Schedule {
@@ -39,7 +41,8 @@ export function calendarEntries(plan: CalendarPlan, now: number) {
 
   const entries: CalendarEntry[] = [];
   let run: Required<CalendarEntry> | undefined;
-  for (const startsAt of occurrencesFrom(plan, now, MAX_DATES_AHEAD + 1)) {
+  const skippable = plan.skippedDays.length > 0 ? MAX_DATES_AHEAD : 0;
+  for (const startsAt of occurrencesFrom(plan, now, skippable + 1)) {
     if (!isSkipped(startsAt)) {
       run ??= { title, timeZone, repeat, startsAt, count: 0 };
       run.count += 1;

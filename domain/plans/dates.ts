@@ -1,3 +1,4 @@
+import { MINUTE } from '../core';
 import { DINNER_LASTS, hasBegun, isDinnerOver } from '../dinners/attendance';
 import { newDinner, type Dinner } from '../dinners/records';
 import { occurrenceOn, occurrencesFrom, planDayAt } from './occurrences';
@@ -7,6 +8,10 @@ import {
   type Plan,
   type Schedule,
 } from './records';
+
+/** Until then a latecomer still wants directions. */
+export const isTimeToPay = (dinner: Pick<Dinner, 'mealAt'>, now: number) =>
+  hasBegun(dinner, now - 45 * MINUTE);
 
 /** The next dates that are not over, skipped ones included. */
 export const comingDates = (schedule: Schedule, now: number, count: number) =>

@@ -6,7 +6,7 @@ import { repeats, type Plan, type Schedule } from './records';
 
 export const MAX_PLAN_TITLE = 60;
 
-const FURTHEST_PLAN = 2 * 366 * DAY;
+export const FURTHEST_PLAN = 2 * 366 * DAY;
 
 export const planFormSchema = (now: number) =>
   z.object({

@@ -1,3 +1,4 @@
+export * from './agenda';
 export * from './calendarEntries';
 export * from './dates';
 export * from './editing';

@@ -1,8 +1,10 @@
 import {
+  agendaOf,
   calendarEntries,
   dinnerOn,
   firstDateAfterEdit,
   followPlan,
+  FURTHEST_PLAN,
   nextMeetingAt,
   planDayOf,
   planFormSchema,
@@ -70,6 +72,19 @@ describe('a date’s dinner', () => {
         .mealAt,
     ).toBe(at('01-14T20:00'));
   });
+});
+
+test('a weekly and a monthly plan list as one calendar, with no gap', () => {
+  expect(agendaOf([monthEnd, weekly], now, 9).map(({ day }) => day)).toEqual(
+    '01-14 01-21 01-28 01-31 02-04 02-11 02-18 02-25 02-28'
+      .split(' ')
+      .map(day => `2027-${day}`),
+  );
+});
+
+test('the list reaches the furthest dinner that can be planned, and then ends', () => {
+  const far = { ...weekly, repeat: 'none', startsAt: now + FURTHEST_PLAN };
+  expect(agendaOf([weekly, far], now, 200).at(-1).plan).toBe(far);
 });
 
 test('the next meeting passes over skipped dates', () => {

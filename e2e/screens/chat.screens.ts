@@ -74,6 +74,9 @@ test('Chat', async ({ server, openPhone }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await tap(page, 'Blocked people');
   await shootWith(phone, 'Unblock Jonas', 'blocked-people');
+  await tap(page, 'Unblock Jonas');
+  await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
+  await shoot(phone, 'blocked-people-empty');
 });
 
 test('Chat, empty and awkward', async ({ server, openPhone }) => {

@@ -1,15 +1,18 @@
-import { range } from 'es-toolkit';
+import { makePlan } from '../../dev/testing/fixtures/makePlan';
 import { openVoteIn } from '../../dev/testing/fixtures/openVote';
-import { inviteLink } from '../../domain';
+import { HOUR, inviteLink } from '../../domain';
 import { tap } from '../steps/controls';
 import {
   chooseGroupOption,
   codeField,
+  fillEverySeat,
   groupRow,
   openMembers,
 } from '../steps/groups';
 import { shoot, test } from '../support';
 import { shootAt } from '../support/shootAt';
+
+const GREEK_GROUP = 'Η Παρέα της Πέμπτης από τη Θεσσαλονίκη';
 
 test('Home', async ({ server, openPhone }) => {
   const people = await server.people('Maya', 'Jonas', 'Priya', 'Sam', 'Alex');
@@ -34,6 +37,9 @@ test('Home', async ({ server, openPhone }) => {
   await shootAt(phone, 'Let’s go', 'home-decided');
   const stored = server.db.groups().doc(family.id);
   const [winner] = (await stored.get()).data().recentWinners;
+  const mealAt = Date.now() - HOUR;
+  await stored.update({ recentWinners: [{ ...winner, mealAt }] });
+  await shootAt(phone, 'At the table', 'home-eating');
   await stored.update({ recentWinners: [{ ...winner, mealAt: 0 }] });
   await shootAt(phone, 'Getting hungry?', 'home-no-vote');
   await tap(page, 'New vote');
@@ -47,21 +53,53 @@ test('Home', async ({ server, openPhone }) => {
   await shootAt(phone, 'You already own', 'paywall-offline');
 });
 
+test('Home, with a plan decided and with nothing stored', async ({
+  server,
+  openPhone,
+}) => {
+  const people = await server.people('Maya', 'Jonas', 'Priya');
+  const [maya] = people;
+  const { id } = await server.group(people, { name: GREEK_GROUP });
+  const { date } = (await makePlan(server, id, maya)).dateAt(0);
+  await maya.call(
+    'closeVote',
+    (await openVoteIn(server, id, maya, { date })).key,
+  );
+  const phone = await openPhone(maya);
+  const { page } = phone;
+  await shootAt(phone, 'Take a look', 'home-planned');
+  await openVoteIn(server, id, maya);
+  await shootAt(phone, 'Vote open', 'home-long-name');
+
+  await page.route(/Listen\/channel/, () => {});
+  await page.addInitScript(key => {
+    sessionStorage[key] = sessionStorage[key].replaceAll('memberIds', 'gone');
+  }, `phone/account/${maya.uid}/keptFeeds`);
+  await phone.restart();
+  await shootAt(phone, 'Join by code', 'home-loading');
+  await phone.setOffline(true);
+  await shootAt(phone, 'No connection', 'home-not-loaded');
+});
+
 test('Join', async ({ server, openPhone }) => {
-  const link = inviteLink(server.linkOrigin, 'K7M4Q0');
+  const group = await server.group(await server.people('Maya', 'Sam'), {
+    name: GREEK_GROUP,
+  });
+  const link = inviteLink(server.linkOrigin, group.inviteCode);
   const phone = await openPhone(await server.person());
   const { page } = phone;
   await tap(page, 'Join by code');
   await codeField(page).fill('k7m');
   await shoot(phone, 'join');
   await phone.openLink(link);
-  await shootAt(phone, 'You’re invited', 'join-from-link');
+  await shootAt(phone, 'its 2 members', 'join-from-link');
   await tap(page, 'Scan QR');
   await shootAt(phone, 'Point at', 'join-scanning');
   await tap(page, 'Stop');
   await phone.deny('camera');
   await tap(page, 'Scan QR');
   await shootAt(phone, 'Open Settings', 'join-camera-denied');
+  await codeField(page).fill('K7M4Q0');
   await tap(page, 'Join group');
   await shootAt(phone, 'Invite not valid', 'join-not-valid');
   await page.goto(link);
@@ -110,14 +148,8 @@ test('Members, with no invite to give', async ({ server, openPhone }) => {
   await stored.update({ inviteExpires: 0 });
   await shootAt(phone, 'has expired', 'members-expired');
 
-  const members = { ...group.members };
-  for (const n of range(1, 50)) {
-    members[`guest-${n}`] = {
-      displayName: `Guest ${n}`,
-      photoUrl: null,
-      joinedAt: n,
-    };
-  }
-  await stored.update({ members, memberIds: Object.keys(members) });
+  await fillEverySeat(server, group);
   await shootAt(phone, 'Every seat', 'members-full');
+  await tap(phone.page, 'Leave group');
+  await shootAt(phone, 'Pick who', 'members-full-hand-over');
 });

@@ -2,28 +2,29 @@ import moment from 'moment-timezone';
 import { makePlan } from '../../dev/testing/fixtures/makePlan';
 import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import { HOUR } from '../../domain';
-import { radio, tap } from '../steps/controls';
+import { button, radio, tap } from '../steps/controls';
+import { fillEverySeat } from '../steps/groups';
 import { hungryCrew } from '../steps/newVote';
 import { dateRows, openPlans } from '../steps/plans';
-import { enterVote, words } from '../steps/voting';
-import { expect, shoot, test } from '../support';
+import { enterVote } from '../steps/voting';
+import { shoot, test } from '../support';
+import { shootAt } from '../support/shootAt';
 
 test('plans', async ({ server, openPhone }) => {
   const { maya, jonas, group } = await hungryCrew(server);
   const phone = await openPhone(maya, { switchedOn: ['calendarDenied'] });
   const { page } = phone;
-  async function shootOn(text, name) {
-    await expect(words(page, text).first()).toBeVisible();
-    await shoot(phone, name);
-  }
 
   await openPlans(page);
-  await shootOn('Nothing planned yet', 'plans-empty');
+  await shootAt(phone, 'Nothing planned yet', 'plans-empty');
   await tap(page, 'Plan a dinner');
+  await tap(page, /^Date and time/);
+  await shootAt(phone, 'When do you eat?', 'plan-date-picker');
+  await tap(page, /Confirm$/);
   await radio(page, 'Every other week').click();
   await page.getByRole('textbox', { name: 'Title' }).clear();
   await tap(page, 'Save the plan');
-  await shootOn('Give your plan a title', 'plan-editor');
+  await shootAt(phone, 'Give your plan a title', 'plan-editor');
   await tap(page, 'Close');
   await tap(page, 'Discard changes');
 
@@ -41,7 +42,7 @@ test('plans', async ({ server, openPhone }) => {
   await second.answer(jonas, 'notGoing');
   await openVoteIn(server, group.id, maya, { date: second.date });
   await plan.edit({ skippedDays: [third.date.day] });
-  await shootOn('Skipped', 'plans');
+  await shootAt(phone, 'Skipped', 'plans');
 
   for (const [turn, text, name] of [
     [0, 'Won the vote', 'plan-decided'],
@@ -49,14 +50,14 @@ test('plans', async ({ server, openPhone }) => {
     [2, 'This date is skipped', 'plan-skipped'],
   ]) {
     await dateRows(page).nth(turn).click();
-    await shootOn(text, name);
+    await shootAt(phone, text, name);
     await tap(page, 'Back');
   }
   await dateRows(page).nth(3).click();
   await tap(page, 'Add to calendar');
-  await shootOn('Open Settings', 'plan-calendar-denied');
+  await shootAt(phone, 'Open Settings', 'plan-calendar-denied');
   await tap(page, 'Start place vote');
-  await shootOn('Looking out for 1 vegan', 'plan-new-vote');
+  await shootAt(phone, 'Looking out for 1 vegan', 'plan-new-vote');
   await tap(page, 'Close');
   await tap(page, 'Back');
 
@@ -70,7 +71,7 @@ test('plans', async ({ server, openPhone }) => {
     placeId: (await first.dinner()).placeId,
   });
   await dateRows(page, 'الوداع').click();
-  await shootOn('Split the bill', 'plan-begun');
+  await shootAt(phone, 'Split the bill', 'plan-begun');
   await tap(page, 'Back');
 
   await plan.edit({ skippedDays: [second.date.day] });
@@ -79,5 +80,35 @@ test('plans', async ({ server, openPhone }) => {
   await enterVote(page);
   await maya.call('closeVote', tonight.key);
   await tap(page, 'Add to plan');
-  await shootOn('that date alone', 'plan-add-winner');
+  await shootAt(phone, 'that date alone', 'plan-add-winner');
+});
+
+test('a plan that is crowded, then deleted', async ({ server, openPhone }) => {
+  const maya = await server.person();
+  const group = await server.group([maya]);
+  await fillEverySeat(server, group);
+  const plan = await makePlan(server, group.id, maya, {
+    title: 'Αποχαιρετιστήριο δείπνο για την Κωνσταντίνα στα Λαδάδικα',
+  });
+  const phone = await openPhone(maya);
+  await openPlans(phone.page);
+  await dateRows(phone.page, 'Λαδάδικα').first().click();
+  await shootAt(phone, 'No answer', 'plan-full');
+  await maya.call('deletePlan', plan.key);
+  await shootAt(phone, 'was deleted', 'plan-deleted');
+});
+
+test('plans that are slow, and then cannot load', async ({
+  server,
+  openPhone,
+}) => {
+  const maya = await server.person();
+  await makePlan(server, (await server.group([maya])).id, maya);
+  const phone = await openPhone(maya);
+  await button(phone.page, /^Thursday Crew, .* at /).waitFor();
+  await phone.page.route(/Listen\/channel/, () => {});
+  await openPlans(phone.page);
+  await shoot(phone, 'plans-loading');
+  await phone.setOffline(true);
+  await shoot(phone, 'plans-offline');
 });

@@ -1,5 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { tap } from './controls';
+import { range } from 'es-toolkit';
+import type { TestServer } from '../../dev/testing';
+import { MEMBER_LIMIT, type Group } from '../../domain';
+import { heading, tab, tap } from './controls';
 
 export const groupRow = (page: Page, name = 'Thursday Crew') =>
   page.getByRole('button', { name: `${name},` });
@@ -15,7 +18,7 @@ export const nameField = (page: Page) =>
 
 export async function openMembers(page: Page, name?: string) {
   await groupRow(page, name).click();
-  await page.getByRole('tab', { name: 'Members' }).click();
+  await tab(page, 'Members').click();
 }
 
 export async function chooseGroupOption(page: Page, name: string) {
@@ -23,5 +26,23 @@ export async function chooseGroupOption(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
-export const expectGroupOpen = (page: Page, name = 'Thursday Crew') =>
-  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+export async function expectGroupOpen(page: Page, name = 'Thursday Crew') {
+  await expect(tab(page, 'Members')).toBeVisible();
+  await expect(heading(page, name)).toBeVisible();
+}
+
+/** With faces that have no accounts. */
+export async function fillEverySeat({ db }: TestServer, group: Group) {
+  const members = { ...group.members };
+  for (const n of range(1, MEMBER_LIMIT)) {
+    members[`guest-${n}`] = {
+      displayName: `Κωνσταντίνα Χατζηγεωργίου ${n}`,
+      photoUrl: null,
+      joinedAt: n,
+    };
+  }
+  await db
+    .groups()
+    .doc(group.id)
+    .update({ members, memberIds: Object.keys(members) });
+}

@@ -2,6 +2,8 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { News } from '../../domain';
 import type { Server } from '../core/server';
 
+const ownKinds = ['poll', 'plan', 'bill', 'onMyWay'] as const;
+
 /** Tells the group's chat what happened, in the transaction that made it happen. */
 export function postNews(
   { db }: Server,
@@ -15,8 +17,7 @@ export function postNews(
     id: ref.id,
     groupId,
     senderId,
-    kind:
-      news.type === 'onMyWay' || news.type === 'poll' ? news.type : 'system',
+    kind: ownKinds.find(kind => kind === news.type) ?? 'system',
     body: '',
     news,
     createdAt: FieldValue.serverTimestamp(),

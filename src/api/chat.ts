@@ -1,5 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { collections, type ReadMark } from '../../domain';
+import { collections, countedKinds, type ReadMark } from '../../domain';
 import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
 import { deleteRecord, writeRecord, writeRecordOnce } from './records';
@@ -17,10 +17,10 @@ export const messagesFeed = (groupId: string) =>
     keep: true,
   });
 
-/** Home holds this for each group it shows, so it leaves out news: hearing that would cost each member reads in every vote. */
+/** Home holds this for each group it shows, so it leaves out a vote's news, which would cost each member more reads. */
 export const unreadFeed = (groupId: string, readUpTo: number) =>
   listFeed(collections.messages(groupId), {
-    where: [['kind', '==', 'text']],
+    where: [['kind', 'in', countedKinds]],
     stampedAfter: ['createdAt', readUpTo],
     orderBy: ['createdAt', 'desc'],
     pageSize: MOST_UNREAD_COUNTED,

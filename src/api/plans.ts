@@ -14,17 +14,27 @@ import { changeRecord, writeRecordOnce } from './records';
 
 type Chosen = PlanFields & Pick<Plan, 'placeId'>;
 
+export const PLANS_PAGE_SIZE = 10;
+
 /** The plans that have a date still to come. */
 export const plansFeed = (groupId: string) =>
   listFeed(collections.events(groupId), {
     where: [['nextAt', '>', 0]],
     orderBy: ['nextAt', 'asc'],
-    pageSize: 10,
+    pageSize: PLANS_PAGE_SIZE,
     keep: true,
   });
 
 export const planFeed = ({ groupId, eventId }: PlanKey) =>
   recordFeed(collections.events(groupId), eventId, { keep: true });
+
+export const comingDinnersFeed = (groupId: string, from: number) =>
+  listFeed(collections.dinners(groupId), {
+    where: [['mealAt', '>=', from]],
+    orderBy: ['mealAt', 'asc'],
+    pageSize: PLANS_PAGE_SIZE,
+    keep: true,
+  });
 
 export const myRsvpsFeed = (groupId: string, userId: string, fromDay: string) =>
   listFeed(collections.rsvps(groupId), {
@@ -32,6 +42,8 @@ export const myRsvpsFeed = (groupId: string, userId: string, fromDay: string) =>
       ['userId', '==', userId],
       ['day', '>=', fromDay],
     ],
+    orderBy: ['day', 'asc'],
+    pageSize: PLANS_PAGE_SIZE,
     keep: true,
   });
 

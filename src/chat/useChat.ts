@@ -29,7 +29,9 @@ export function useChat(group: Group) {
   if (history.isLive && isMarkKnown && newAfter === undefined) {
     setNewAfter(unread ? reader.readUpTo : Infinity);
   }
-  const arrival = unread && `${senderOf(group, unread).name}: ${unread.body}`;
+  const arrival =
+    unread &&
+    `${senderOf(group, unread).name}: ${unread.body || `a new ${unread.kind}`}`;
   useAnnouncement(useIsFocused() ? arrival : undefined);
   useMarkRead(groupId, isMarkKnown ? heard : undefined);
 

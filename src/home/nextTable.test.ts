@@ -14,3 +14,9 @@ test.each([
 test('a meal that is over, or is not until tomorrow, stays off Home', () => {
   expect(nextTable([-4, 24].map(eatingIn), 0)).toBeUndefined();
 });
+
+test('tomorrow’s winner shows while it is news', () => {
+  const decided = [{ ...eatingIn(24), updatedAt: 0 }];
+  expect(nextTable(decided, HOUR).mealAt).toBe(24 * HOUR);
+  expect(nextTable(decided, 4 * HOUR)).toBeUndefined();
+});

@@ -10,7 +10,10 @@ export interface HomeGroup {
   vote: Vote | undefined;
 }
 
-/** My groups: those that are voting first, soonest to close on top, then the most recently joined. */
+const lastUsedAt = ({ members, recentWinners }: Group, userId: string) =>
+  Math.max(members[userId]?.joinedAt ?? 0, recentWinners[0]?.mealAt ?? 0);
+
+/** My groups: those that are voting first, soonest to close on top, then those that I last joined or ate with. */
 export function useHome() {
   const userId = useUserId();
   const mine = useMyGroups();
@@ -27,7 +30,7 @@ export function useHome() {
         entries,
         [
           ({ vote }) => vote?.deadline ?? Infinity,
-          ({ group }) => group.members[userId]?.joinedAt,
+          ({ group }) => lastUsedAt(group, userId),
         ],
         ['asc', 'desc'],
       ),

@@ -3,7 +3,7 @@ import { planDayOf, type Vote } from '../../domain';
 import { Button, Sheet, toast } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { DatesToFill } from './components/DatesToFill';
-import { dateKeyOf } from './useDates';
+import { dateKeyOf } from './planDate';
 
 /** Puts a vote's winner on one date of a plan, or starts a plan there. */
 export function AddToPlanButton({

@@ -1,31 +1,20 @@
-import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { MAX_DATES_AHEAD, type Group } from '../../domain';
+import type { Group } from '../../domain';
 import { Button, EmptyState, Loaded, Screen, Stack } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { GoogleCredit, usePlace } from '../places';
 import { spacing } from '../theme';
 import { DateCard } from './components/DateCard';
-import { useComingDates } from './useDates';
-
-const DATES_AT_A_TIME = 4;
+import { LaterDatesButton } from './components/LaterDatesButton';
+import { DATES_AT_A_TIME, useComingDates } from './useComingDates';
 
 /** Every plan's coming dates, soonest first. */
 export function PlansTab({ group }: { group: Group }) {
   const navigation = useAppNavigation();
-  const [perPlan, setPerPlan] = useState(DATES_AT_A_TIME);
-  const source = useComingDates(group.id, perPlan);
+  const source = useComingDates(group.id);
   const dates = source.data ?? [];
   const next = dates.find(({ dinner }) => !dinner.isSkipped);
   const pictured = usePlace(next?.dinner.placeId).data;
-  const repeatsLater =
-    perPlan < MAX_DATES_AHEAD &&
-    dates.some(({ plan }) => plan.repeat !== 'none');
-
-  function showLater() {
-    setPerPlan(Math.min(perPlan + DATES_AT_A_TIME, MAX_DATES_AHEAD));
-    source.loadMore();
-  }
 
   return (
     <Screen
@@ -48,7 +37,7 @@ export function PlansTab({ group }: { group: Group }) {
           <DateCard group={group} date={item} isNext={item === next} />
         )}
         // A row that is drawn may cost a Google look-up.
-        initialNumToRender={6}
+        initialNumToRender={DATES_AT_A_TIME}
         windowSize={3}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
@@ -61,19 +50,11 @@ export function PlansTab({ group }: { group: Group }) {
                 hint="Set a date, just once or every week, and vote on the place nearer the time."
               />
             }
-          >
-            {() => null}
-          </Loaded>
+          />
         }
         ListFooterComponent={
           <Stack>
-            {(source.hasMore || repeatsLater) && (
-              <Button
-                variant="link"
-                label="Show later dates"
-                onPress={showLater}
-              />
-            )}
+            <LaterDatesButton source={source} />
             {dates.some(({ dinner }) => dinner.placeId) && (
               <GoogleCredit place={pictured} align="center" />
             )}

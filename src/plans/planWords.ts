@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import moment from 'moment';
 import {
   onPlanClock,
+  rsvpAnswers,
   whoAnswered,
   type Dinner,
   type Group,
@@ -44,9 +45,9 @@ export function planTimeWords(plan: Pick<Schedule, 'timeZone'>, at: number) {
 
 /** "3 going · 1 maybe" */
 export function turnoutWords(group: Group, dinner: Dinner) {
-  const counts = (['going', 'maybe', 'notGoing'] as const).map(answer => {
+  const counts = rsvpAnswers.map(answer => {
     const { length } = whoAnswered(group, dinner, answer);
     return length > 0 && `${length} ${answerWords[answer].toLowerCase()}`;
   });
-  return compact(counts).join(' · ') || 'No answers yet';
+  return compact(counts).join(' · ');
 }

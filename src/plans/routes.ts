@@ -8,6 +8,7 @@ export type PlanRoutes = {
   PlanEditor: GroupKey & {
     eventId?: string;
     title?: string;
+    startsAt?: number;
     placeId?: string;
     /** Changes the plan that exists. */
     isEditing?: boolean;

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { MINUTE } from '../../domain';
 
-const DINNER_HOUR = 19;
+export const DINNER_HOUR = 19;
 const LAST_DINNER_HOUR = 22;
 const NIGHT_ENDS_HOUR = 4;
 const HALF_HOUR = 30 * MINUTE;

@@ -6,7 +6,7 @@ import { piecesOf } from './piecesOf';
 
 type Props = {
   body: string;
-  side: 'mine' | 'theirs';
+  look: 'mine' | 'unsent' | 'theirs';
   /** Who and when, said before the words. */
   spokenIntro: string;
   opensRun: boolean;
@@ -18,7 +18,7 @@ type Props = {
 /** A message's words. To a screen reader it is one button, whose menu also holds its links. */
 export function Bubble({
   body,
-  side,
+  look,
   spokenIntro,
   opensRun,
   onOpenMenu,
@@ -26,22 +26,28 @@ export function Bubble({
 }: Props) {
   const styles = useStyles();
   const openLink = useOpenLink();
-  const isMine = side === 'mine';
+  const isFilled = look === 'mine';
+  const side = look === 'theirs' ? 'left' : 'right';
   return (
     <Touchable
       label={`${spokenIntro}: ${body}`}
       accessibilityHint="Shows what you can do with this message"
       onPress={onOpenMenu}
       onLongPress={onOpenMenu}
-      style={[styles.bubble, styles[side], !opensRun && styles[`${side}InRun`]]}
+      style={[
+        styles.bubble,
+        styles[look],
+        styles[side],
+        !opensRun && styles[`${side}InRun`],
+      ]}
     >
       {children}
-      <Text variant="lead" tone={isMine ? 'onAction' : 'ink'}>
+      <Text variant="lead" tone={isFilled ? 'onAction' : 'ink'}>
         {piecesOf(body).map(({ text, url }, index) =>
           url ? (
             <Text
               key={index}
-              tone={isMine ? 'onAction' : 'action'}
+              tone={isFilled ? 'onAction' : 'action'}
               onPress={() => openLink(url)}
               onLongPress={onOpenMenu}
               style={styles.link}
@@ -67,13 +73,15 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingVertical: spacing.sm,
     borderRadius: 20,
   },
-  mine: { borderBottomRightRadius: radii.tag, backgroundColor: colors.action },
-  mineInRun: { borderTopRightRadius: radii.tag },
-  theirs: {
-    borderBottomLeftRadius: radii.tag,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
+  mine: { backgroundColor: colors.action },
+  unsent: {
+    backgroundColor: colors.tint,
+    boxShadow: `inset 0 0 0 1px ${colors.tintEdge}`,
   },
-  theirsInRun: { borderTopLeftRadius: radii.tag },
+  theirs: { backgroundColor: colors.card, boxShadow: shadows.card },
+  right: { borderBottomRightRadius: radii.tag },
+  rightInRun: { borderTopRightRadius: radii.tag },
+  left: { borderBottomLeftRadius: radii.tag },
+  leftInRun: { borderTopLeftRadius: radii.tag },
   link: { textDecorationLine: 'underline' },
 }));

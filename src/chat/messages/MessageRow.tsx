@@ -30,7 +30,12 @@ export const MessageRow = memo(function ChatLine({
       {line.opensDay && <DayDivider at={message.createdAt} />}
       {line.opensUnread && <UnreadDivider />}
       {message.news ? (
-        <NewsCard group={group} news={message.news} sender={sender} />
+        <NewsCard
+          group={group}
+          news={message.news}
+          sender={sender}
+          laterJoins={line.laterJoins}
+        />
       ) : isMine ? (
         <MyMessage line={line} onOpenMenu={openMenu} />
       ) : (

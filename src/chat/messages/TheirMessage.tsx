@@ -23,7 +23,7 @@ export function TheirMessage({ line, sender, onOpenMenu }: Props) {
         {line.closesRun && <Avatar {...sender} size={FACE_SIZE} />}
       </View>
       <Bubble
-        side="theirs"
+        look="theirs"
         body={line.message.body}
         spokenIntro={`${sender.name}, ${time}`}
         opensRun={line.opensRun}

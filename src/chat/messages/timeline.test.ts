@@ -69,3 +69,23 @@ test('new messages begin at the first that somebody else wrote since I last read
   );
   expect(where(lines, 'opensUnread')).toEqual([3]);
 });
+
+test.each(['poll', 'plan', 'bill'])('somebody else’s %s is new to me', kind => {
+  const lines = linesOf([post('sam', '08T18:00', kind)], { readUpTo: 0 });
+  expect(where(lines, 'opensUnread')).toEqual([0]);
+});
+
+test('people who join one after another on one day share a line', () => {
+  function join(senderId, time) {
+    const { message } = post(senderId, time, 'system');
+    return { message: { ...message, news: { type: 'joined' } } };
+  }
+  const lines = linesOf([
+    join('sam', '07T18:00'),
+    join('jonas', '07T19:00'),
+    join('priya', '08T09:00'),
+    post('sam', '08T09:01'),
+    join('alex', '08T09:02'),
+  ]);
+  expect(lines.map(line => line.laterJoins?.length ?? 0)).toEqual([1, 0, 0, 0]);
+});

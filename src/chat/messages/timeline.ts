@@ -1,5 +1,11 @@
 import moment from 'moment';
-import { isHiddenFrom, isUnreadBy, MINUTE, type Reader } from '../../../domain';
+import {
+  isHiddenFrom,
+  isUnreadBy,
+  MINUTE,
+  type Message,
+  type Reader,
+} from '../../../domain';
 import type { Post } from './conversation';
 
 /** A pause after which the same person's next message gets a name and a time again. */
@@ -11,6 +17,8 @@ export interface Line extends Post {
   /** A run is one person's messages in quick succession. */
   opensRun: boolean;
   closesRun: boolean;
+  /** Those who joined straight after this joiner, and share the line. */
+  laterJoins?: Message[];
 }
 
 /** What the reader sees of the posts, oldest first, with the dividers and runs between them. */
@@ -29,6 +37,10 @@ export function timelineOf(posts: Post[], reader: Reader): Line[] {
     }
     const opensUnread = post === firstUnread;
     const before = lines.at(-1);
+    if (before && !opensDay && isJoin(before) && isJoin(post)) {
+      (before.laterJoins ??= []).push(post.message);
+      continue;
+    }
     const opensRun =
       !before || opensDay || opensUnread || !isSameRun(before, post);
     if (before) {
@@ -38,6 +50,8 @@ export function timelineOf(posts: Post[], reader: Reader): Line[] {
   }
   return lines;
 }
+
+const isJoin = ({ message }: Post) => message.news?.type === 'joined';
 
 function isSameRun(before: Post, after: Post) {
   return (

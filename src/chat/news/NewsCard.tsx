@@ -1,20 +1,29 @@
-import type { Group, News, Person } from '../../../domain';
+import type { Group, Message, News, Person } from '../../../domain';
 import { BillCard } from '../../bills/BillCard';
+import { useNameOf } from '../../groups/useNameOf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlanNewsCard } from '../../plans/PlanNewsCard';
 import { PollCard } from '../../polls/PollCard';
 import { useUserId } from '../../store';
+import { senderOf } from '../senderOf';
+import { joinWords } from './joinWords';
 import { NewsPill } from './NewsPill';
 import { VoteStartedCard } from './VoteStartedCard';
 import { WinnerNewsCard } from './WinnerNewsCard';
 
-type Props = { group: Group; news: News; sender: Person };
+type Props = {
+  group: Group;
+  news: News;
+  sender: Person;
+  laterJoins?: Message[];
+};
 
 /** Something that happened in the group. Each kind opens what it tells of. */
-export function NewsCard({ group, news, sender }: Props) {
+export function NewsCard({ group, news, sender, laterJoins = [] }: Props) {
   const { navigate } = useAppNavigation();
   const isMine = useUserId() === sender.id;
-  const who = isMine ? 'You' : sender.name;
+  const nameOf = useNameOf(group);
+  const who = nameOf(sender.id);
   const groupId = group.id;
   const openVote = (voteId: string) => navigate('Vote', { groupId, voteId });
 
@@ -49,7 +58,10 @@ export function NewsCard({ group, news, sender }: Props) {
         <NewsPill
           tone="neutral"
           icon="person-add"
-          label={`${who} joined`}
+          label={joinWords([
+            who,
+            ...laterJoins.map(join => nameOf(senderOf(group, join).id, 'you')),
+          ])}
           onPress={() => navigate('Group', { groupId, tab: 'members' })}
         />
       );

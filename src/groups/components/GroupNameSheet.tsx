@@ -3,7 +3,14 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { GROUP_NAME_LIMIT, groupNameSchema } from '../../../domain';
 import { isPassing, type Problem } from '../../api/problems';
-import { Button, Chip, FormField, Notice, Row, Sheet } from '../../components';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  FormField,
+  Notice,
+  Sheet,
+} from '../../components';
 
 type Props = {
   visible: boolean;
@@ -66,7 +73,7 @@ export function GroupNameSheet({
         onSubmitEditing={() => save()}
       />
       {ideas && (
-        <Row wrap>
+        <ChipGroup scroll>
           {ideas.map(idea => (
             <Chip
               key={idea}
@@ -74,7 +81,7 @@ export function GroupNameSheet({
               onPress={() => setValue('name', idea, { shouldValidate: true })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       {failure?.message && <Notice tone="error" message={failure.message} />}
     </Sheet>

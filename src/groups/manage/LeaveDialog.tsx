@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { peopleIn, type Group } from '../../../domain';
-import { Dialog, toast } from '../../components';
+import { RequestDialog, toast } from '../../components';
 import { useAction, useUserId } from '../../store';
 import { SuccessorPicker } from './SuccessorPicker';
 
@@ -17,7 +17,7 @@ function consequenceOf({ ownerId, memberIds }: Group, userId: string) {
 
 export function LeaveDialog({ group, ...dialog }: Props) {
   const userId = useUserId();
-  const { run, problem, clearProblem } = useAction('leaveGroup');
+  const { run } = useAction('leaveGroup');
   const [pickedId, setPickedId] = useState<string>();
   const isOwner = group.ownerId === userId;
   const candidates = isOwner
@@ -27,18 +27,8 @@ export function LeaveDialog({ group, ...dialog }: Props) {
     ({ id }) => id === pickedId || candidates.length === 1,
   );
 
-  async function leave() {
-    const outcome = await run({
-      groupId: group.id,
-      successorId: successor?.id,
-    });
-    if (isOwner && !outcome.problem) {
-      toast(`You left ${group.name}`);
-    }
-  }
-
   return (
-    <Dialog
+    <RequestDialog
       {...dialog}
       destructive
       icon="exit-outline"
@@ -46,20 +36,16 @@ export function LeaveDialog({ group, ...dialog }: Props) {
       message={consequenceOf(group, userId)}
       confirmLabel={candidates.length > 0 ? 'Hand over and leave' : 'Leave'}
       confirmDisabled={candidates.length > 0 && !successor}
-      error={problem?.message}
-      onConfirm={leave}
-      onHidden={clearProblem}
+      request={() => run({ groupId: group.id, successorId: successor?.id })}
+      onDone={() => isOwner && toast(`You left ${group.name}`)}
     >
       {candidates.length > 0 && (
         <SuccessorPicker
           people={candidates}
           pickedId={successor?.id}
-          onPick={id => {
-            setPickedId(id);
-            clearProblem();
-          }}
+          onPick={setPickedId}
         />
       )}
-    </Dialog>
+    </RequestDialog>
   );
 }

@@ -5,8 +5,10 @@ import {
   Faces,
   Header,
   Loaded,
+  Row,
   Screen,
   TopTabs,
+  Touchable,
 } from '../../components';
 import type { ScreenProps } from '../../types/navigation';
 import { GroupMenu } from '../manage/GroupMenu';
@@ -37,7 +39,14 @@ export default function GroupScreen({
           right={
             group &&
             (isChatting ? (
-              <Faces people={peopleIn(group)} max={4} size={26} />
+              <Touchable
+                label="See who’s here"
+                onPress={() => navigation.setParams({ tab: 'members' })}
+              >
+                <Row justify="end">
+                  <Faces people={peopleIn(group)} max={3} size={26} />
+                </Row>
+              </Touchable>
             ) : (
               <GroupMenu group={group} />
             ))

@@ -12,7 +12,7 @@ import { useFeed, useNow, useUserId } from '../../store';
 import { makeStyles, radii } from '../../theme';
 import { greetingAt } from '../greeting';
 
-export function Greeting({ overlap }: { overlap: boolean }) {
+export function Greeting() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const me = useFeed(profileFeed(useUserId())).data;
@@ -20,7 +20,7 @@ export function Greeting({ overlap }: { overlap: boolean }) {
   const firstName = me?.displayName.split(/\s/)[0];
 
   return (
-    <GradientHeader overlap={overlap}>
+    <GradientHeader overlap>
       <Row gap="md">
         <Stack gap="none" grow>
           <Text tone="white" numberOfLines={1}>
@@ -36,7 +36,12 @@ export function Greeting({ overlap }: { overlap: boolean }) {
             onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
             style={styles.ring}
           >
-            <Avatar id={me.id} name={me.displayName} photoUrl={me.photoUrl} />
+            <Avatar
+              overGradient
+              id={me.id}
+              name={me.displayName}
+              photoUrl={me.photoUrl}
+            />
           </Touchable>
         )}
       </Row>

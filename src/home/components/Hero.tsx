@@ -2,11 +2,10 @@ import { useNow } from '../../store';
 import { OpenVoteCard } from '../../votes/overview';
 import { nextTable } from '../nextTable';
 import type { HomeGroup } from '../useHome';
-import { PromptCard } from './PromptCard';
-import { StartVoteButton } from './StartVoteButton';
+import { HungryCard } from './HungryCard';
 import { TableCard } from './TableCard';
 
-/** The one thing to do next: vote, go and eat, start a vote, or gather a group. */
+/** The one thing to do next: vote, go and eat, or start a vote. */
 export function Hero({ groups }: { groups: HomeGroup[] }) {
   const now = useNow();
   const [first] = groups;
@@ -15,17 +14,9 @@ export function Hero({ groups }: { groups: HomeGroup[] }) {
   }
   const mine = groups.map(({ group }) => group);
   const table = nextTable(mine, now);
-  if (table) {
-    return <TableCard table={table} now={now} />;
-  }
-  return first ? (
-    <PromptCard title="Getting hungry?" hint="Decide in a minute.">
-      <StartVoteButton groups={mine} />
-    </PromptCard>
+  return table ? (
+    <TableCard table={table} now={now} />
   ) : (
-    <PromptCard
-      title="Who do you eat with?"
-      hint="Start a group below, or join a friend’s."
-    />
+    <HungryCard groups={mine} />
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { GroupType } from '../../../domain';
 import { isPassing } from '../../api/problems';
-import { Row, toast } from '../../components';
+import { Card, Row, Text, toast } from '../../components';
 import { GroupNameSheet } from '../../groups/components/GroupNameSheet';
 import {
   useCreateGroup,
@@ -13,8 +13,8 @@ import { RoundAction } from './RoundAction';
 
 const NAME_IDEAS = ['Friends', 'Work lunch', 'Flatmates'];
 
-/** The four ways into a group. */
-export function QuickActions() {
+/** The four ways into a group. They lead Home, on a card, when nothing else does. */
+export function QuickActions({ isLeading }: { isLeading: boolean }) {
   const navigation = useAppNavigation();
   const create = useCreateGroup();
   const hasRoom = useHasRoomForGroup();
@@ -35,7 +35,7 @@ export function QuickActions() {
     }
   }
 
-  return (
+  const ways = (
     <Row gap="none" align="start">
       <RoundAction
         label="New group"
@@ -57,6 +57,21 @@ export function QuickActions() {
         icon="qr-code"
         onPress={() => navigation.navigate('Join')}
       />
+    </Row>
+  );
+
+  return (
+    <>
+      {isLeading ? (
+        <Card padding="md">
+          <Text variant="title" align="center" heading>
+            Who do you eat with?
+          </Text>
+          {ways}
+        </Card>
+      ) : (
+        ways
+      )}
       <GroupNameSheet
         visible={isNaming}
         title="New group"
@@ -65,6 +80,6 @@ export function QuickActions() {
         onSave={name => create('custom', name)}
         onClose={() => setNaming(false)}
       />
-    </Row>
+    </>
   );
 }

@@ -1,16 +1,29 @@
 import { StyleSheet, View } from 'react-native';
-import { MINUTE } from '../../../domain';
+import { isTimeToPay, isTooEarlyToSetOff, MINUTE } from '../../../domain';
 import { Button, Card, ListRow, Pill, Text } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit, placeName, PlacePhoto, usePlace } from '../../places';
 import { spacing } from '../../theme';
 import { dayAndTimeWords } from '../../time';
 import type { Table } from '../nextTable';
-import { PICTURE_HEIGHT } from './PromptCard';
+import { PICTURE_HEIGHT } from './HungryCard';
+
+function wordsFor({ mealAt }: Table, now: number) {
+  const meal = { mealAt, eventId: '' };
+  if (isTimeToPay(meal, now)) {
+    return { status: 'At the table', action: 'The bill' };
+  }
+  const when = mealAt > now + MINUTE && dayAndTimeWords(mealAt, now);
+  return {
+    status: when ? `Decided · ${when}` : 'Decided',
+    action: isTooEarlyToSetOff(meal, now) ? 'Take a look' : 'Let’s go',
+  };
+}
 
 /** Where a group is about to eat, so that nobody has to look for the result. */
 export function TableCard({ table, now }: { table: Table; now: number }) {
-  const { group, voteId, placeId, mealAt } = table;
+  const { group, voteId, placeId } = table;
+  const { status, action } = wordsFor(table, now);
   const navigation = useAppNavigation();
   const place = usePlace(placeId);
   return (
@@ -21,11 +34,7 @@ export function TableCard({ table, now }: { table: Table; now: number }) {
           tone="overPhoto"
           icon="trophy"
           iconTone="starOnPhoto"
-          label={
-            mealAt > now + MINUTE
-              ? `Decided · ${dayAndTimeWords(mealAt, now)}`
-              : 'Decided'
-          }
+          label={status}
           style={styles.when}
         />
       </View>
@@ -36,13 +45,15 @@ export function TableCard({ table, now }: { table: Table; now: number }) {
             <Text tone="muted" numberOfLines={1}>
               {group.name}
             </Text>
-            {place.data && <GoogleCredit />}
+            {place.data && (
+              <GoogleCredit place={place.data} numberOfLines={2} />
+            )}
           </>
         }
         accessory={
           <Button
             small
-            label="Let’s go"
+            label={action}
             onPress={() =>
               navigation.navigate('Vote', { groupId: group.id, voteId })
             }

@@ -1,5 +1,6 @@
 import { OpenBills } from '../../bills/OpenBills';
 import { Loaded, Screen, SkeletonCard } from '../../components';
+import { useRefusedAnswers } from '../../groups/answers';
 import { useInviteLinks } from '../../groups/join/useInviteLinks';
 import { useLostGroups } from '../../groups/useLostGroups';
 import { TonightLink } from '../../picks/tonight/TonightLink';
@@ -9,7 +10,7 @@ import { Greeting } from '../components/Greeting';
 import { GroupList } from '../components/GroupList';
 import { Hero } from '../components/Hero';
 import { HowItWorks } from '../components/HowItWorks';
-import { PICTURE_HEIGHT } from '../components/PromptCard';
+import { PICTURE_HEIGHT } from '../components/HungryCard';
 import { QuickActions } from '../components/QuickActions';
 import { useHome } from '../useHome';
 
@@ -18,17 +19,18 @@ export default function HomeScreen() {
   // Home lies beneath every other screen, so it keeps watch for all of them.
   useInviteLinks();
   useLostGroups();
+  useRefusedAnswers();
 
   const hero = isLoading ? (
     <SkeletonCard height={PICTURE_HEIGHT} />
   ) : (
-    groups.data && <Hero groups={groups.data} />
+    groups.data?.[0] && <Hero groups={groups.data} />
   );
 
   return (
-    <Screen hero={<Greeting overlap={hero !== undefined} />}>
+    <Screen hero={<Greeting />}>
       {hero}
-      <QuickActions />
+      <QuickActions isLeading={!hero} />
       <AfterDinnerCard />
       <Loaded
         source={groups}

@@ -3,7 +3,7 @@ import type { Group } from '../../../domain';
 import { Card, Stack, Touchable } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PlacePhoto, usePlace } from '../../places';
-import { dateKeyOf, type PlanDate } from '../useDates';
+import { dateKeyOf, type PlanDate } from '../planDate';
 import { DateRow } from './DateRow';
 import { RsvpPicker } from './RsvpPicker';
 

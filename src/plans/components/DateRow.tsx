@@ -4,8 +4,8 @@ import { personIn, whoAnswered, type Group } from '../../../domain';
 import { Faces, Icon, Row, Stack, Text, Touchable } from '../../components';
 import { useNow } from '../../store';
 import { timeWords } from '../../time';
+import type { PlanDate } from '../planDate';
 import { planTimeWords, turnoutWords, whenWords } from '../planWords';
-import type { PlanDate } from '../useDates';
 import { DatePlace, usePlaceWords } from './DatePlace';
 import { DateTile } from './DateTile';
 

@@ -10,16 +10,16 @@ import {
 } from '../../components';
 import { GoogleCredit } from '../../places';
 import { useAction } from '../../store';
-import { dateKeyOf, useComingDates, type PlanDate } from '../useDates';
+import { dateKeyOf, type PlanDate } from '../planDate';
+import { useComingDates } from '../useComingDates';
 import { DateRow } from './DateRow';
-
-const DATES_PER_PLAN = 3;
+import { LaterDatesButton } from './LaterDatesButton';
 
 type Props = { vote: Vote; placeId: string; onAdded(date: PlanDate): void };
 
 /** The coming dates, any one of which can be given a vote's winner. */
 export function DatesToFill({ vote, placeId, onAdded }: Props) {
-  const coming = useComingDates(vote.groupId, DATES_PER_PLAN);
+  const coming = useComingDates(vote.groupId);
   const adding = useAction('setDatePlace');
 
   async function addTo(date: PlanDate) {
@@ -58,7 +58,7 @@ export function DatesToFill({ vote, placeId, onAdded }: Props) {
               <Notice tone="error" message={adding.problem.message} />
             ) : (
               <Text tone="muted">
-                It becomes the place for that date alone.
+                Pick a date. It becomes the place for that date alone.
               </Text>
             )}
             {dates.map(date => (
@@ -67,6 +67,7 @@ export function DatesToFill({ vote, placeId, onAdded }: Props) {
                 <DateRow date={date} onPress={() => addTo(date)} />
               </Stack>
             ))}
+            <LaterDatesButton source={coming} />
             {dates.some(({ dinner }) => dinner.placeId) && <GoogleCredit />}
           </>
         )

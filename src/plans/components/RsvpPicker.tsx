@@ -1,31 +1,36 @@
-import type { RsvpAnswer } from '../../../domain';
-import { sendRsvp } from '../../api/plans';
-import { FieldError, Segmented } from '../../components';
-import { useRequest, useUserId } from '../../store';
+import { plannedDinnerId, rsvpAnswers, type RsvpAnswer } from '../../../domain';
+import { Segmented } from '../../components';
+import { answerQueued, useUnsentAnswers } from '../../groups/answers';
+import { UnsentLine } from '../../groups/components/UnsentLine';
+import { useAppDispatch, useIsOnline, useUserId } from '../../store';
+import { dateKeyOf, type PlanDate } from '../planDate';
 import { answerWords } from '../planWords';
-import { dateKeyOf, type PlanDate } from '../useDates';
 
-const options = (['going', 'maybe', 'notGoing'] as const).map(value => ({
+const options = rsvpAnswers.map(value => ({
   value,
   label: answerWords[value],
 }));
 
 export function RsvpPicker({ date }: { date: PlanDate }) {
+  const { dinner } = date;
+  const dispatch = useAppDispatch();
   const userId = useUserId();
-  const { groupId, ...day } = dateKeyOf(date);
-  const sending = useRequest(sendRsvp);
+  const isOnline = useIsOnline();
+  const isUnsent = useUnsentAnswers(dinner.groupId).some(
+    each => each.kind === 'rsvp' && plannedDinnerId(each) === dinner.id,
+  );
 
   return (
     <>
       <Segmented
         label="Are you going?"
         options={options}
-        value={date.dinner.rsvps[userId]}
+        value={dinner.rsvps[userId]}
         onChange={(answer: RsvpAnswer) =>
-          sending.run(groupId, { ...day, userId, answer })
+          dispatch(answerQueued({ kind: 'rsvp', ...dateKeyOf(date), answer }))
         }
       />
-      {sending.problem && <FieldError message={sending.problem.message} />}
+      {isUnsent && !isOnline && <UnsentLine />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Button, Card, EmptyState, ProblemNotice } from '../../components';
 import { useNameOf } from '../../groups/useNameOf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRequest, useUserId } from '../../store';
-import type { PlanDate } from '../useDates';
+import type { PlanDate } from '../planDate';
 
 /** A date that was skipped, or that its plan has moved away from. */
 export function CalledOff({

@@ -2,8 +2,8 @@ import type { Group } from '../../../domain';
 import { GradientHeader, Pill, Row, Stack, Text } from '../../components';
 import { useNameOf } from '../../groups/useNameOf';
 import { useNow } from '../../store';
+import type { PlanDate } from '../planDate';
 import { planTimeWords, repeatWords, whenWords } from '../planWords';
-import type { PlanDate } from '../useDates';
 import { PlanMenu } from './PlanMenu';
 
 export function DateHero({ group, date }: { group: Group; date: PlanDate }) {

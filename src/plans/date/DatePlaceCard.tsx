@@ -6,7 +6,7 @@ import {
   Divider,
   IconCircle,
   ListRow,
-  Notice,
+  ProblemNotice,
   Row,
   Stack,
 } from '../../components';
@@ -15,7 +15,7 @@ import { PlaceRow } from '../../places';
 import { useNow } from '../../store';
 import { spacing } from '../../theme';
 import { Countdown } from '../../time';
-import type { PlanDate } from '../useDates';
+import type { PlanDate } from '../planDate';
 import { useDatePlacePicker } from './useDatePlacePicker';
 import { usePlaceVote } from './usePlaceVote';
 
@@ -40,9 +40,6 @@ export function DatePlaceCard({ date }: { date: PlanDate }) {
     );
   }
 
-  const refusal = picker.problem && (
-    <Notice tone="error" message={picker.problem.message} />
-  );
   if (!placeId) {
     const hint = canStart
       ? 'Vote on one, or name your own.'
@@ -54,7 +51,7 @@ export function DatePlaceCard({ date }: { date: PlanDate }) {
           title={isOver ? 'No place was picked' : 'No place yet'}
           subtitle={!isOver && hint}
         />
-        {refusal}
+        <ProblemNotice problem={picker.problem} />
         {!isOver && (
           <Button
             small
@@ -79,7 +76,7 @@ export function DatePlaceCard({ date }: { date: PlanDate }) {
           chevron
           onPress={() => navigation.navigate('Place', { placeId })}
         />
-        {refusal}
+        <ProblemNotice problem={picker.problem} />
       </Stack>
       <Divider />
       <Row wrap style={styles.links}>

@@ -1,18 +1,17 @@
 import {
   isDinnerOver,
   isTooEarlyToSetOff,
+  rsvpAnswers,
   whoAnswered,
   whoIsComing,
   type Group,
 } from '../../../domain';
-import { Button, Card, Notice, SectionHeader } from '../../components';
+import { Button, Card, ProblemNotice, SectionHeader } from '../../components';
 import { useAction, useNow, useUserId } from '../../store';
 import { RsvpPicker } from '../components/RsvpPicker';
+import type { PlanDate } from '../planDate';
 import { answerWords } from '../planWords';
-import type { PlanDate } from '../useDates';
 import { GuestList } from './GuestList';
-
-const answers = ['going', 'maybe', 'notGoing', undefined] as const;
 
 export function GuestsCard({ group, date }: { group: Group; date: PlanDate }) {
   const { dinner } = date;
@@ -45,16 +44,14 @@ export function GuestsCard({ group, date }: { group: Group; date: PlanDate }) {
           }
         />
       )}
-      {canSetOff && announcing.problem && (
-        <Notice tone="error" message={announcing.problem.message} />
-      )}
+      {canSetOff && <ProblemNotice problem={announcing.problem} />}
       <GuestList
         group={group}
         title={isOver ? 'Went' : 'On the way'}
         userIds={comingIds}
         isPresent
       />
-      {answers.map(answer => (
+      {[...rsvpAnswers, undefined].map(answer => (
         <GuestList
           key={answer ?? 'none'}
           group={group}

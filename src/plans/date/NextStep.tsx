@@ -1,17 +1,23 @@
-import { directionsUrl, hasBegun, type Group } from '../../../domain';
-import { useNewSplit } from '../../bills/useNewSplit';
+import {
+  directionsUrl,
+  hasBegun,
+  isTimeToPay,
+  type Group,
+} from '../../../domain';
+import { useDinnerBill } from '../../bills/useDinnerBill';
 import { Button } from '../../components';
 import { usePlace } from '../../places';
 import { useOpenLink } from '../../sharing/useOpenLink';
 import { useNow } from '../../store';
-import type { PlanDate } from '../useDates';
+import type { PlanDate } from '../planDate';
 import { usePlaceVote } from './usePlaceVote';
 
+type Props = { group: Group; date: PlanDate };
+
 /** A date's main action: decide where, get there, then pay. */
-export function NextStep({ group, date }: { group: Group; date: PlanDate }) {
+export function NextStep({ group, date }: Props) {
   const { dinner } = date;
   const now = useNow();
-  const newSplit = useNewSplit(group);
   const openLink = useOpenLink();
   const place = usePlace(dinner.placeId).data;
   const { running, canStart, start, open } = usePlaceVote(date);
@@ -19,14 +25,8 @@ export function NextStep({ group, date }: { group: Group; date: PlanDate }) {
   if (running) {
     return <Button label="Go to the vote" onPress={() => open(running.id)} />;
   }
-  if (hasBegun(dinner, now)) {
-    return (
-      <Button
-        icon="receipt"
-        label="Split the bill"
-        onPress={() => newSplit(dinner.id)}
-      />
-    );
+  if (dinner.placeId ? isTimeToPay(dinner, now) : hasBegun(dinner, now)) {
+    return <BillButton group={group} date={date} />;
   }
   if (dinner.placeId) {
     return (
@@ -46,4 +46,8 @@ export function NextStep({ group, date }: { group: Group; date: PlanDate }) {
       onPress={start}
     />
   );
+}
+
+function BillButton({ group, date }: Props) {
+  return <Button icon="receipt" {...useDinnerBill(group, date.dinner.id)} />;
 }

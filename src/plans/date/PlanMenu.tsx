@@ -4,7 +4,7 @@ import { canDeletePlan, hasBegun, type Group } from '../../../domain';
 import { IconButton, MenuSheet, type MenuAction } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNow, useUserId } from '../../store';
-import type { PlanDate } from '../useDates';
+import type { PlanDate } from '../planDate';
 import { DeletePlanDialog } from './DeletePlanDialog';
 import { SkipDialog } from './SkipDialog';
 

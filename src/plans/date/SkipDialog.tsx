@@ -3,8 +3,8 @@ import { setSkipped } from '../../api/plans';
 import { RequestDialog } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNow, useRequest } from '../../store';
+import type { PlanDate } from '../planDate';
 import { dateWords } from '../planWords';
-import type { PlanDate } from '../useDates';
 import { useDateVote } from '../useDateVote';
 
 type Props = { date: PlanDate; visible: boolean; onClose(): void };

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useOwnPlaces } from '../../places';
 import { useAction } from '../../store';
-import { dateKeyOf, type PlanDate } from '../useDates';
+import { dateKeyOf, type PlanDate } from '../planDate';
 
 /** Finds a place by name, and gives it to this date alone. */
 export function useDatePlacePicker(date: PlanDate) {

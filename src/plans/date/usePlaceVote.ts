@@ -1,7 +1,7 @@
 import { mealTimeProblem, VOTE_MINUTES } from '../../../domain';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useNow } from '../../store';
-import { dateKeyOf, type PlanDate } from '../useDates';
+import { dateKeyOf, type PlanDate } from '../planDate';
 import { useDateVote } from '../useDateVote';
 
 export function usePlaceVote(date: PlanDate) {

@@ -6,7 +6,7 @@ import {
   Dialog,
   FormField,
   Header,
-  Notice,
+  ProblemNotice,
   Screen,
   Text,
 } from '../../components';
@@ -33,7 +33,7 @@ export function PlanForm({ params, plan, obstacle }: Props) {
       footer={
         obstacle || (
           <>
-            {problem && <Notice tone="error" message={problem.message} />}
+            <ProblemNotice problem={problem} />
             <Button label="Save the plan" onPress={save} />
           </>
         )

@@ -1,7 +1,6 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import {
   firstDateAfterEdit,
   occurrencesFrom,
@@ -59,14 +58,9 @@ export function WhenFields({ control, timeZone, plan }: Props) {
         }
         label={`Date and time: ${whenWords(time.value, now)}`}
         chevron
-        onPress={() => {
-          Keyboard.dismiss();
-          setPicking(true);
-        }}
+        onPress={() => setPicking(true)}
       />
-      {fieldState.error?.message && (
-        <FieldError message={fieldState.error.message} />
-      )}
+      <FieldError message={fieldState.error?.message} />
       <Divider />
       <SectionHeader small title="Repeat" />
       <ChipGroup>

@@ -13,9 +13,16 @@ import {
 } from '../../../domain';
 import { createPlan, editPlan } from '../../api/plans';
 import { toast } from '../../components';
+import { answerQueued } from '../../groups/answers';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
-import { useAction, useNow, useRequest, useUserId } from '../../store';
+import {
+  useAction,
+  useAppDispatch,
+  useNow,
+  useRequest,
+  useUserId,
+} from '../../store';
 import { suggestMealTime } from '../../time/mealTimes';
 import type { PlanRoutes } from '../routes';
 
@@ -29,6 +36,7 @@ const fieldsOf = (plan: Plan, now: number): PlanFields => ({
 export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
   const { groupId, title = 'Dinner', ownPlaceIds } = params;
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const authorId = useUserId();
   const now = useNow();
   const creating = useRequest(createPlan);
@@ -40,7 +48,11 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
     resolver: zodResolver(planFormSchema(now)),
     defaultValues: plan
       ? fieldsOf(plan, now)
-      : { title, startsAt: suggestMealTime(now + HOUR), repeat: 'none' },
+      : {
+          title,
+          startsAt: params.startsAt ?? suggestMealTime(now + HOUR),
+          repeat: 'none',
+        },
   });
 
   const firstPlaceId = params.placeId ?? plan?.placeId ?? null;
@@ -59,6 +71,10 @@ export function usePlanForm(params: PlanRoutes['PlanEditor'], plan?: Plan) {
       placeId,
     };
     if (!(await creating.run(made)).problem) {
+      const day = planDayAt(made, made.startsAt);
+      dispatch(
+        answerQueued({ kind: 'rsvp', groupId, eventId, day, answer: 'going' }),
+      );
       guard.leave(() => navigation.replace('Plan', { groupId, eventId }));
     }
   }

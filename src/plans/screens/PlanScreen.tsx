@@ -11,7 +11,7 @@ import { DateHero } from '../date/DateHero';
 import { DatePlaceCard } from '../date/DatePlaceCard';
 import { GuestsCard } from '../date/GuestsCard';
 import { NextStep } from '../date/NextStep';
-import { useDate } from '../useDates';
+import { useDate } from '../useDate';
 
 export default function PlanScreen({ route: { params } }: ScreenProps<'Plan'>) {
   const now = useNow();

@@ -3,7 +3,8 @@ import { planFeed } from '../../api/plans';
 import { voteFeed } from '../../api/votes';
 import { Button } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useFeed } from '../../store';
+import { useFeed, useNow } from '../../store';
+import { planNamedIn } from '../planNamedIn';
 
 type Props = { poll: Poll; winner: string };
 
@@ -43,6 +44,7 @@ function ToVote({ poll, winner }: Props) {
 
 function ToPlan({ poll, winner }: Props) {
   const { navigate } = useAppNavigation();
+  const now = useNow();
   const key = { groupId: poll.groupId, eventId: followUpIdOf(poll.id) };
 
   return useFeed(planFeed(key)).data ? (
@@ -56,7 +58,12 @@ function ToPlan({ poll, winner }: Props) {
     <Button
       small
       label={`Make a plan for ${winner}`}
-      onPress={() => navigate('PlanEditor', { ...key, title: winner })}
+      onPress={() =>
+        navigate('PlanEditor', {
+          ...key,
+          ...planNamedIn(winner, poll.createdAt, now),
+        })
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import type { Group, Poll } from '../../../domain';
 import { AskFirst, Button, Row, Stack, Text } from '../../components';
+import { UnsentLine } from '../../groups/components/UnsentLine';
 import { useAction, useNow } from '../../store';
 import { spacing } from '../../theme';
 import { OptionBar } from './OptionBar';
@@ -11,8 +12,16 @@ import { useOpenPoll } from './useOpenPoll';
 export function OpenPoll({ group, poll }: { group: Group; poll: Poll }) {
   const now = useNow();
   const closing = useAction('closePoll');
-  const { key, lines, answerCount, myOption, isKeeper, isTimeUp, answer } =
-    useOpenPoll(group, poll);
+  const {
+    key,
+    lines,
+    answerCount,
+    myOption,
+    isWaiting,
+    isKeeper,
+    isTimeUp,
+    answer,
+  } = useOpenPoll(group, poll);
   const progress = compact([
     answerCount !== undefined &&
       `${answerCount} of ${group.memberIds.length} answered`,
@@ -34,6 +43,7 @@ export function OpenPoll({ group, poll }: { group: Group; poll: Poll }) {
           />
         ))}
       </Stack>
+      {isWaiting && <UnsentLine />}
       <Row>
         <Text variant="caption" tone="muted" grow>
           {progress}

@@ -25,6 +25,9 @@ type Props = {
   choice?: { isMine: boolean; choose(): void };
 };
 
+/** The count beside them says how many more there are. */
+const FACES_SHOWN = 3;
+
 /** One option, filled to its share of the answers, with the faces of those who chose it. */
 export function OptionBar({ group, line, isWinner, choice }: Props) {
   const styles = useStyles();
@@ -52,11 +55,13 @@ export function OptionBar({ group, line, isWinner, choice }: Props) {
             tone={choice.isMine ? 'action' : 'muted'}
           />
         )}
-        <Row gap="xs" grow>
-          <Text bold={isWinner || choice?.isMine}>{line.label}</Text>
-          {isWinner && <Dish name="trophy" size={18} />}
+        <Row gap="xs" justify="between" grow wrap>
+          <Row gap="xs" style={styles.label}>
+            <Text bold={isWinner || choice?.isMine}>{line.label}</Text>
+            {isWinner && <Dish name="trophy" size={18} />}
+          </Row>
+          <Faces people={voters.slice(0, FACES_SHOWN)} size={22} />
         </Row>
-        <Faces people={voters} max={3} size={22} />
         <Text variant="label" tabular style={styles.count}>
           {voters.length}
         </Text>
@@ -95,7 +100,8 @@ const useStyles = makeStyles(({ colors }) => ({
   words: {
     minHeight: touchSize,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
+  label: { maxWidth: '100%' },
   count: { flexShrink: 0 },
 }));

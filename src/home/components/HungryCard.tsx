@@ -1,9 +1,8 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Group } from '../../../domain';
 import { Card, DishArt, ListRow, Row } from '../../components';
 import { spacing } from '../../theme';
-
-type Props = PropsWithChildren<{ title: string; hint: string }>;
+import { StartVoteButton } from './StartVoteButton';
 
 export const PICTURE_HEIGHT = 104;
 
@@ -14,7 +13,7 @@ const pictures = [
 ] as const;
 
 /** Takes the open vote's place, and its shape, when there is none. */
-export function PromptCard({ title, hint, children }: Props) {
+export function HungryCard({ groups }: { groups: Group[] }) {
   return (
     <Card padding="none" gap="none">
       <Row gap="xxs">
@@ -25,9 +24,9 @@ export function PromptCard({ title, hint, children }: Props) {
         ))}
       </Row>
       <ListRow
-        title={title}
-        subtitle={hint}
-        accessory={children}
+        title="Getting hungry?"
+        subtitle="Decide in a minute."
+        accessory={<StartVoteButton groups={groups} />}
         style={styles.words}
       />
     </Card>
