@@ -60,7 +60,6 @@ export * from './motion/Appear';
 export * from './motion/Confetti';
 export * from './motion/useGlide';
 
-export * from './states/Delivery';
 export * from './states/EmptyState';
 export * from './states/Loaded';
 export * from './states/OfflineBanner';
