@@ -42,6 +42,10 @@ module.exports = {
       testPathIgnorePatterns: [serverTests],
       resolver: 'react-native-reanimated/jest/resolver',
       transform: { '\\.mjs$': 'babel-jest' },
+      // Jest's resolver trips on this package's './*/*' export.
+      moduleNameMapper: {
+        '^chrono-node/en$': require.resolve('chrono-node/en'),
+      },
       transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|standard-navigation|@?firebase|@lobehub))',
       ],
