@@ -33,6 +33,11 @@ test('acceptance 4: the place that all three swipe yes to wins', async ({
         `${names[4]}, 2 of 2`,
       );
       await expectAccessible(maya.page);
+      await button(maya.page, /^2 of 3 voted/).click();
+      await expect(
+        maya.page.getByRole('group', { name: 'Still to vote' }),
+      ).toContainText('Priya');
+      await button(maya.page, 'Close').click();
     }
   }
 

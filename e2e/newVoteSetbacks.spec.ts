@@ -24,7 +24,7 @@ test('when nothing matches, one tap loosens the filter to blame and keeps the re
   await openNewVote(page);
   await button(page, 'Start the vote').click();
   await expect(page.getByRole('heading', NO_MATCH)).toBeVisible();
-  await button(page, /^Try /).click();
+  await button(page, /^(Try|Drop) /).click();
 
   const { filters } = (await runningVote(page, server, group)).vote;
   expect(filters.minRating).toBe(3.5);
@@ -50,7 +50,7 @@ test('an own place that fails a filter is named, and the filter eased to let it 
     page.getByText('Your fast food filter rules it out.'),
   ).toBeVisible();
   await expect(page.getByText(name)).toBeVisible();
-  await button(page, 'Allow every kind of place').click();
+  await button(page, 'Drop the fast food filter').click();
 
   const { vote, cards } = await runningVote(page, server, group);
   expect(vote.filters.fastFood).toBe('include');

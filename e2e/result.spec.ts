@@ -150,6 +150,7 @@ test('a vote that nobody answered still names a winner, says why and offers a ne
   await voteAmong(server, people);
   const { page, setOffline } = await openPhone(people[0]);
   await enterVote(page);
+  await confirm(page, 'Live results', 'Back');
   await button(page, 'Live results').click();
   await button(page, 'Settle It').click();
   await expect(

@@ -1,8 +1,9 @@
 import { meanBy } from 'es-toolkit';
+import { openStatus } from '../places/openingHours';
 import type { Place } from '../places/records';
 import type { BallotWish } from './candidates';
 import type { BallotCard } from './card';
-import { dietCateredFor } from './cautions';
+import { dietCateredFor, needsAtRisk } from './cautions';
 import type { NeedCounts } from './needs';
 
 const USUAL_RATING = 4;
@@ -16,6 +17,7 @@ const worth = {
   priceStep: -0.1,
   edgeOfCircle: -0.15,
   recentWinner: -0.4,
+  closesSoon: -0.4,
   caution: -0.08,
   catersForDiet: 0.15,
 };
@@ -32,7 +34,7 @@ export function trustedRating({
 /** How good a card is for the group, whoever loves its cuisine. */
 export function appealOf(
   card: BallotCard,
-  { members, filters, recentWinnerIds = [] }: BallotWish,
+  { members, filters, mealAt, recentWinnerIds = [] }: BallotWish,
   needs: NeedCounts,
 ) {
   const { priceLevel } = card;
@@ -42,11 +44,14 @@ export function appealOf(
           Math.abs(defaultPrice - priceLevel),
         )
       : 0.5;
+  const closesSoon =
+    filters.openNow && openStatus(card, mealAt).state === 'closesSoon';
   return (
     worth.star * (trustedRating(card) - USUAL_RATING) +
     worth.priceStep * priceSteps +
     worth.edgeOfCircle * (card.distanceKm / filters.radiusKm) +
-    worth.caution * card.cautions.length +
+    worth.caution * needsAtRisk(card, needs).length +
+    (closesSoon ? worth.closesSoon : 0) +
     (recentWinnerIds.includes(card.placeId) ? worth.recentWinner : 0) +
     (dietCateredFor(card, needs) ? worth.catersForDiet : 0)
   );

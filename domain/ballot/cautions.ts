@@ -1,9 +1,8 @@
-import { upperFirst } from 'es-toolkit';
 import { typesOfCuisine } from '../places/cuisines';
 import { hasAnyType, restaurants } from '../places/placeTypes';
 import type { Place } from '../places/records';
 import type { Caution } from './card';
-import { isDiet, needsIn, type Need, type NeedCounts } from './needs';
+import { nameNeeds, needsIn, type Need, type NeedCounts } from './needs';
 
 interface NeedTypes {
   /** The menu is built on what the person must avoid. */
@@ -152,18 +151,34 @@ const catersFor = (place: Typed, need: Need) =>
 export const dietCateredFor = (place: Typed, counts: NeedCounts) =>
   needsIn(counts).find(need => catersFor(place, need));
 
-function cautionAbout(place: Typed, need: Need): Caution[] {
-  const subject = upperFirst(isDiet(need) ? need : `${need} allergy`);
-  if (hasAnyType(place, needTypes[need].conflict)) {
-    return [{ severity: 'conflict', text: `${subject}: unlikely to suit` }];
+function severityOf(place: Typed, need: Need) {
+  const { conflict, warning } = needTypes[need];
+  if (hasAnyType(place, conflict)) {
+    return 'conflict';
   }
-  return hasAnyType(place, needTypes[need].warning) && !catersFor(place, need)
-    ? [{ severity: 'warning', text: `${subject}: ask the restaurant` }]
-    : [];
+  return hasAnyType(place, warning) && !catersFor(place, need)
+    ? 'warning'
+    : undefined;
 }
 
-/** Conflicts come first. Google has no allergen data, so a place with no caution is not thereby safe. */
+export const needsAtRisk = (place: Typed, counts: NeedCounts) =>
+  needsIn(counts).filter(need => severityOf(place, need));
+
+const verdicts = [
+  { severity: 'conflict', advice: 'unlikely to suit' },
+  { severity: 'warning', advice: 'ask the restaurant' },
+] as const;
+
+/**
+ * One line for the conflicts and one for the warnings, so that a large group's still fit on a card.
+ * Google has no allergen data, so a place with no caution is not thereby safe.
+ */
 export const cautionsFor = (place: Typed, counts: NeedCounts) =>
-  needsIn(counts)
-    .flatMap(need => cautionAbout(place, need))
-    .sort((a, b) => a.severity.localeCompare(b.severity));
+  verdicts.flatMap(({ severity, advice }): Caution[] => {
+    const needs = needsIn(counts).filter(
+      need => severityOf(place, need) === severity,
+    );
+    return needs.length > 0
+      ? [{ severity, text: `${nameNeeds(needs)}: ${advice}` }]
+      : [];
+  });

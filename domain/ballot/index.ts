@@ -1,6 +1,7 @@
 export { trustedRating } from './appeal';
 export * from './candidates';
 export * from './card';
+export { cardFor } from './cardFor';
 export * from './cautions';
 export * from './failedFilters';
 export * from './filters';

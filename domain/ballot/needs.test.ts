@@ -24,6 +24,7 @@ test.each([
     { halal: 2, peanut: 3, egg: 1 },
     '2 halal diners, 3 peanut allergies and an egg allergy',
   ],
+  [{ vegan: 9, peanut: 3, egg: 1, soy: 2 }, '3 allergies and 1 diet'],
 ])('%j reads "%s"', (counts, words) => {
   expect(describeNeeds(counts)).toBe(words);
 });
@@ -34,6 +35,16 @@ test('sushi only deserves a warning for shellfish, and a conflict is listed firs
   ).toEqual([
     { severity: 'conflict', text: 'Fish allergy: unlikely to suit' },
     { severity: 'warning', text: 'Shellfish allergy: ask the restaurant' },
+  ]);
+});
+
+test('many needs share one line of a card', () => {
+  const counts = { vegan: 1, egg: 2, soy: 1, sesame: 1, peanut: 1 };
+  expect(cautionsFor({ types: ['ramen_restaurant'] }, counts)).toEqual([
+    {
+      severity: 'warning',
+      text: 'Egg, soy and sesame allergies, vegan diet: ask the restaurant',
+    },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { countBy, uniq } from 'es-toolkit';
+import { compact, countBy, partition, uniq, upperFirst } from 'es-toolkit';
 import { countWords, listWords } from '../core';
 
 export const diets = [
@@ -27,7 +27,9 @@ export type Need = Diet | Allergen;
 /** How many members have each diet and allergy: counts, never names. */
 export type NeedCounts = Partial<Record<Need, number>>;
 
-const needs: Need[] = [...diets, ...allergens];
+const everyNeed: Need[] = [...diets, ...allergens];
+
+const MOST_DESCRIBED = 3;
 
 const dinerWords: Record<Diet, string> = {
   vegetarian: 'vegetarian',
@@ -37,7 +39,7 @@ const dinerWords: Record<Diet, string> = {
   'gluten-free': 'gluten-free diner',
 };
 
-export const isDiet = (need: Need): need is Diet => need in dinerWords;
+const isDiet = (need: Need): need is Diet => need in dinerWords;
 
 export const countNeeds = (
   members: { diets: Diet[]; allergens: Allergen[] }[],
@@ -49,7 +51,7 @@ export const countNeeds = (
 
 /** The needs that somebody has, diets first. */
 export const needsIn = (counts: NeedCounts) =>
-  needs.filter(need => counts[need]);
+  everyNeed.filter(need => counts[need]);
 
 function describeNeed(need: Need, count = 0) {
   if (isDiet(need)) {
@@ -60,9 +62,27 @@ function describeNeed(need: Need, count = 0) {
     : `${count} ${need} allergies`;
 }
 
-/** "1 vegan and a shellfish allergy", or nothing when nobody has a need. */
+/** A phrase for the allergies and one for the diets, where there are any. */
+function byKind(needs: Need[], which: (some: Need[]) => string | number) {
+  const [kept, avoided] = partition(needs, isDiet);
+  const phrase = (some: Need[], one: string, many: string) =>
+    some.length > 0 && `${which(some)} ${some.length === 1 ? one : many}`;
+  return compact([
+    phrase(avoided, 'allergy', 'allergies'),
+    phrase(kept, 'diet', 'diets'),
+  ]);
+}
+
+/** "Peanut and soy allergies, vegan diet" */
+export const nameNeeds = (needs: Need[]) =>
+  upperFirst(byKind(needs, listWords).join(', '));
+
+/** "1 vegan and a shellfish allergy", "4 allergies and 2 diets", or nothing when nobody has a need. */
 export function describeNeeds(counts: NeedCounts) {
+  const needs = needsIn(counts);
   return listWords(
-    needsIn(counts).map(need => describeNeed(need, counts[need])),
+    needs.length > MOST_DESCRIBED
+      ? byKind(needs, some => some.length)
+      : needs.map(need => describeNeed(need, counts[need])),
   );
 }

@@ -1,6 +1,12 @@
 import { range } from 'es-toolkit';
 import { pickBallot } from '..';
-import { aMember, aPlace, aWish } from '../places/testing/samplePlaces';
+import {
+  aMember,
+  aPlace,
+  aWish,
+  period,
+  timeZone,
+} from '../places/testing/samplePlaces';
 
 const deal = (places, wish = {}) => pickBallot({ ...aWish(), ...wish, places });
 const idsOf = (places, wish = {}) =>
@@ -125,6 +131,18 @@ describe('the order', () => {
     ]);
   });
 
+  test('a place that closes within the hour drops behind a lesser one', () => {
+    const until = (...time) => ({
+      timeZone,
+      periods: [period([5, 12], [5, ...time])],
+    });
+    const places = [
+      aPlace('a', { rating: 4.7, ...until(19, 30) }),
+      aPlace('b', { rating: 4.3, ...until(23) }),
+    ];
+    expect(idsOf(places, aWish({ openNow: true }))).toEqual(['b', 'a']);
+  });
+
   test('a recent winner drops behind its equal', () => {
     expect(
       idsOf([aPlace('a'), aPlace('b')], { recentWinnerIds: ['a'] }),
@@ -138,6 +156,11 @@ test.each([
     'You both love Japanese',
     [fanOf('japanese'), fanOf('japanese')],
     { types: ['sushi_restaurant'] },
+  ],
+  [
+    'You all love Thai',
+    range(3).map(() => fanOf('thai')),
+    { types: ['thai_restaurant'] },
   ],
   [
     'Known for vegan food',

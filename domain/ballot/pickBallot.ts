@@ -9,12 +9,10 @@ import {
   measuredFrom,
   serveSameFood,
   type BallotWish,
-  type Candidate,
 } from './candidates';
 import type { BallotCard } from './card';
-import { cautionsFor } from './cautions';
+import { cardFor, STARTERS_PICK } from './cardFor';
 import { countNeeds } from './needs';
-import { reasonFor } from './reasonFor';
 
 /** Each favourite that a member already has on the ballot leaves this share of their weight. */
 const WEIGHT_KEPT = 0.4;
@@ -49,23 +47,20 @@ export function pickBallot({
 }: BallotWish & { places: Place[] }): BallotCard[] {
   const { members, ownPlaces = [], size = BALLOT_SIZE } = wish;
   const needs = countNeeds(members);
-  const contend = (place: Candidate, reason: string): Contender => {
-    const card = { ...place, reason, cautions: cautionsFor(place, needs) };
-    return {
-      card,
-      kind: kindOf(place),
-      appeal: appealOf(card, wish, needs),
-      fans: members.flatMap(({ cuisines }, position) =>
-        servesAnyCuisine(place, cuisines) ? [position] : [],
-      ),
-    };
-  };
+  const contend = (card: BallotCard): Contender => ({
+    card,
+    kind: kindOf(card),
+    appeal: appealOf(card, wish, needs),
+    fans: members.flatMap(({ cuisines }, position) =>
+      servesAnyCuisine(card, cuisines) ? [position] : [],
+    ),
+  });
 
   const dealt = measuredFrom(wish, ownPlaces).map(place =>
-    contend(place, 'The starter’s pick'),
+    contend(cardFor({ ...place, reason: STARTERS_PICK }, members)),
   );
   let waiting = candidatesFor(places, wish).map(place =>
-    contend(place, reasonFor(place, members, needs)),
+    contend(cardFor(place, members)),
   );
   while (dealt.length < size) {
     const next = maxBy(waiting, contender => worthAfter(dealt, contender));

@@ -10,8 +10,8 @@ const WELL_LOVED_FROM = 4.3;
 const SHORT_WALK_KM = 0.6;
 
 function whoLoves(fans: number, members: number) {
-  if (fans === members && members <= 2) {
-    return members === 1 ? 'You love' : 'You both love';
+  if (fans === members) {
+    return ['You love', 'You both love'][members - 1] ?? 'You all love';
   }
   return `${fans} of you ${fans === 1 ? 'loves' : 'love'}`;
 }

@@ -23,11 +23,11 @@ export const isSameMeal = (
   b: Pick<Dinner, 'mealAt'>,
 ) => Math.abs(a.mealAt - b.mealAt) < DINNER_LASTS;
 
-/** A planned dinner may have its place days ahead, when "On my way" would make a visit of nothing. */
+/** A dinner may have its place days ahead, when "On my way" would make a visit of nothing. */
 export const isTooEarlyToSetOff = (
-  { eventId, mealAt }: Pick<Dinner, 'eventId' | 'mealAt'>,
+  { mealAt }: Pick<Dinner, 'mealAt'>,
   now: number,
-) => eventId !== null && now < mealAt - LONGEST_JOURNEY;
+) => now < mealAt - LONGEST_JOURNEY;
 
 /** The present members who gave that answer, or with none, who have not answered. */
 export const whoAnswered = (

@@ -32,7 +32,7 @@ test.each([
   ],
   ['2 of 2 said yes', { draw: drawOf('a', 'a') }, countOf(1, 0, 2)],
   [
-    '1 of 2 said yes. Next in line after no table',
+    '1 of 2 said yes. The first pick had no table',
     { winnerPlaceId: 'b', passedOver: ['a'], draw: drawOf('a', 'a', 'b') },
     countOf(0.5, 0.5, 2, 'rating'),
   ],

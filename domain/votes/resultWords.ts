@@ -75,7 +75,7 @@ function howItWasDecided(
     return 'Won the draw';
   }
   if (passedOver.length > 0) {
-    return 'Next in line after no table';
+    return 'The first pick had no table';
   }
   return tieBreak && `Won the tie: ${tieBreakWords[tieBreak]}`;
 }

@@ -16,6 +16,11 @@ const yesTo = (...liked) => ({
 });
 const swipeVote = (places, ...ballots) => ({ mode: 'swipe', places, ballots });
 const orderOf = tally => scoreVote(tally).map(({ placeId }) => placeId);
+const candidatesOf = tally =>
+  settleCandidates(
+    { placeIds: tally.places.map(({ placeId }) => placeId) },
+    countVote(tally),
+  );
 
 describe('scores', () => {
   test('a swipe score is the share of ballots that said yes', () => {
@@ -97,7 +102,7 @@ describe('Settle It draws among', () => {
     ['the first three when all sat out', [{ satOut: true }], ['d', 'c', 'b']],
     ['every place when nobody said yes', [yesTo()], ['a', 'b', 'c', 'd']],
   ])('%s', (_, ballots, candidates) => {
-    expect(settleCandidates(swipeVote(places, ...ballots))).toEqual(candidates);
+    expect(candidatesOf(swipeVote(places, ...ballots))).toEqual(candidates);
   });
 });
 
@@ -189,7 +194,7 @@ describe('in any vote', () => {
           ? { ranking: [winner, ...rest.reverse()] }
           : { swipes: { [winner]: true } };
       const ballots = [...tally.ballots, support];
-      expect(settleCandidates({ ...tally, ballots })).toEqual([winner]);
+      expect(candidatesOf({ ...tally, ballots })).toEqual([winner]);
     });
   });
 
@@ -198,7 +203,7 @@ describe('in any vote', () => {
       anyTally.filter(({ ballots }) => ballots.length > 0),
       tally => {
         const standings = scoreVote(tally);
-        const candidates = settleCandidates(tally);
+        const candidates = candidatesOf(tally);
         for (const { placeId, score } of standings) {
           expect(candidates.includes(placeId)).toBe(
             score === standings[0].score,

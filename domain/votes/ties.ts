@@ -12,7 +12,7 @@ const CANDIDATES_WITHOUT_BALLOTS = 3;
 
 export type Count = Pick<VoteResult, 'standings' | 'ballotCount' | 'tieBreak'>;
 
-export interface Tie {
+interface Tie {
   /** The one that the tie-break favours comes first. */
   placeIds: string[];
   tieBreak: TieBreak;
@@ -46,17 +46,14 @@ export const tieAtTop = ({
     ? { placeIds: leadersIn(standings), tieBreak }
     : null;
 
-const candidatesIn = (placeIds: string[], { standings, ballotCount }: Count) =>
+/** What Settle It draws among. A clear leader stands alone. */
+export const settleCandidates = (
+  { placeIds }: Pick<Vote, 'placeIds'>,
+  { standings, ballotCount }: Count,
+) =>
   ballotCount > 0
     ? leadersIn(standings)
     : placeIds.slice(0, CANDIDATES_WITHOUT_BALLOTS);
-
-/** What Settle It would draw among while the vote is open. A clear leader stands alone. */
-export const settleCandidates = (tally: Tally) =>
-  candidatesIn(
-    tally.places.map(({ placeId }) => placeId),
-    countVote(tally),
-  );
 
 /** The same from a stored result, without any place that had no table. */
 export const candidatesAfterClose = ({
@@ -64,4 +61,4 @@ export const candidatesAfterClose = ({
   result,
   passedOver,
 }: Pick<Vote, 'placeIds' | 'result' | 'passedOver'>) =>
-  result ? difference(candidatesIn(placeIds, result), passedOver) : [];
+  result ? difference(settleCandidates({ placeIds }, result), passedOver) : [];

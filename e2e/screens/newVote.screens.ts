@@ -109,7 +109,7 @@ test.describe(() => {
 
     server.googleStandIn.setFault(null);
     await button(page, 'Retry').click();
-    await shootAt(phone, button(page, /^Try /), 'new-vote-no-match');
+    await shootAt(phone, button(page, /^(Try|Drop) /), 'new-vote-no-match');
     await button(page, 'Back to the filters').click();
     await openVoteIn(server, group.id, jonas);
     await shootAt(

@@ -1,4 +1,5 @@
-import { DAY, SECOND } from '../../domain';
+import { range } from 'es-toolkit';
+import { allergens, DAY, MEMBER_LIMIT, SECOND } from '../../domain';
 import { button, heading } from '../steps/controls';
 import {
   confirm,
@@ -26,10 +27,13 @@ const crew = [
 async function crewVoting(
   server,
   openPhone,
-  { size = crew.length, ...changes } = {},
+  { diners = crew, size = diners.length, ...changes } = {},
 ) {
-  const people = await Promise.all(crew.slice(0, size).map(server.person));
-  const vote = await voteAmong(server, people, changes);
+  const people = await Promise.all(diners.slice(0, size).map(server.person));
+  const vote = await voteAmong(server, people, {
+    center: server.center,
+    ...changes,
+  });
   const phone = await openPhone(people[0]);
   await enterVote(phone.page);
   async function shootAt(text: string | RegExp, name: string) {
@@ -38,6 +42,17 @@ async function crewVoting(
   }
   return { people, vote, phone, page: phone.page, shootAt };
 }
+
+// The reveal would move on before its pictures were taken, so its timers are rung by hand.
+const holdTheReveal = page =>
+  page.evaluate(() => {
+    const { setTimeout: start } = window;
+    window.held = [];
+    window.setTimeout = (ring, delay) =>
+      [1200, 3200].includes(delay)
+        ? -window.held.push(ring)
+        : start(ring, delay);
+  });
 
 test.describe('in motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -87,15 +102,7 @@ test('a tie, the draw and the winner', async ({ server, openPhone }) => {
   await button(page, 'Settle It').click();
   await shootAt('Settle it now?', 'settle-confirm');
 
-  // The reveal would move on before its pictures were taken, so its timers are rung by hand.
-  await page.evaluate(() => {
-    const { setTimeout: start } = window;
-    window.held = [];
-    window.setTimeout = (ring, delay) =>
-      [1200, 3200].includes(delay)
-        ? -window.held.push(ring)
-        : start(ring, delay);
-  });
+  await holdTheReveal(page);
   await button(page, 'Yes, settle it').click();
   await shootAt('Settling it…', 'draw');
   await page.evaluate(() => window.held[0]());
@@ -117,6 +124,62 @@ test('a tie, the draw and the winner', async ({ server, openPhone }) => {
   await shootAt('Final standings', 'final-standings');
 });
 
+test.describe('a full table with long names and every allergy', () => {
+  const diners = range(MEMBER_LIMIT).map(seat => ({
+    name: `Κωνσταντίνα Παπαδοπούλου-Χατζηγιάννη ${seat}`,
+    tastes: {
+      cuisines: ['thai'],
+      allergens: [allergens[seat % allergens.length]],
+    },
+  }));
+  const longNames = {
+    0: { name: 'Παραδοσιακό Μεζεδοπωλείο και Ουζερί «Η Ωραία Θεσσαλονίκη»' },
+    1: { name: 'Οινομαγειρείο «Τα Πέντε Αδέλφια της Καλαμαριάς»' },
+  };
+
+  test('swipes, ties and draws', async ({ server, openPhone }) => {
+    const { people, vote, page, shootAt } = await crewVoting(
+      server,
+      openPhone,
+      { diners },
+    );
+    await vote.changeCards(longNames);
+    await vote.change({ widenedToKm: 4 });
+    await shootAt('Few matched', 'full-swipe');
+    await Promise.all(
+      people
+        .slice(0, -2)
+        .map((person, seat) =>
+          vote.cast(
+            person,
+            seat % 9 === 8 ? { satOut: true } : vote.yesTo(0, 1, seat % 7),
+          ),
+        ),
+    );
+    await shootAt('48 of 50 voted', 'full-results');
+    await button(page, /^48 of 50 voted/).click();
+    await shootAt('Still to vote', 'full-voters');
+    await button(page, 'Close').click();
+    await holdTheReveal(page);
+    await people[0].call('settleVote', vote.key);
+    await heading(page, 'Settling it…').waitFor();
+    await page.evaluate(() => window.held[0]());
+    await shootAt('Settled!', 'full-draw');
+    await button(page, 'See the winner').click();
+    await shootAt('We have a winner', 'full-winner');
+  });
+
+  test('ranks', async ({ server, openPhone }) => {
+    const { vote, shootAt } = await crewVoting(server, openPhone, {
+      diners,
+      size: allergens.length,
+      mode: 'rank',
+    });
+    await vote.changeCards(longNames);
+    await shootAt(longNames[0].name, 'full-rank');
+  });
+});
+
 test('a couple’s tie', async ({ server, openPhone }) => {
   const { people, vote, shootAt } = await crewVoting(server, openPhone, {
     size: 2,
@@ -125,7 +188,9 @@ test('a couple’s tie', async ({ server, openPhone }) => {
   await Promise.all(
     people.map((person, seat) => vote.cast(person, vote.yesTo(seat))),
   );
-  await shootAt('Rather leave it to luck?', 'winner-tied');
+  await shootAt('Leave it to luck?', 'winner-tied');
+  await vote.change({ starterId: people[1].uid });
+  await shootAt('Jonas may still draw lots', 'winner-tied-waiting');
 });
 
 test('a vote with no ballots', async ({ server, openPhone }) => {

@@ -57,7 +57,7 @@ const brokenFilters = (cards, filters, order = {}) =>
   );
 const listingThat = fits => standIn.town.listingsAround(center).find(fits);
 
-test('six friends each get a favourite for three searches and ten photos', async () => {
+test('six friends each get a favourite for two searches and ten photos', async () => {
   standIn.setSwatches(true);
   const { cards, withPhotos, widenedToKm } = await build({ openNow: true });
   expect(
@@ -67,10 +67,10 @@ test('six friends each get a favourite for three searches and ten photos', async
   ).toEqual([]);
   expect(widenedToKm).toBeNull();
   expect(standIn.usage()).toMatchObject({
-    searches: 3,
+    searches: 2,
     details: 0,
     photos: 10,
-    dollars: 0.175,
+    dollars: 0.14,
   });
   expect(
     (await fetch((await withPhotos)[0].photoUrls[0])).headers.get(

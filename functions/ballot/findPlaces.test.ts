@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { pickBallot } from '../../domain';
 import {
   aMember,
@@ -58,4 +59,58 @@ test('a conflict that turns up by chance is not dealt while an alternative may b
 
 test('a conflict is dealt once the searches have shown that there is nothing else', async () => {
   expect(await ballotFrom([grill], ['barbecue', 'thai'])).toEqual(['grill']);
+});
+
+describe('after the opening searches', () => {
+  const many = (count, kind) =>
+    range(count).map(n =>
+      aPlace(`${kind} ${n}`, { types: [`${kind}_restaurant`, 'restaurant'] }),
+    );
+  const fans = kinds => kinds.map(kind => aMember({ cuisines: [kind] }));
+  const kinds = ['greek', 'french', 'korean'];
+
+  /** As at Google, a search shows only the first 20. */
+  async function searchIn(town, wish) {
+    const search = jest.fn(async ({ types }) => {
+      const matches = town.filter(place =>
+        place.types.some(type => types.includes(type)),
+      );
+      return { places: matches.slice(0, 20), hasMore: matches.length >= 20 };
+    });
+    const { places } = await findPlaces(
+      { google: { search }, now: () => fridayAtSeven },
+      wish,
+    );
+    const cards = pickBallot({ ...wish, places });
+    return {
+      searches: search.mock.calls.length,
+      kinds: new Set(cards.map(({ name }) => name.split(' ')[0])),
+    };
+  }
+
+  test('a full ballot that pleases everyone needs no other', async () => {
+    const town = kinds.flatMap(kind => many(4, kind));
+    expect(await searchIn(town, aWish({}, fans(kinds)))).toEqual({
+      searches: 2,
+      kinds: new Set(kinds),
+    });
+  });
+
+  test.each([
+    ['member’s favourite', aWish({}, fans(kinds))],
+    ['chosen cuisine', aWish({ cuisines: kinds })],
+  ])('one more finds a %s that was crowded out', async (_, wish) => {
+    const town = kinds.flatMap(kind => many(20, kind));
+    expect(await searchIn(town, wish)).toEqual({
+      searches: 3,
+      kinds: new Set(kinds),
+    });
+  });
+
+  test('a town without anyone’s favourite costs only one more', async () => {
+    expect(await searchIn(many(20, 'thai'), aWish({}, fans(kinds)))).toEqual({
+      searches: 3,
+      kinds: new Set(['thai']),
+    });
+  });
 });

@@ -2,7 +2,8 @@ import { unionBy } from 'es-toolkit';
 import { widen, WIDEN_BELOW, type BallotWish } from '../../domain';
 import type { Server } from '../core/server';
 import { readCachedArea } from '../places/placeCache';
-import { countCards, findPlaces } from './findPlaces';
+import { findPlaces } from './findPlaces';
+import { countCards } from './searchForMore';
 
 async function placesFromCache(server: Server, wish: BallotWish) {
   const within = ({ center, filters: { radiusKm } }: BallotWish) =>

@@ -4,7 +4,8 @@ import { areFiltersStrict } from './areFiltersStrict';
 import { phraseSearches, type BallotSearch } from './phraseSearches';
 import { mostPleasingFirst, shareOutCuisines } from './shareOutCuisines';
 
-const OPENING_SEARCHES = 3;
+/** Two are usually enough. When they are not, a third does more once it knows what they missed. */
+const OPENING_SEARCHES = 2;
 /** In so small a circle, a search for a cuisine or two usually shows every such place. */
 const SEEN_WHOLE_WITHIN_KM = 1;
 

@@ -179,6 +179,28 @@ describe('when members change', () => {
     expect((await stored.vote()).result.closedBy).toBe('everyone');
   });
 
+  test('the cards speak for whoever is in the group now', async () => {
+    const host = await server.person({ tastes: { cuisines: ['thai'] } });
+    const guest = await server.person({ tastes: { allergens: ['peanut'] } });
+    const filters = { ...voteRequest('').filters, cuisines: ['thai'] };
+    const { key, stored } = await openVote(server, [host], { filters });
+    const topCard = async () => (await stored.deck()).cards[0];
+    const alone = await topCard();
+    expect(alone).toMatchObject({ reason: 'You love Thai', cautions: [] });
+
+    await guest.call('joinGroup', { code: (await stored.group()).inviteCode });
+    expect(await topCard()).toEqual({
+      ...alone,
+      reason: '1 of you loves Thai',
+      cautions: [
+        { severity: 'warning', text: 'Peanut allergy: ask the restaurant' },
+      ],
+    });
+
+    await guest.call('leaveGroup', key);
+    expect(await topCard()).toEqual(alone);
+  });
+
   test('a late joiner may vote, and is waited for', async () => {
     const { stored, cast, yesTo, fireTrigger } = await openVote(server, [maya]);
     await jonas.call('joinGroup', { code: (await stored.group()).inviteCode });

@@ -1,14 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import {
-  cautionsFor,
-  countNeeds,
-  type Dinner,
-  type Group,
-  type Vote,
-} from '../../domain';
+import type { Dinner, Group, Vote } from '../../domain';
 import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
-import { readTastes } from './readTastes';
+import { prepareCardNotes } from './changeCards';
 import { openVotesOf } from './voteState';
 
 /** The `castAt` of a ballot that stands for "Not going" alone, which any real one replaces. */
@@ -48,10 +42,9 @@ export async function followRsvp(
   if (!vote) {
     return;
   }
-  const [ballot, deck, tastes] = await Promise.all([
+  const [ballot, writeCardNotes] = await Promise.all([
     tx.get(db.ballots({ groupId: group.id, voteId: vote.id }).doc(userId)),
-    tx.get(db.decks(group.id).doc(vote.id)),
-    readTastes(server, group, dinner),
+    prepareCardNotes(server, tx, vote, dinner),
   ]);
 
   const castAt = ballot.data()?.castAt;
@@ -64,11 +57,5 @@ export async function followRsvp(
     tx.delete(ballot.ref);
   }
 
-  const needs = countNeeds(tastes);
-  const cards = deck
-    .data()
-    ?.cards.map(card => ({ ...card, cautions: cautionsFor(card, needs) }));
-  if (cards) {
-    tx.update(deck.ref, { cards });
-  }
+  writeCardNotes();
 }

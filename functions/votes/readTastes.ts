@@ -10,7 +10,7 @@ import type { Server } from '../core/server';
 /** The preferences of those members who have given any, and have not said that they will miss the dinner. */
 export async function readTastes(
   { db }: Server,
-  group: Group,
+  group: Pick<Group, 'memberIds'>,
   dinner?: Dinner,
 ) {
   const memberIds = whoMayCome(group, dinner);

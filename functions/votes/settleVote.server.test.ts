@@ -181,6 +181,15 @@ describe('On my way', () => {
     );
   });
 
+  test('waits until three hours before a later meal, planned or not', async () => {
+    const mealAt = server.now() + 24 * HOUR;
+    ({ key } = await openVote(server, [maya, jonas], { mealAt }));
+    await maya.call('closeVote', key);
+    expect(await reasonOf(setOff(jonas))).toBe('tooEarlyToSetOff');
+    server.clock.advance(21 * HOUR);
+    expect(await reasonOf(setOff(jonas))).toBe('accepted');
+  });
+
   test('needs a place to go to, and a dinner that is not over', async () => {
     expect(await reasonOf(setOff(jonas))).toBe('noPlaceYet');
     await closeWithYesTo(5);

@@ -107,6 +107,17 @@ test('a vote opens without waiting for its photos, which no phone has to look up
   );
 });
 
+test('the photos do not wipe a warning that came before them', async () => {
+  request.filters.cuisines = ['japanese'];
+  const priya = await server.person({ tastes: { allergens: ['sesame'] } });
+  await whilePhotosAreDue(maya, () =>
+    priya.call('joinGroup', { code: group.inviteCode }),
+  );
+
+  const [{ cautions }] = (await stored.deck()).cards;
+  expect(cautions[0].text).toMatch(/^Sesame allergy/);
+});
+
 test('the centre is rounded, and it and Google’s content are kept only in the deck, which expires', async () => {
   const center = { lat: 37.761234, lng: -122.417891 };
   await maya.call('startVote', { ...request, center, minutes: 48 * 60 });

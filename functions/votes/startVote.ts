@@ -21,6 +21,7 @@ import { spendAllowance, type RateLimit } from '../core/rateLimit';
 import type { Server } from '../core/server';
 import { readGroupAs } from '../groups/readGroupAs';
 import { readPlannedDinner } from '../plans/plannedDinner';
+import { addPhotos } from './changeCards';
 import { closeIfDue } from './closeIfDue';
 import { readTastes } from './readTastes';
 import { checkStart, sendTo, storeVote } from './storeVote';
@@ -80,8 +81,7 @@ async function open(
   if (instead) {
     return instead;
   }
-  const deck = server.db.decks(vote.groupId).doc(vote.id);
-  await deck.update({ cards: await withPhotos });
+  await addPhotos(server, vote, await withPhotos);
   return { outcome: 'started', voteId: vote.id };
 }
 

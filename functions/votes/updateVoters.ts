@@ -1,21 +1,36 @@
 import { difference } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
+import { recordsOf } from '../core/database';
 import type { Server } from '../core/server';
+import { prepareCardNotes } from './changeCards';
 import { openVotesOf } from './voteState';
 
-/** Keeps a group's open votes in step with its members: joiners may vote, and a leaver's ballot goes. */
+/** Keeps a group's open votes in step with its members: joiners may vote and are looked out for, and a leaver's ballot goes. */
 export async function updateVoters(
   server: Server,
   tx: Transaction,
   groupId: string,
   memberIds: string[],
 ) {
-  const open = await tx.get(openVotesOf(server, groupId));
-  for (const vote of open.docs) {
-    const ballots = server.db.ballots({ groupId, voteId: vote.id });
-    tx.update(vote.ref, { memberIds });
-    for (const leaverId of difference(vote.data().memberIds, memberIds)) {
-      tx.delete(ballots.doc(leaverId));
+  const { db } = server;
+  const votes = recordsOf(await tx.get(openVotesOf(server, groupId)));
+  const noteWriters = await Promise.all(
+    votes.map(async vote => {
+      const dinner = await tx.get(db.dinners(groupId).doc(vote.dinnerId));
+      return prepareCardNotes(
+        server,
+        tx,
+        { ...vote, memberIds },
+        dinner.data(),
+      );
+    }),
+  );
+
+  noteWriters.forEach(write => write());
+  for (const vote of votes) {
+    tx.update(db.votes(groupId).doc(vote.id), { memberIds });
+    for (const leaverId of difference(vote.memberIds, memberIds)) {
+      tx.delete(db.ballots({ groupId, voteId: vote.id }).doc(leaverId));
     }
   }
 }

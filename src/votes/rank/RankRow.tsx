@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Sortable, { useItemContext } from 'react-native-sortables';
 import type { BallotCard } from '../../../domain';
 import {
-  Gradient,
   Icon,
   IconButton,
   Row,
@@ -11,11 +10,14 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { Cautions, describePlace, PlaceFacts, PlacePhoto } from '../../places';
+import { Cautions, describePlace, PlaceFacts } from '../../places';
 import { hoursWords } from '../../places/hoursWords';
 import { useNow } from '../../store';
 import { makeStyles, radii, spacing, touchSize } from '../../theme';
 import { spokenActions } from '../components/spokenActions';
+import { RankedPhoto } from './RankedPhoto';
+
+const NARROW_SCREEN = 360;
 
 interface Props {
   card: BallotCard;
@@ -34,6 +36,7 @@ export function RankRow({ card, mealAt, index, onMove, onOpen }: Props) {
   }));
   const glow = useAnimatedStyle(() => ({ opacity: lift.get() }));
   const hours = hoursWords(card, Math.max(mealAt, useNow()));
+  const photoSize = useWindowDimensions().width < NARROW_SCREEN ? 44 : 60;
   const isFirst = index === 0;
   const moveUp = {
     label: `Move ${card.name} up`,
@@ -46,47 +49,43 @@ export function RankRow({ card, mealAt, index, onMove, onOpen }: Props) {
 
   return (
     <Animated.View style={[styles.row, tilt]}>
-      <Row gap="none">
-        <Touchable
-          label={[
-            `${index + 1}. ${card.name}`,
-            describePlace(card),
-            hours.lead + (hours.rest ?? ''),
-            card.reason,
-            ...card.cautions.map(({ text }) => text),
-          ].join(', ')}
-          onPress={onOpen}
-          style={styles.place}
-          {...spokenActions({
-            moveUp,
-            moveDown,
-            moveToTop: {
-              label: 'Make it my favourite',
-              onPress: () => onMove(0),
-            },
-          })}
-        >
-          <View>
-            <PlacePhoto place={card} size={56} />
-            <View style={styles.position}>
-              {isFirst && <Gradient />}
-              <Text
-                variant="tag"
-                bold
-                tone={isFirst ? 'white' : 'action'}
-                allowFontScaling={false}
-              >
-                {index + 1}
-              </Text>
-            </View>
-          </View>
+      <Touchable
+        label={[
+          `${index + 1}. ${card.name}`,
+          describePlace(card),
+          hours.lead + (hours.rest ?? ''),
+          card.reason,
+          ...card.cautions.map(({ text }) => text),
+        ].join(', ')}
+        onPress={onOpen}
+        style={styles.place}
+        {...spokenActions({
+          moveUp,
+          moveDown,
+          moveToTop: {
+            label: 'Make it my favourite',
+            onPress: () => onMove(0),
+          },
+        })}
+      >
+        <Row gap="md" align="start">
+          <RankedPhoto place={card} position={index + 1} size={photoSize} />
           <Stack gap="xxs" grow>
-            <Text variant="title" numberOfLines={2}>
+            <Text variant="title" numberOfLines={3}>
               {card.name}
             </Text>
             <PlaceFacts place={card} variant="caption" />
+            <Text variant="caption" tone="muted">
+              <Text tone={hours.tone} bold>
+                {hours.lead}
+              </Text>{' '}
+              · {card.reason}
+            </Text>
           </Stack>
-        </Touchable>
+        </Row>
+        <Cautions cautions={card.cautions} />
+      </Touchable>
+      <View style={styles.controls}>
         <IconButton
           icon={isFirst ? 'chevron-down' : 'chevron-up'}
           tone="action"
@@ -97,16 +96,7 @@ export function RankRow({ card, mealAt, index, onMove, onOpen }: Props) {
             <Icon name="reorder-three" size={26} tone="muted" />
           </View>
         </Sortable.Handle>
-      </Row>
-      <Stack aria-hidden gap="xs" style={styles.notes}>
-        <Text variant="caption" tone="muted">
-          <Text tone={hours.tone} bold>
-            {hours.lead}
-          </Text>
-          {hours.rest} · {card.reason}
-        </Text>
-        <Cautions cautions={card.cautions} />
-      </Stack>
+      </View>
       <Animated.View style={[StyleSheet.absoluteFill, styles.outline, glow]} />
     </Animated.View>
   );
@@ -114,42 +104,24 @@ export function RankRow({ card, mealAt, index, onMove, onOpen }: Props) {
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   row: {
+    flexDirection: 'row',
     borderRadius: radii.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
   place: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
   },
-  position: {
-    position: 'absolute',
-    top: -spacing.sm,
-    left: -spacing.sm,
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderWidth: 2,
-    borderColor: colors.card,
-    borderRadius: radii.round,
-    backgroundColor: colors.tint,
-  },
+  // One above the other, so that they leave a name most of the row.
+  controls: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   handle: {
-    width: touchSize,
-    alignSelf: 'stretch',
+    flexGrow: 1,
+    minHeight: touchSize,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  notes: {
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
-    marginTop: -spacing.xs,
   },
   outline: {
     borderWidth: 2,

@@ -46,10 +46,8 @@ export function LiveResults({
 }: Props) {
   const isOnline = useIsOnline();
   const isDecider = deciderOf({ vote, group }) === useUserId();
-  const tally = { mode: vote.mode, places: cards, ballots };
-  const count = countVote(tally);
+  const count = countVote({ mode: vote.mode, places: cards, ballots });
   const tie = tieAtTop(count);
-  const awaitedIds = stillToVote(vote, ballots);
   const leader = placeName(useVotePlace(vote, count.standings[0]?.placeId));
   const wait = isOnline
     ? 'Counting the ballots…'
@@ -69,10 +67,9 @@ export function LiveResults({
         !isOver && (
           <StarterButtons
             vote={vote}
-            tally={tally}
             count={count}
             leader={leader}
-            awaitedCount={awaitedIds.length}
+            awaitedCount={stillToVote(vote, ballots).length}
           />
         )
       }
@@ -81,12 +78,7 @@ export function LiveResults({
         <TooLateNotice message={tooLate ?? wait} />
       )}
       <Card gap="sm" padding="md">
-        <Turnout
-          vote={vote}
-          group={group}
-          awaitedIds={awaitedIds}
-          isOver={isOver}
-        />
+        <Turnout vote={vote} group={group} ballots={ballots} isOver={isOver} />
         <Divider />
         <MyBallotRow mine={mine} onVote={isOver ? undefined : onVote} />
       </Card>

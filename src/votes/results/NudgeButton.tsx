@@ -1,15 +1,13 @@
 import type { Vote } from '../../../domain';
 import { Button, toast } from '../../components';
 import { useAction } from '../../store';
+import { voteKeyOf } from '../voteKeyOf';
 
 export function NudgeButton({ vote }: { vote: Vote }) {
   const nudging = useAction('nudge');
 
   async function nudge() {
-    const { problem } = await nudging.run({
-      groupId: vote.groupId,
-      voteId: vote.id,
-    });
+    const { problem } = await nudging.run(voteKeyOf(vote));
     toast(problem?.message ?? 'Nudge sent', problem && { tone: 'error' });
   }
 

@@ -48,7 +48,7 @@ export function StandingRow({
           {place.status === 'loading' ? (
             <Skeleton width="50%" />
           ) : (
-            <Text variant="title" numberOfLines={2} grow>
+            <Text variant="title" numberOfLines={3} grow>
               {placeName(place)}
             </Text>
           )}

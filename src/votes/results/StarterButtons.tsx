@@ -1,9 +1,4 @@
-import {
-  settleCandidates,
-  type Count,
-  type Tally,
-  type Vote,
-} from '../../../domain';
+import { settleCandidates, type Count, type Vote } from '../../../domain';
 import { AskFirst, Button, Row } from '../../components';
 import { useAction } from '../../store';
 import { SettleButton } from '../components/SettleButton';
@@ -12,19 +7,12 @@ import { closingWords, settlingWords } from './endingWords';
 
 interface Props {
   vote: Vote;
-  tally: Tally;
   count: Count;
   leader: string;
   awaitedCount: number;
 }
 
-export function StarterButtons({
-  vote,
-  tally,
-  count,
-  leader,
-  awaitedCount,
-}: Props) {
+export function StarterButtons({ vote, count, leader, awaitedCount }: Props) {
   const closing = useAction('closeVote');
   const cutOff =
     awaitedCount > 0 && count.ballotCount > 0
@@ -47,7 +35,8 @@ export function StarterButtons({
       <SettleButton
         vote={vote}
         message={
-          settlingWords(count, settleCandidates(tally).length, leader) + cutOff
+          settlingWords(count, settleCandidates(vote, count).length, leader) +
+          cutOff
         }
         grow
       />

@@ -11,6 +11,7 @@ import { VoteLoaded } from '../components/VoteLoaded';
 import { LiveResults } from '../results/LiveResults';
 import { useCloseAtDeadline } from '../useCloseAtDeadline';
 import { useMyBallot } from '../useMyBallot';
+import { useStepBack } from '../useStepBack';
 import { voteKeyOf } from '../voteKeyOf';
 
 /** The ballot while I have one to fill in, and otherwise live results. */
@@ -34,6 +35,7 @@ export function OpenVote({ vote, group }: { vote: Vote; group: Group }) {
   const isOver = useCloseAtDeadline(vote);
   const [isPeeking, setPeeking] = useState(false);
   const showsBallot = isVoting && !isPeeking && !isOver;
+  useStepBack(isVoting && isPeeking && !isOver, openBallot);
 
   function openBallot() {
     setPeeking(false);

@@ -31,7 +31,7 @@ export const loosenWords = (name: FilterName, { radiusKm }: Filter) =>
     rating: 'Try any rating',
     distance: `Try within ${formatDistance(radiusKm)}`,
     openNow: 'Try any opening hours',
-    fastFood: 'Try every kind of place',
+    fastFood: 'Drop the fast food filter',
   })[name];
 
 export const ownPlaceWords: Record<FilterName, { why: string; offer: string }> =
@@ -58,6 +58,6 @@ export const ownPlaceWords: Record<FilterName, { why: string; offer: string }> =
     },
     fastFood: {
       why: 'Your fast food filter rules it out.',
-      offer: 'Allow every kind of place',
+      offer: 'Drop the fast food filter',
     },
   };

@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import {
@@ -18,14 +18,15 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOwnPlaces } from '../../places';
 import { useAction, useFeed } from '../../store';
 import { useMyOpenVotes } from '../overview';
+import { useStepBack } from '../useStepBack';
 import type { HeadStart } from './routes';
 import { useVoteChoices } from './useVoteChoices';
 
 /** An answer of the server's that leaves the group without a vote. */
-export type Setback = Exclude<VoteStart, { voteId: string }>;
+type Setback = Exclude<VoteStart, { voteId: string }>;
 
 /** What to do differently at the next try. */
-export type Remedy = { filters?: Filter; ownPlaceIds?: string[] };
+type Remedy = { filters?: Filter; ownPlaceIds?: string[] };
 
 export function useNewVote(group: Group, headStart: HeadStart) {
   const navigation = useAppNavigation();
@@ -61,7 +62,7 @@ export function useNewVote(group: Group, headStart: HeadStart) {
   }, [groupId, isFocused, navigation, openedId]);
 
   const backToForm = () => setSetback(undefined);
-  usePreventRemove(setback !== undefined && !openedId, backToForm);
+  useStepBack(setback !== undefined && !openedId, backToForm);
 
   async function start({
     filters = form.choices.filters,

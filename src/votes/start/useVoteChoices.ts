@@ -16,7 +16,7 @@ import { LENGTHS, lengthsWithin, suggestLength } from './voteLengths';
 
 const USUAL_MINUTES = 30;
 
-export interface Choices {
+interface Choices {
   mode: VoteMode;
   filters: Filter;
   minutes: number;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { BallotCard } from '../../../domain';
-import { Scrim, Stack, Text } from '../../components';
+import { Scrim, Stack } from '../../components';
 import {
   GoogleCredit,
   OpenStatus,
@@ -11,6 +11,8 @@ import {
 } from '../../places';
 import { makeStyles, radii, spacing, touchSize } from '../../theme';
 import { CardNotes } from '../components/CardNotes';
+import { PlaceHeadline } from '../components/PlaceHeadline';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface Props {
   card: BallotCard;
@@ -19,6 +21,7 @@ interface Props {
 
 export const CardFace = memo(({ card, mealAt }: Props) => {
   const styles = useStyles();
+  const nameLines = useIsShortScreen() ? 2 : 3;
   return (
     <View style={styles.face}>
       <View style={styles.photo}>
@@ -27,15 +30,11 @@ export const CardFace = memo(({ card, mealAt }: Props) => {
           <RatingPill place={card} overPhoto />
         </View>
         <Scrim>
-          <Text
-            variant="display"
+          <PlaceHeadline
+            name={card.name}
             tone="white"
-            heading
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-          >
-            {card.name}
-          </Text>
+            numberOfLines={nameLines}
+          />
           <PlaceFacts place={card} tone="white" withoutRating />
         </Scrim>
       </View>

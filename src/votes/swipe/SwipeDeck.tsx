@@ -4,10 +4,10 @@ import { IconButton, Row, useAnnouncement } from '../../components';
 import { spacing } from '../../theme';
 import { ProgressTicks } from './ProgressTicks';
 import { SwipeCard } from './SwipeCard';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** Those behind are still flying off or may be undone; those ahead are loading their photos. */
 const CARDS_EITHER_SIDE = 2;
-const SHORT_SCREEN = 700;
 const SHORTEST_CARD = 250;
 
 interface Props {
@@ -29,8 +29,8 @@ export function SwipeDeck({
   onUndo,
   onOpen,
 }: Props) {
-  const { height, fontScale } = useWindowDimensions();
-  const buttonSize = height < SHORT_SCREEN ? 52 : 68;
+  const { fontScale } = useWindowDimensions();
+  const buttonSize = useIsShortScreen() ? 52 : 68;
   const topIndex = cards.indexOf(top);
   const backToFront = cards
     .map((card, index) => ({ card, depth: index - topIndex }))

@@ -9,7 +9,7 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { GoogleCredit, PlaceRow } from '../../places';
+import { GoogleCredit, PlaceFacts, PlaceRow } from '../../places';
 
 interface Props {
   cards: BallotCard[];
@@ -58,6 +58,8 @@ export function SwipeReview({
               <PlaceRow
                 key={card.placeId}
                 place={card}
+                photoSize={48}
+                subtitle={<PlaceFacts place={card} variant="caption" />}
                 onPress={() => onOpen(card.placeId)}
                 accessory={
                   <IconButton

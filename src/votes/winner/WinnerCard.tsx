@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import {
+  HOUR,
+  isDinnerOver,
   whyItWon,
   type Person,
   type Vote,
@@ -22,7 +24,10 @@ import {
   placeName,
   type PlaceSource,
 } from '../../places';
+import { useNow } from '../../store';
 import { radii, spacing } from '../../theme';
+import { dayWords } from '../../time';
+import { PlaceHeadline } from '../components/PlaceHeadline';
 import { useMealWords } from '../useMealWords';
 
 interface Props {
@@ -34,7 +39,9 @@ interface Props {
 
 /** Who won and why, overlapping the photo above it. */
 export function WinnerCard({ vote, result, place, supporters }: Props) {
+  const now = useNow(HOUR);
   const meal = useMealWords(vote);
+  const when = isDinnerOver(vote, now) ? dayWords(vote.mealAt, now) : meal;
   const { support, decider } = whyItWon(vote, result);
   return (
     <Appear style={styles.overlap}>
@@ -53,11 +60,9 @@ export function WinnerCard({ vote, result, place, supporters }: Props) {
         {place.status === 'loading' ? (
           <Skeleton width="60%" height={34} />
         ) : (
-          <Text variant="display" align="center" heading>
-            {placeName(place)}
-          </Text>
+          <PlaceHeadline name={placeName(place)} align="center" />
         )}
-        {meal ? <Pill icon="calendar" label={meal} /> : null}
+        {when ? <Pill icon="calendar" label={when} /> : null}
         {place.data && (
           <Stack gap="xxs" align="center">
             <PlaceFacts place={place.data} align="center" />

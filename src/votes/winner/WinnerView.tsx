@@ -97,6 +97,15 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
             action={{ label: 'Start a new vote', onPress: winner.voteAgain }}
           />
         ) : null}
+        {winner.settleBy !== undefined && (
+          <SettleOffer
+            vote={vote}
+            group={group}
+            result={result}
+            winner={name}
+            endsAt={winner.settleBy}
+          />
+        )}
         <OnMyWay
           vote={vote}
           group={group}
@@ -106,14 +115,6 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
         >
           <AddToPlanButton vote={vote} placeId={winnerId} />
         </OnMyWay>
-        {winner.settleBy !== undefined && (
-          <SettleOffer
-            vote={vote}
-            result={result}
-            winner={name}
-            endsAt={winner.settleBy}
-          />
-        )}
         {place && (
           <Card padding="md" gap="sm">
             <ListRow

@@ -1,6 +1,7 @@
 import {
   canSettle,
   canSwitch,
+  deciderOf,
   directionsUrl,
   isDinnerOver,
   isSuperseded,
@@ -38,13 +39,15 @@ export function useWinner(vote: Vote, group: Group, winnerId: string) {
     place: useVotePlace(vote, winnerId),
     dinner,
     isOver,
-    /** False for a planned dinner that is still far off, was skipped or has had another vote. */
+    /** False for a dinner that is still far off, was skipped or has had another vote. */
     isOn:
       !isTooEarlyToSetOff(dinner ?? vote, state.now) && !isSuperseded(state),
     /** The phone's own copy of the dinner may be older than this vote, so it takes the server's word. */
     hasPlanChanged: isLive && isSuperseded(state),
     supporters: supportersOf(winnerId, ballots).map(id => personIn(group, id)),
-    settleBy: canSettle(state, userId) ? settleOfferEndsAt(vote) : undefined,
+    settleBy: canSettle(state, deciderOf(state))
+      ? settleOfferEndsAt(vote)
+      : undefined,
     runnerUpId:
       !isOver && canSwitch(state, userId) ? runnerUpOf(vote) : undefined,
     voteAgain: () => navigation.replace('NewVote', secondTry(vote, state.now)),

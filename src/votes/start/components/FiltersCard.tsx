@@ -1,6 +1,6 @@
 import { range, union, xor } from 'es-toolkit';
 import type { ComponentProps } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { priceSigns } from '../../../../domain';
 import { Card, Row, Segmented, SwitchRow, Text } from '../../../components';
 import { priceName } from '../../../places';
@@ -8,6 +8,10 @@ import { spacing } from '../../../theme';
 import { tapPrice } from '../filterScales';
 import type { FilterProps } from '../useVoteChoices';
 import { CuisinePicker } from './CuisinePicker';
+
+// Side by side, the whole form fits a usual phone; with less room the options drop under their name.
+const NAME_WIDTH = 76;
+const OPTIONS_WIDTH = 210;
 
 const RATINGS = [0, 3.5, 4, 4.5];
 
@@ -70,19 +74,25 @@ export function FiltersCard({
 }
 
 function Choice<Value>(props: ComponentProps<typeof Segmented<Value>>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="xs" wrap>
-      <Text variant="label" heading style={styles.name}>
+      <Text
+        variant="label"
+        heading
+        style={{ minWidth: NAME_WIDTH * fontScale }}
+      >
         {props.label}
       </Text>
-      <Segmented {...props} style={styles.options} />
+      <Segmented
+        {...props}
+        style={[styles.options, { flexBasis: OPTIONS_WIDTH * fontScale }]}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
-  // Side by side, the whole form fits a usual phone; on a narrow one the options drop under their name.
-  name: { minWidth: 76 },
-  options: { flexGrow: 1, flexBasis: 210 },
+  options: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import {
   loosen,
   refusals,
@@ -25,10 +24,11 @@ export function NoBallot({ vote, failure }: Props) {
       dish={failure.cause === 'noMatch' ? 'plate' : 'search'}
       title={refusals.noPlacesMatch}
       cause={causeWords(failure)}
-      remedies={compact([
-        failure.loosen && offerToLoosen(failure.loosen),
-        { label: 'Retry', onPress: () => vote.start() },
-      ])}
+      remedies={[
+        failure.loosen
+          ? offerToLoosen(failure.loosen)
+          : { label: 'Retry', onPress: () => vote.start() },
+      ]}
       onBack={vote.backToForm}
     />
   );

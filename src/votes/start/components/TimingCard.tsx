@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MINUTE, needsMealTime } from '../../../../domain';
 import {
   Card,
@@ -18,6 +18,8 @@ import { dayAndTimeWords, lengthWords } from '../../../time';
 import { DateTimeSheet } from '../../../time/DateTimeSheet';
 import type { VoteForm } from '../useVoteChoices';
 
+const MODES_WIDTH = 120;
+
 const modeOptions = [
   { value: 'swipe', label: 'Swipe' },
   { value: 'rank', label: 'Rank' },
@@ -30,6 +32,7 @@ const briefly = (minutes: number) =>
 export function TimingCard({ form }: { form: VoteForm }) {
   const { mode, minutes, mealAt } = form.choices;
   const now = useNow();
+  const { fontScale } = useWindowDimensions();
   const [sheet, setSheet] = useState<'deadline' | 'meal'>();
   const closeSheet = () => setSheet(undefined);
   const mealProblem = form.problemWithMealAt(mealAt);
@@ -47,7 +50,7 @@ export function TimingCard({ form }: { form: VoteForm }) {
           options={modeOptions}
           value={mode}
           onChange={next => form.change({ mode: next })}
-          style={styles.mode}
+          style={[styles.mode, { flexBasis: MODES_WIDTH * fontScale }]}
         />
         <Chip
           role="button"
@@ -100,4 +103,4 @@ export function TimingCard({ form }: { form: VoteForm }) {
   );
 }
 
-const styles = StyleSheet.create({ mode: { flexGrow: 1, flexBasis: 110 } });
+const styles = StyleSheet.create({ mode: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+const SHORT_SCREEN = 700;
+
+export const useIsShortScreen = () =>
+  useWindowDimensions().height < SHORT_SCREEN;
