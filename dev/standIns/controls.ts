@@ -18,7 +18,7 @@ export type Switch = keyof typeof switchLabels;
 export type Signal = 'link' | 'scan' | 'identity' | 'receipt';
 
 /** Something a stand-in did where a phone would have left the app. */
-export interface Deed {
+interface Deed {
   kind: string;
   detail: string;
 }

@@ -50,7 +50,7 @@ export interface Preferences extends Tastes {
 }
 
 /** Stored under the hash of its token, so the database holds nothing that signs anyone in. */
-export interface SignInLink {
+interface SignInLink {
   email: string;
   /** Also when it stops working. */
   purgeAt: number;

@@ -4,7 +4,7 @@ import type { Ballot, Draft, Vote } from '../votes/records';
 import type { GlanceAnswer } from './contract';
 
 /** What the server holds of one member's part in a vote. */
-export interface Participation {
+interface Participation {
   draft: Draft | undefined;
   ballot: Pick<Ballot, 'castAt'> | undefined;
 }

@@ -64,6 +64,7 @@ const privacy = documentPage(legalPages.privacy, operator => ({
     'Your choices': [
       'Change your name and tastes in Profile, or delete your account there. For a copy of your data, or with any question, write to:',
       mailLink(operator),
+      { label: 'What deleting does', url: legalPages.deletion.path },
     ],
   },
 }));

@@ -32,7 +32,7 @@ const headers = {
   'X-Content-Type-Options': 'nosniff',
 };
 
-const footer = Object.values(legalPages).map(({ title, path }) =>
+const footer = [legalPages.terms, legalPages.privacy].map(({ title, path }) =>
   anchor({ label: title, url: path }),
 );
 

@@ -36,7 +36,7 @@ export const voteNews = (state: RootState, userId: string) => ({
   winners: latestWinners(state, userId),
 });
 
-export type VoteNews = ReturnType<typeof voteNews>;
+type VoteNews = ReturnType<typeof voteNews>;
 
 /** How long it is until each open vote has ten minutes left. */
 export const waitsForLastCall = ({ open }: VoteNews, now: number) =>

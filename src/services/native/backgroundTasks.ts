@@ -2,12 +2,7 @@ import { omit } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import type { Notification } from 'react-native-notify-kit';
-import {
-  lastCallId,
-  noteAfterAnswer,
-  type Glance,
-  type SwipeAnswer,
-} from '../../../domain';
+import { noteAfterAnswer, type SwipeAnswer } from '../../../domain';
 import { sendAnswer } from '../../api/glance';
 import {
   onNotificationEvent,
@@ -16,7 +11,7 @@ import {
 import { answerIn } from './notificationParts';
 import { surfaces } from './surfaces';
 import { androidSurfaces, handleWidgetTask } from './surfaces/android';
-import { tray } from './tray';
+import { tray, withdrawRequests } from './tray';
 
 /** iOS has no ongoing notification to go on in, so the one that was answered returns with the next card. */
 async function answerOnIos(
@@ -35,23 +30,17 @@ async function answerOnIos(
     link: String(data?.link),
     card: omit(answer, ['isYes']),
   };
-  await dropLastCall(answer, glance);
+  await withdrawRequests(glance);
   await tray.show(noteAfterAnswer(asked, answer, glance));
   await surfaces.refresh();
 }
 
-async function dropLastCall({ voteId }: SwipeAnswer, { state }: Glance) {
-  if (state === 'voted' || state === 'winner') {
-    await tray.cancel(lastCallId(voteId));
-  }
-}
-
-const answerFromNotification = async (
+const answerFromNotification = (
   answer: SwipeAnswer,
   notification?: Notification,
 ) =>
   Platform.OS === 'android'
-    ? dropLastCall(answer, await androidSurfaces.answer(answer))
+    ? androidSurfaces.answer(answer)
     : answerOnIos(answer, notification);
 
 /** What the phone may wake us for with no screen. An entry point calls it before anything else. */

@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { getBundleId } from 'react-native-device-info';
 import type { AppleGrant, Identity, ProviderProof } from '../identity';
 
-export interface IdentitySettings {
+interface IdentitySettings {
   /** OAuth clients of the Firebase project. */
   google: { webClientId: string; iosClientId: string };
   /** For Android: Apple's Services ID, and a return address registered with it. */

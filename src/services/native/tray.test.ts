@@ -41,7 +41,13 @@ const note = {
   link,
   card,
 };
-const glance = { heading: 'Crew', link, ranking: [], standings: [] };
+const glance = {
+  heading: 'Crew',
+  link,
+  vote: { groupId: 'g', voteId: 'v' },
+  ranking: [],
+  standings: [],
+};
 
 const onShow = () => notifee.displayNotification.mock.lastCall[0];
 const serverSays = reply =>

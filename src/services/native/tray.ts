@@ -7,7 +7,13 @@ import notifee, {
   TriggerType,
   type Notification,
 } from 'react-native-notify-kit';
-import type { Note } from '../../../domain';
+import {
+  lastCallId,
+  nudgeId,
+  voteStartId,
+  type Glance,
+  type Note,
+} from '../../../domain';
 import type { Tray } from '../push';
 import { androidLook, yesAndNo } from './notificationParts';
 
@@ -72,3 +78,14 @@ export const tray: Tray = {
   cancel: id => notifee.cancelNotification(id),
   clear: () => notifee.cancelAllNotifications(),
 };
+
+/** Takes away what asks for a ballot once it is in, which a closed app learns only from a glance. */
+export async function withdrawRequests({ state, vote }: Glance) {
+  if (vote && state !== 'voting') {
+    await Promise.all(
+      [voteStartId, nudgeId, lastCallId].map(idOf =>
+        tray.cancel(idOf(vote.voteId)),
+      ),
+    );
+  }
+}

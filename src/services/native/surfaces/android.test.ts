@@ -123,9 +123,11 @@ beforeAll(() => {
     validateNotification(notification);
     lockScreen = notification;
   });
-  notifee.cancelNotification.mockImplementation(
-    async () => (lockScreen = undefined),
-  );
+  notifee.cancelNotification.mockImplementation(async id => {
+    if (id === lockScreen?.id) {
+      lockScreen = undefined;
+    }
+  });
   notifee.getDisplayedNotifications.mockImplementation(async () =>
     lockScreen ? [{ id: lockScreen.id, notification: lockScreen }] : [],
   );
@@ -218,6 +220,15 @@ test('the winner replaces the vote on the Lock Screen, and stays away once dismi
   lockScreen = undefined;
   await show(winner);
   expect(lockScreen).toBeUndefined();
+});
+
+test('finishing the ballot on the widget takes back "10 minutes left"', async () => {
+  notifee.cancelNotification.mockClear();
+  await tap('Yes to Forno');
+  expect(notifee.cancelNotification).not.toHaveBeenCalled();
+  serverSays(voted);
+  await tap('Yes to Forno');
+  expect(notifee.cancelNotification).toHaveBeenCalledWith('lastCall/v');
 });
 
 test('a muted vote leaves the Lock Screen and stays on the widget', async () => {

@@ -7,6 +7,7 @@ import { swipeAnswerSchema } from '../../../../domain';
 import { drawnSurfaces } from '../../../glance/drawnSurfaces';
 import { darkColors, lightColors } from '../../../theme/colors';
 import { keychainStorage } from '../keychain';
+import { withdrawRequests } from '../tray';
 import { mayShowOngoingVote, showOngoingVote } from './ongoingVote';
 import { VoteWidget } from './VoteWidget';
 
@@ -27,6 +28,7 @@ export const androidSurfaces = drawnSurfaces(keychainStorage, {
         }),
       }),
       showOngoingVote(glance),
+      withdrawRequests(glance),
     ]),
 });
 
