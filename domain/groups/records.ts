@@ -31,7 +31,7 @@ export interface Group {
   /** The last three, newest first. */
   recentWinners: { voteId: string; placeId: string; mealAt: number }[];
   createdAt: number;
-  /** Stamped by Firestore at each change. A group from 1.0.0 has none until its next. */
+  /** Stamped by Firestore at each change. An older group has none until its next. */
   updatedAt?: number;
 }
 

@@ -67,7 +67,7 @@ test('Home, with a plan decided and with nothing stored', async ({
   );
   const phone = await openPhone(maya);
   const { page } = phone;
-  await shootAt(phone, 'Take a look', 'home-planned');
+  await shootAt(phone, 'Decided ·', 'home-planned');
   await openVoteIn(server, id, maya);
   await shootAt(phone, 'Vote open', 'home-long-name');
 

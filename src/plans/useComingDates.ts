@@ -40,7 +40,10 @@ export function useComingDates(groupId: string): FeedSource<PlanDate[]> {
       dinners &&
       compact(known.map(({ plan, day }) => agenda.dateOf(plan, day, dinners))),
     isLive: plans.isLive,
-    hasMore: known.length === count && (coming.length > count || plans.hasMore),
+    hasMore:
+      dinners !== undefined &&
+      known.length === count &&
+      (coming.length > count || plans.hasMore),
     loadMore: () => setCount(count + DATES_AT_A_TIME),
   };
 }

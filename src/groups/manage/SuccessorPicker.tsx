@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Person } from '../../../domain';
 import { Avatar, Icon, ListRow, Touchable } from '../../components';
-import { touchSize } from '../../theme';
+import { spacing, touchSize } from '../../theme';
 
 type Props = {
   people: Person[];
@@ -16,6 +16,7 @@ export function SuccessorPicker({ people, pickedId, onPick }: Props) {
       aria-label="New owner"
       nestedScrollEnabled
       style={styles.list}
+      contentContainerStyle={styles.rows}
     >
       {people.map(person => {
         const isPicked = person.id === pickedId;
@@ -46,4 +47,7 @@ export function SuccessorPicker({ people, pickedId, onPick }: Props) {
 }
 
 // Half a row shows that there are more, and the buttons stay in sight.
-const styles = StyleSheet.create({ list: { maxHeight: 4.5 * touchSize } });
+const styles = StyleSheet.create({
+  list: { maxHeight: 3.5 * (touchSize + spacing.sm) },
+  rows: { gap: spacing.sm },
+});

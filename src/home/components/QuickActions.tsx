@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { GroupType } from '../../../domain';
 import { isPassing } from '../../api/problems';
 import { Card, Row, Text, toast } from '../../components';
@@ -9,6 +10,7 @@ import {
 } from '../../groups/useCreateGroup';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePaidFeature } from '../../premium/usePaidFeature';
+import { spacing } from '../../theme';
 import { RoundAction } from './RoundAction';
 
 const NAME_IDEAS = ['Friends', 'Work lunch', 'Flatmates'];
@@ -36,7 +38,7 @@ export function QuickActions({ isLeading }: { isLeading: boolean }) {
   }
 
   const ways = (
-    <Row gap="none" align="start">
+    <Row gap="sm" align="start">
       <RoundAction
         label="New group"
         icon="add"
@@ -63,7 +65,7 @@ export function QuickActions({ isLeading }: { isLeading: boolean }) {
   return (
     <>
       {isLeading ? (
-        <Card padding="md">
+        <Card style={styles.card}>
           <Text variant="title" align="center" heading>
             Who do you eat with?
           </Text>
@@ -83,3 +85,5 @@ export function QuickActions({ isLeading }: { isLeading: boolean }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.sm } });

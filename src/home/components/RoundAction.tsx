@@ -9,6 +9,8 @@ import {
 } from '../../components';
 import { spacing, useTheme } from '../../theme';
 
+const SIZE = 60;
+
 export function RoundAction({
   label,
   icon,
@@ -24,7 +26,7 @@ export function RoundAction({
       style={styles.action}
     >
       <View>
-        <IconCircle icon={pending ? undefined : icon} size={60} />
+        <IconCircle icon={pending ? undefined : icon} size={SIZE} />
         {pending && (
           <ActivityIndicator
             aria-hidden
@@ -41,5 +43,11 @@ export function RoundAction({
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZE,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -9,14 +9,13 @@ import type { Table } from '../nextTable';
 import { PICTURE_HEIGHT } from './HungryCard';
 
 function wordsFor({ mealAt }: Table, now: number) {
-  const meal = { mealAt, eventId: '' };
-  if (isTimeToPay(meal, now)) {
+  if (isTimeToPay({ mealAt }, now)) {
     return { status: 'At the table', action: 'The bill' };
   }
   const when = mealAt > now + MINUTE && dayAndTimeWords(mealAt, now);
   return {
     status: when ? `Decided · ${when}` : 'Decided',
-    action: isTooEarlyToSetOff(meal, now) ? 'Take a look' : 'Let’s go',
+    action: isTooEarlyToSetOff({ mealAt }, now) ? 'View' : 'Let’s go',
   };
 }
 
