@@ -1,11 +1,10 @@
 import { collections } from '../../../domain';
 import { messagesFeed } from '../../../src/api/chat';
-import { sendAnswer } from '../../../src/api/polls';
 import { queueMessage } from '../../../src/chat/composer/queueMessage';
 import { freshId } from '../../testing';
 import { writeTo } from '../ledger';
 import type { Turn } from '../world';
-import { myGroups, onEach } from './move';
+import { myGroups, onEach, queueAnswer } from './move';
 
 export const say = onEach(myGroups, ({ phone }, { id: groupId }) => {
   const body = `Message ${freshId()}`;
@@ -36,10 +35,12 @@ const latestPolls = (turn: Turn) =>
       .slice(0, 1),
   );
 
-export const answerPoll = onEach(latestPolls, ({ phone, dice }, { key }) => {
+export const answerPoll = onEach(latestPolls, (turn, { key }) => {
+  const { phone, dice } = turn;
   const option = dice.pick([0, 1, 2]);
-  return phone.request(
-    backend => sendAnswer(backend, key, phone.uid, option),
+  queueAnswer(
+    turn,
+    { kind: 'pollAnswer', ...key, option },
     writeTo(collections.answers(key), phone.uid, { option }),
   );
 });

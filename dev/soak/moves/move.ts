@@ -1,6 +1,9 @@
 import type { Group } from '../../../domain';
+import type { AnswerParcel } from '../../../src/api/answers';
 import type { Feed } from '../../../src/api/feeds';
 import { myGroupsFeed } from '../../../src/api/groups';
+import { parcelQueued } from '../../../src/store/outbox/outboxSlice';
+import type { Write } from '../ledger';
 import type { Turn } from '../world';
 
 /** Gives all that a person could do of one kind, going by what their phone shows. */
@@ -37,3 +40,13 @@ export const inMyGroups =
   <Item>(listOf: (groupId: string) => Feed<Item[]>) =>
   (turn: Turn) =>
     myGroups(turn).map(({ id }) => listOf(id));
+
+export const queueAnswer = (
+  { phone }: Turn,
+  parcel: AnswerParcel,
+  write: Write,
+) =>
+  phone.post(
+    dispatch => dispatch(parcelQueued({ id: write.path, parcel })),
+    () => write,
+  );

@@ -3,21 +3,20 @@ import {
   DAY,
   MINUTE,
   planDayAt,
+  rsvpAnswers,
   rsvpIdOf,
   type Plan,
-  type Rsvp,
 } from '../../../domain';
 import {
   createPlan,
   editPlan,
   plansFeed,
-  sendRsvp,
   setSkipped,
 } from '../../../src/api/plans';
 import { freshId } from '../../testing';
 import { writeTo } from '../ledger';
 import type { Turn } from '../world';
-import { fromList, inMyGroups, myGroups, onEach } from './move';
+import { fromList, inMyGroups, myGroups, onEach, queueAnswer } from './move';
 import { places } from './places';
 
 /** Time enough for a vote, near enough to set off for, and begun by the last audit. */
@@ -102,14 +101,13 @@ export const pickPlace = fromList(myPlans, ({ phone, dice }, plan) =>
   }),
 );
 
-export const rsvp = fromList(myPlans, ({ phone, dice }, plan) => {
-  const said: Rsvp = {
-    ...firstDateOf(plan),
-    userId: phone.uid,
-    answer: dice.pick(['going', 'maybe', 'notGoing']),
-  };
-  return phone.request(
-    backend => sendRsvp(backend, plan.groupId, said),
-    writeTo(collections.rsvps(plan.groupId), rsvpIdOf(said), said),
+export const rsvp = fromList(myPlans, (turn, plan) => {
+  const { groupId } = plan;
+  const said = { ...firstDateOf(plan), answer: turn.dice.pick(rsvpAnswers) };
+  const id = rsvpIdOf({ ...said, userId: turn.phone.uid });
+  queueAnswer(
+    turn,
+    { kind: 'rsvp', groupId, ...said },
+    writeTo(collections.rsvps(groupId), id, said),
   );
 });
