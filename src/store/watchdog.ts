@@ -11,11 +11,15 @@ const FIRST_PATIENCE = 8 * SECOND;
 export function createWatchdog(backend: Backend, isOnline: () => boolean) {
   const timers = new Map<Promise<unknown>, ReturnType<typeof setTimeout>>();
 
+  function reconnectIfOnline() {
+    if (isOnline()) {
+      reconnect(backend);
+    }
+  }
+
   function reconnectAfter(patience: number, answer: Promise<unknown>) {
     const timer = setTimeout(() => {
-      if (isOnline()) {
-        reconnect(backend);
-      }
+      reconnectIfOnline();
       // Doubling leaves a slow line time to answer.
       reconnectAfter(patience * 2, answer);
     }, patience);
@@ -23,6 +27,7 @@ export function createWatchdog(backend: Backend, isOnline: () => boolean) {
   }
 
   return {
+    reconnect: reconnectIfOnline,
     /** Reconnects now and then until the answer comes. */
     awaiting<Reply>(answer: Promise<Reply>) {
       reconnectAfter(FIRST_PATIENCE, answer);

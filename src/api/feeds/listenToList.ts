@@ -56,9 +56,10 @@ export function listenToList(
   const whole = queryFor(db, feed);
   const onePage = feed.pageSize ? [limit(feed.pageSize)] : [];
   const pages: Page[] = [];
+  let hasDelivered = false;
+  let isMoreWanted = false;
 
   function listen(page: Page, end: QueryConstraint[]) {
-    // An unchanged record keeps its identity, so its row does not draw again.
     const items = new Map<string, Item>();
     let hasHeardServer = false;
     page.stop?.();
@@ -93,7 +94,11 @@ export function listenToList(
                   item => item.id,
                 )
               : page.items;
+          hasDelivered = true;
           observer.deliver(all, pages.at(-1)?.end !== undefined);
+          if (isMoreWanted) {
+            loadMore();
+          }
         }
       },
       error => observer.fail(problemFrom(error)),
@@ -106,16 +111,17 @@ export function listenToList(
     listen(page, onePage);
   }
 
+  function loadMore() {
+    // Someone can reach the end of the phone's copy before the server has answered.
+    isMoreWanted = !hasDelivered;
+    const last = pages.at(-1);
+    if (last?.end) {
+      // The page now ends at a record rather than a count, so new arrivals push nothing out of it.
+      listen(last, [endAt(last.end)]);
+      addPage([startAfter(last.end)]);
+    }
+  }
+
   addPage([]);
-  return {
-    stop: () => pages.forEach(page => page.stop?.()),
-    loadMore() {
-      const last = pages.at(-1);
-      if (last?.end) {
-        // The page now ends at a record rather than a count, so new arrivals push nothing out of it.
-        listen(last, [endAt(last.end)]);
-        addPage([startAfter(last.end)]);
-      }
-    },
-  };
+  return { loadMore, stop: () => pages.forEach(page => page.stop?.()) };
 }

@@ -1,10 +1,10 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit';
 import { SECOND } from '../../../domain';
 import { feedFrom, listenTo, type FeedListener } from '../../api/feeds';
 import { problemFor, type Problem } from '../../api/problems';
 import type { Backend } from '../../services';
 import { feedClosed, feedDelivered, feedFailed } from './liveFeeds';
+import { reusing } from './reusing';
 
 /** Long enough for the next screen to take over a listener without reading it all again. */
 const LINGER = 5 * SECOND;
@@ -29,12 +29,13 @@ export function createFeedHub(
   const channels = new Map<string, Channel>();
 
   function open(key: string, channel: Channel) {
-    let last: unknown;
+    let last: { data: unknown; hasMore: boolean } | undefined;
 
-    function deliver(data: unknown, hasMore: boolean) {
+    function deliver(heard: unknown, hasMore: boolean) {
       clearTimeout(channel.silence);
       channel.hasFailed = false;
-      if (!isEqual(last, { data, hasMore })) {
+      const data = reusing(last ? last.data : copyOf(key), heard);
+      if (data !== last?.data || hasMore !== last?.hasMore) {
         last = { data, hasMore };
         dispatch(feedDelivered({ key, data, hasMore, at: Date.now() }));
       }
@@ -66,15 +67,21 @@ export function createFeedHub(
     dispatch(feedClosed(key));
   }
 
+  function reopen(key: string, channel: Channel) {
+    stop(key, channel);
+    open(key, channel);
+  }
+
   return {
     watch(key: string) {
       const channel = channels.get(key) ?? { watchers: 0, hasFailed: false };
       channels.set(key, channel);
       channel.watchers += 1;
       clearTimeout(channel.closing);
-      if (!channel.listener || channel.hasFailed) {
-        stop(key, channel);
+      if (!channel.listener) {
         open(key, channel);
+      } else if (channel.hasFailed) {
+        reopen(key, channel);
       }
       return () => {
         channel.watchers -= 1;
@@ -96,8 +103,7 @@ export function createFeedHub(
     retryFailed() {
       for (const [key, channel] of channels) {
         if (channel.hasFailed) {
-          stop(key, channel);
-          open(key, channel);
+          reopen(key, channel);
         }
       }
     },

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { eventually, startTestServer } from '../../../dev/testing';
 import { phoneInVote } from '../../../dev/testing/fixtures/phoneInVote';
 import { collections } from '../../../domain';
+import { messagesFeed } from '../../api/chat';
 import { keyOf, listenTo, listFeed } from '../../api/feeds';
 import { groupFeed, myGroupsFeed } from '../../api/groups';
 import { ballotsFeed, deckFeed, pastVotesFeed } from '../../api/votes';
@@ -117,6 +118,27 @@ test('a paged list has no gap and no repeat when records arrive between pages, a
 
   await phone.restart();
   await shows([8, 7, 6]);
+
+  // Asked for at the end of the phone's copy, before the server has answered.
+  watch(feed);
+  loadMore();
+  await shows([8, 7, 6, 5, 4, 3]);
+});
+
+test('what the server only confirms is neither drawn nor stored again', async () => {
+  const [group, chat] = [groupFeed, messagesFeed].map(of => of(key.groupId));
+  await Promise.all([group, chat].map(watch));
+  await phone.restart();
+  const [keptGroup, [keptMessage]] = [group, chat].map(dataOf);
+  const { copies } = phone.state().keptFeeds;
+
+  await watch(group);
+  expect(dataOf(group)).toBe(keptGroup);
+  expect(phone.state().keptFeeds.copies).toBe(copies);
+
+  await jonas.call('closeVote', key);
+  await watch(chat);
+  expect(dataOf(chat)[1]).toBe(keptMessage);
 });
 
 test('a forgotten group leaves nothing in the phone’s copy', async () => {

@@ -1,11 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { omitBy, orderBy } from 'es-toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { isEqual, omitBy, orderBy } from 'es-toolkit';
 import { z } from 'zod';
+import { HOUR } from '../../../domain';
 import { feedFrom, isOfGroup } from '../../api/feeds';
 import { groupForgotten } from '../events';
 import { feedDelivered, feedFailed } from './liveFeeds';
 
 const MOST_KEPT = 150;
+
+/** Any change writes all the copies to storage, so one that is merely confirmed keeps its date for a while. */
+const REDATE_AFTER = HOUR;
 
 const copySchema = z.object({ data: z.unknown(), at: z.number() });
 
@@ -33,12 +37,16 @@ export const keptFeedsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(feedDelivered, (state, { payload: { key, data, at } }) => {
-        const { keep, pageSize } = feedFrom(key);
-        if (keep) {
-          state.copies[key] = {
-            data: Array.isArray(data) ? data.slice(0, pageSize) : data,
-            at,
-          };
+        const { keep, pageSize = Infinity } = feedFrom(key);
+        const firstPage =
+          Array.isArray(data) && data.length > pageSize
+            ? data.slice(0, pageSize)
+            : data;
+        const copy = original(state)?.copies[key];
+        const isKept =
+          copy && at < copy.at + REDATE_AFTER && isEqual(copy.data, firstPage);
+        if (keep && !isKept) {
+          state.copies[key] = { data: firstPage, at };
         }
       })
       .addCase(feedFailed, (state, { payload: { key, problem } }) => {

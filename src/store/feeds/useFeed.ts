@@ -7,6 +7,7 @@ import { statusOf, type Source } from '../source';
 export interface FeedSource<Data> extends Source<Data> {
   /** False while the data is the phone's own copy, which the server has not yet confirmed. */
   isLive: boolean;
+  /** Whether the last page is full, in the phone's own copy too. */
   hasMore: boolean;
   loadMore(): void;
 }
@@ -26,13 +27,24 @@ export const watchFeed =
   (_dispatch, _getState, { feeds }) =>
     feeds.watch(key);
 
+/** False while a feed's data is the phone's own copy, which the server has not yet confirmed. It does not listen. */
+export function useIsLive(feed: Feed | undefined) {
+  const key = feed ? keyOf(feed) : '';
+  return useAppSelector(state => state.liveFeeds[key]?.data !== undefined);
+}
+
 /** Listens while the component is mounted. With no feed it stays `loading`. */
 export function useFeed<Data>(feed: Feed<Data> | undefined): FeedSource<Data> {
   const key = feed ? keyOf(feed) : '';
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const live = useAppSelector(state => state.liveFeeds[key]);
+  const isLive = useIsLive(feed);
   const data = useAppSelector(state => dataAt(state, key)) as Data | undefined;
+  const problem = useAppSelector(state => state.liveFeeds[key]?.problem);
+  const isFullPage = Array.isArray(data) && data.length === feed?.pageSize;
+  const hasMore = useAppSelector(
+    state => state.liveFeeds[key]?.hasMore ?? isFullPage,
+  );
 
   useEffect(
     () => (key ? dispatch(watchFeed(key)) : undefined),
@@ -42,15 +54,18 @@ export function useFeed<Data>(feed: Feed<Data> | undefined): FeedSource<Data> {
   return useMemo(
     () => ({
       data,
-      status: statusOf(data, live?.problem, isOnline),
-      problem: live?.problem,
-      isLive: live?.data !== undefined,
-      hasMore: live?.hasMore ?? false,
+      status: statusOf(data, problem, isOnline),
+      problem,
+      isLive,
+      hasMore,
       loadMore: () =>
         dispatch((_dispatch, _getState, { feeds }) => feeds.loadMore(key)),
       retry: () =>
-        dispatch((_dispatch, _getState, { feeds }) => feeds.retryFailed()),
+        dispatch((_dispatch, _getState, { feeds, watchdog }) => {
+          watchdog.reconnect();
+          feeds.retryFailed();
+        }),
     }),
-    [data, dispatch, isOnline, key, live],
+    [data, dispatch, hasMore, isLive, isOnline, key, problem],
   );
 }
