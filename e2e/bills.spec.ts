@@ -8,7 +8,7 @@ import {
   startSplitFromChat,
   tableOfThree,
 } from './steps/bills';
-import { checkbox, choose, field, heading, tap } from './steps/controls';
+import { checkbox, choose, field, heading, sheet, tap } from './steps/controls';
 import { groupRow } from './steps/groups';
 import { subscribe } from './steps/premium';
 import { openMemory } from './steps/visits';
@@ -77,6 +77,13 @@ test('an itemised split needs somebody on every item, and survives being offline
   await page.getByRole('button', { name: 'Soup' }).click();
   await checkbox(page, 'Priya').click();
   await expect(checkbox(page, 'Maya, €41.25')).toBeVisible();
+  await checkbox(page, /^Jonas \(you\)/).click();
+  await expect(checkbox(page, 'Priya, €18.56')).toBeVisible();
+  await checkbox(page, 'Jonas (you)').click();
+  const wine = page.getByRole('button', { name: 'Wine' });
+  await expect(wine).toContainText('Maya and Priya');
+  await wine.click();
+  await checkbox(page, 'Everyone').click();
   await phone.setOffline(true);
   await tap(page, 'Send to the group');
   await expect(words(page, 'Try again when you’re connected')).toBeVisible();
@@ -184,4 +191,9 @@ test('from Winner, a free member subscribes and finds those who went ticked, and
   await openMemory(friend);
   await tap(friend, /^See the bill/);
   await expect(heading(friend, 'You owe Maya $25.00')).toBeVisible();
+  await tap(friend, 'Back');
+  await tap(friend, 'How was it?');
+  await tap(friend, 'Use my share, $25.00');
+  await tap(friend, 'Send');
+  await expect(sheet(friend, 'Thank you!')).toContainText('$25 each');
 });

@@ -42,7 +42,7 @@ test('each fault in an item is named at its own field', () => {
 });
 
 test('the creator and the members who went start out ticked', () => {
-  const dinner = { diners: { b: {}, gone: {} }, onTheWay: { d: 1 } };
+  const dinner = { rsvps: {}, diners: { b: {}, gone: {} }, onTheWay: { d: 1 } };
   expect(likelySharers(['a', 'b', 'c', 'd'], 'a', dinner)).toEqual([
     'a',
     'b',
@@ -52,4 +52,14 @@ test('the creator and the members who went start out ticked', () => {
 
 test('everyone starts out ticked when nobody else is known to have gone', () => {
   expect(likelySharers(['a', 'b'], 'a')).toEqual(['a', 'b']);
+});
+
+test('a voter starts out ticked, unless they sat out or said that they are not going', () => {
+  const dinner = { diners: {}, onTheWay: {}, rsvps: { c: 'notGoing' } };
+  const ballots = [
+    { userId: 'b', swipes: {} },
+    { userId: 'c', swipes: {} },
+    { userId: 'd', satOut: true },
+  ];
+  expect(likelySharers([...'abcde'], 'a', dinner, ballots)).toEqual(['a', 'b']);
 });

@@ -56,7 +56,6 @@ async function regular(server, openPhone) {
 }
 
 test('a place and its reviews', async ({ server, openPhone }) => {
-  server.googleStandIn.setSwatches(true);
   const { phone, place } = await regular(server, openPhone);
   const { page } = phone;
   await storeReviews(server, place.placeId, reviews);
@@ -72,15 +71,22 @@ test('a place and its reviews', async ({ server, openPhone }) => {
   await openSaved(page);
   await openPlace(page, place.name);
   await shootAt(phone, 'mushroom broth', 'place');
-  await button(page, /^Photo 1 of/).click();
   await button(page, /The week’s hours$/).click();
-  await shootAt(phone, /^2 \/ /, 'place-hours');
+  await shootAt(phone, 'Today', 'place-hours');
   await reviewCards(page).last().scrollIntoViewIfNeeded();
   await shoot(phone, 'place-reviews');
   await button(page, 'Write one').click();
   await radio(page, '4 stars').click();
   await reviewText(page).fill('Rich broth, quick service. Get the extra egg.');
   await shoot(phone, 'place-review-editor');
+});
+
+test('a place’s photos', async ({ server, openPhone }) => {
+  server.googleStandIn.setSwatches(true);
+  const { phone, place } = await regular(server, openPhone);
+  await openSaved(phone.page);
+  await openPlace(phone.page, place.name);
+  await shootAt(phone, /^1 \/ /, 'place-photos');
 });
 
 test('favourites', async ({ server, openPhone }) => {

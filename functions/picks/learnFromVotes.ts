@@ -7,7 +7,7 @@ import type { Server } from '../core/server';
 export const LEARN_AFTER = 2 * MINUTE;
 
 /** A backlog is worked off over several sweeps, so that none runs out of time and starts again. */
-const VOTES_PER_SWEEP = 200;
+export const VOTES_PER_SWEEP = 200;
 
 export async function learnFromVote(
   { db }: Server,

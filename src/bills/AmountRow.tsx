@@ -12,30 +12,42 @@ type Props = {
   trailing?: ReactNode;
 };
 
-/** Words with an amount beside them. Where both do not fit, the amount drops beneath rather than squeeze the words. */
+/** How many characters of title and amount share a line on a small phone. */
+const ONE_LINE = 17;
+
+/** Words, with an amount at the far end. A long title keeps its line, and the amount moves down to the next. */
 export function AmountRow({
   title,
   subtitle,
-  figure,
+  figure = '',
   tone,
   leading,
   trailing,
 }: Props) {
+  const isCrowded = title.length + figure.length > ONE_LINE;
+  const amount = figure ? (
+    <Text variant="title" tone={tone} tabular style={styles.amount}>
+      {figure}
+    </Text>
+  ) : null;
   return (
     <Row gap="md" style={styles.row}>
       {leading}
       <Stack grow gap="none">
-        <Row wrap gap="none" justify="between" style={styles.line}>
+        <Row wrap gap="none" style={styles.line}>
           <Text variant="title" numberOfLines={2}>
             {title}
           </Text>
-          {figure ? (
-            <Text variant="title" tone={tone} tabular>
-              {figure}
+          {!isCrowded && amount}
+        </Row>
+        <Row wrap gap="none" align="baseline" style={styles.line}>
+          {subtitle ? (
+            <Text tone="muted" style={styles.subtitle}>
+              {subtitle}
             </Text>
           ) : null}
+          {isCrowded && amount}
         </Row>
-        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
       </Stack>
       {trailing}
     </Row>
@@ -45,4 +57,6 @@ export function AmountRow({
 const styles = StyleSheet.create({
   row: { minHeight: touchSize },
   line: { columnGap: spacing.sm },
+  subtitle: { flexGrow: 1, flexBasis: '35%' },
+  amount: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { formatAmount } from '../../../domain';
-import { Card, SectionHeader } from '../../components';
+import { Card, Divider, SectionHeader, Stack } from '../../components';
 import { BeyondItems } from '../BeyondItems';
 import { itemTitle } from '../billWords';
 import { ItemRow } from '../ItemRow';
@@ -15,7 +14,8 @@ export function Items({ bill: { group, split } }: { bill: Bill }) {
         <FirstFew items={split.items} count={10}>
           {items =>
             items.map(({ name, amount, userIds }, index) => (
-              <View key={index} accessible>
+              <Stack key={index} accessible gap="sm">
+                {index > 0 && <Divider />}
                 <ItemRow
                   group={group}
                   title={itemTitle(name, index)}
@@ -23,7 +23,7 @@ export function Items({ bill: { group, split } }: { bill: Bill }) {
                   userIds={userIds}
                   headcount={split.shares.length}
                 />
-              </View>
+              </Stack>
             ))
           }
         </FirstFew>

@@ -42,7 +42,7 @@ export function Shares({ bill }: { bill: Bill }) {
       <Card gap="sm">
         <FirstFew items={payeeThenMe} count={8}>
           {shares => (
-            <Stack gap="sm" role="list" aria-label="Shares">
+            <Stack role="list" aria-label="Shares">
               {shares.map(share => (
                 <View key={share.userId} role="listitem">
                   <ShareRow

@@ -1,4 +1,5 @@
 import { xor } from 'es-toolkit';
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { personIn, type Group } from '../../../domain';
 import {
@@ -13,9 +14,13 @@ import {
 import { AmountField } from '../../money';
 import { useSplitForm } from './splitForm';
 
-type Props = { group: Group; index: number; onRemove: () => void };
+type Props = { group: Group; index: number; onRemove(index: number): void };
 
-export function ItemFields({ group, index, onRemove }: Props) {
+export const ItemFields = memo(function Fields({
+  group,
+  index,
+  onRemove,
+}: Props) {
   const { control } = useSplitForm();
   const [currency, sharers] = useWatch({
     control,
@@ -51,7 +56,7 @@ export function ItemFields({ group, index, onRemove }: Props) {
         <SectionHeader
           small
           title="Who had it?"
-          action={{ label: 'Remove item', onPress: onRemove }}
+          action={{ label: 'Remove item', onPress: () => onRemove(index) }}
         />
         <ChipGroup>
           <Chip
@@ -72,4 +77,4 @@ export function ItemFields({ group, index, onRemove }: Props) {
       </Stack>
     </Stack>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { BILL_ITEM_LIMIT, type Group } from '../../../domain';
 import { Button, Card, FieldError, Text } from '../../components';
@@ -41,10 +41,13 @@ export function ItemsCard({ group }: { group: Group }) {
     setOpenIndex(fields.length);
   }
 
-  function removeItem(index: number) {
-    remove(index);
-    setOpenIndex(undefined);
-  }
+  const removeItem = useCallback(
+    (index: number) => {
+      remove(index);
+      setOpenIndex(undefined);
+    },
+    [remove],
+  );
 
   return (
     <Card gap="sm">

@@ -9,6 +9,9 @@ import { useSplitForm } from './splitForm';
 
 type Props = { isSending: boolean; problem?: Problem; onSend: () => void };
 
+const headcountWords = (count: number) =>
+  count === 1 ? '1 person' : `${count} people`;
+
 export function SendBar({ isSending, problem, onSend }: Props) {
   const preview = usePreview();
   return (
@@ -18,7 +21,7 @@ export function SendBar({ isSending, problem, onSend }: Props) {
       {preview && (
         <ReceiptLine
           isSum
-          label={preview.terms.tipPct > 0 ? 'Total with tip' : 'Total'}
+          label={`${preview.terms.tipPct > 0 ? 'With tip' : 'Total'} · ${headcountWords(preview.portions.length)}`}
           amount={sumBy(preview.portions, portion => portion.amount)}
           currency={preview.terms.currency}
         />

@@ -1,5 +1,4 @@
 import { FormProvider, useController } from 'react-hook-form';
-import type { Dinner, Group } from '../../../domain';
 import { Dialog, Header, Screen, Segmented } from '../../components';
 import { PaymentNamesSheet } from '../names/PaymentNamesSheet';
 import { useBillTitle } from '../useBillTitle';
@@ -9,22 +8,17 @@ import { PreviewProvider } from './preview';
 import { SendBar } from './SendBar';
 import { SharersCard } from './SharersCard';
 import { TotalCard } from './TotalCard';
-import { useSplitEditor } from './useSplitEditor';
+import { useSplitEditor, type SplitStart } from './useSplitEditor';
 
 const modes = [
   { value: 'equal', label: 'Equally' },
   { value: 'itemised', label: 'By item' },
 ] as const;
 
-export function SplitEditor({
-  group,
-  dinner,
-}: {
-  group: Group;
-  dinner?: Dinner;
-}) {
+export function SplitEditor(start: SplitStart) {
+  const { group, dinner } = start;
   const { form, guard, isSending, problem, submit, namesSheet } =
-    useSplitEditor(group, dinner);
+    useSplitEditor(start);
   const mode = useController({ control: form.control, name: 'mode' }).field;
   const placeName = useBillTitle(dinner);
 

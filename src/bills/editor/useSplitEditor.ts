@@ -1,18 +1,23 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { likelySharers, type Dinner, type Group } from '../../../domain';
+import type { Dinner, Group } from '../../../domain';
 import { localCurrency } from '../../money';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { usePaidFeature } from '../../premium/usePaidFeature';
-import { useAction, useUserId } from '../../store';
+import { useAction } from '../../store';
 import { usePaymentNames } from '../names/usePaymentNames';
 import { blankItem, resolver } from './splitForm';
 
-export function useSplitEditor(group: Group, dinner: Dinner | undefined) {
+export type SplitStart = {
+  group: Group;
+  dinner?: Dinner | null;
+  sharerIds: string[];
+};
+
+export function useSplitEditor({ group, dinner, sharerIds }: SplitStart) {
   const navigation = useAppNavigation();
-  const userId = useUserId();
   const { unlockThen } = usePaidFeature('splits', group);
   const isFirstSplit = usePaymentNames().data === null;
   const creating = useAction('createSplit');
@@ -27,7 +32,7 @@ export function useSplitEditor(group: Group, dinner: Dinner | undefined) {
       tipPct: '0',
       currency: localCurrency,
       mode: 'equal',
-      userIds: likelySharers(group.memberIds, userId, dinner),
+      userIds: sharerIds,
       items: [blankItem()],
     },
   });

@@ -1,10 +1,17 @@
 import { orderBy } from 'es-toolkit';
 import type { ComponentType, ReactNode } from 'react';
 import type { Group } from '../../../domain';
-import { Chip, ChipGroup, EmptyState, Loaded } from '../../components';
+import {
+  Chip,
+  ChipGroup,
+  EmptyState,
+  Loaded,
+  Screen,
+  Stack,
+} from '../../components';
 import { groupDish } from '../../groups/groupDish';
 import { useMyGroups } from '../../groups/useMyGroups';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { QuickActions } from '../../home/components/QuickActions';
 
 export type GroupTabProps = { group: Group; groupPicker: ReactNode };
 
@@ -16,7 +23,6 @@ type Props = {
 };
 
 export function ForOneGroup({ groupId, onChoose, Tab }: Props) {
-  const navigation = useAppNavigation();
   const mine = useMyGroups();
   const groups = orderBy(
     mine.data ?? [],
@@ -44,15 +50,16 @@ export function ForOneGroup({ groupId, onChoose, Tab }: Props) {
     <Loaded
       source={{ ...mine, data: chosen }}
       empty={
-        <EmptyState
-          dish="wave"
-          title="Better with company"
-          hint="Start or join a group, and we’ll work out what you all like."
-          action={{
-            label: 'Go to Home',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-          }}
-        />
+        <Screen>
+          <Stack>
+            <EmptyState
+              dish="wave"
+              title="Better with company"
+              hint="Start or join a group, and we’ll work out what you all like."
+            />
+            <QuickActions isLeading={false} />
+          </Stack>
+        </Screen>
       }
     >
       {group => <Tab group={group} groupPicker={picker} />}

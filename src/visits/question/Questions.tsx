@@ -4,6 +4,7 @@ import { Button, ProblemNotice, Row, Text } from '../../components';
 import { AmountField, CurrencyPicker } from '../../money';
 import { busyWords, noiseWords } from '../answerWords';
 import { LevelField } from './LevelField';
+import { MyShareChip } from './MyShareChip';
 import { useAnswerForm, type AnswerFormProps } from './useAnswerForm';
 
 const busyIcons = {
@@ -18,8 +19,18 @@ const noiseIcons = {
 } as const;
 
 export function Questions(props: AnswerFormProps) {
-  const { control, currency, isEdit, isSending, problem, send, skip, deny } =
-    useAnswerForm(props);
+  const { visit } = props;
+  const {
+    control,
+    currency,
+    isEdit,
+    isSending,
+    problem,
+    fillCost,
+    send,
+    skip,
+    deny,
+  } = useAnswerForm(props);
   return (
     <>
       <LevelField
@@ -60,6 +71,7 @@ export function Questions(props: AnswerFormProps) {
           />
         }
       />
+      {visit.groupId !== null && <MyShareChip visit={visit} onUse={fillCost} />}
       <ProblemNotice problem={problem} />
       <Row gap="md" align="stretch">
         {!isEdit && <Button variant="outline" label="Skip" onPress={skip} />}
@@ -72,7 +84,7 @@ export function Questions(props: AnswerFormProps) {
       </Row>
       <Row gap="lg">
         <Text variant="caption" tone="muted" grow>
-          {props.visit.groupId && 'Your group sees your answers. '}
+          {visit.groupId && 'Your group sees your answers. '}
           Others see only averages.
         </Text>
         {!isEdit && (

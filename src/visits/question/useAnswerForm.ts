@@ -46,7 +46,7 @@ export function useAnswerForm({ visit, onAnswered, onClose }: AnswerFormProps) {
   // The visit shows a write before the server has taken it.
   const [isEdit] = useState(hasAnswers(visit));
   const [problem, setProblem] = useState<Problem>();
-  const { control, formState, handleSubmit, subscribe } = useForm({
+  const { control, formState, handleSubmit, setValue, subscribe } = useForm({
     resolver: zodResolver(answerFormSchema),
     defaultValues: unsent ?? formFor(visit),
   });
@@ -89,6 +89,10 @@ export function useAnswerForm({ visit, onAnswered, onClose }: AnswerFormProps) {
     isEdit,
     isSending: formState.isSubmitting,
     problem,
+    fillCost(amount: number, currency: string) {
+      setValue('currency', currency);
+      setValue('cost', plainAmount(amount, currency), { shouldValidate: true });
+    },
     send: handleSubmit(send),
     skip: () => send(noAnswers),
     async deny() {
