@@ -24,7 +24,8 @@ export function AmountRow({
   leading,
   trailing,
 }: Props) {
-  const isCrowded = title.length + figure.length > ONE_LINE;
+  const isCrowded =
+    subtitle !== undefined && title.length + figure.length > ONE_LINE;
   const amount = figure ? (
     <Text variant="title" tone={tone} tabular style={styles.amount}>
       {figure}

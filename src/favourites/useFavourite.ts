@@ -1,10 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useEffect } from 'react';
-import {
-  favouriteFeed,
-  FAVOURITES_PER_PAGE,
-  favouritesFeed,
-} from '../api/favourites';
+import { favouriteFeed, favouritesFeed } from '../api/favourites';
 import { toast } from '../components';
 import {
   parcelRemoved,
@@ -23,11 +19,11 @@ import { favouriteChanged, favouriteParcelId, withUnsent } from './changes';
  */
 function useAddedAt(placeId: string) {
   const userId = useUserId();
-  const { data, hasMore, isLive } = useFeed(favouritesFeed(userId));
+  const { data, hasMore } = useFeed(favouritesFeed(userId));
   const listed = data?.find(favourite => favourite.placeId === placeId);
   useFeed(!listed && hasMore ? favouriteFeed(userId, placeId) : undefined);
   const lastHeard = useAppSelector(state => state.places.hearts[placeId]);
-  const isWhole = isLive ? !hasMore : data && data.length < FAVOURITES_PER_PAGE;
+  const isWhole = data && !hasMore;
   return listed?.addedAt ?? (isWhole ? null : lastHeard);
 }
 

@@ -63,7 +63,7 @@ export function ItemsCard({ group }: { group: Group }) {
             key={id}
             group={group}
             index={index}
-            onRemove={() => removeItem(index)}
+            onRemove={removeItem}
           />
         ) : (
           <FoldedItem

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
-import { Loaded, SkeletonRows, Stack } from '../../components';
+import { Loaded, SkeletonRows, Stack, Text } from '../../components';
 import { useIsOnline, type FeedSource } from '../../store';
 import { spacing } from '../../theme';
 import { GoogleCredit } from './GoogleCredit';
@@ -38,7 +38,14 @@ export function PlacePages<Item>({
       ListFooterComponent={
         source.data?.length ? (
           <Stack>
-            {source.hasMore && isOnline && <SkeletonRows count={1} />}
+            {source.hasMore &&
+              (isOnline ? (
+                <SkeletonRows count={1} />
+              ) : (
+                <Text tone="muted" align="center">
+                  Older ones load when you’re back online.
+                </Text>
+              ))}
             <GoogleCredit align="center" />
           </Stack>
         ) : null
