@@ -105,6 +105,23 @@ describe('the order', () => {
     ]);
   });
 
+  test('a cuisine with many well-rated kinds does not take over the ballot', () => {
+    const places = [
+      ...['sushi', 'ramen', 'yakitori'].flatMap(kind =>
+        many(4, kind, { rating: 4.8 }),
+      ),
+      ...['thai', 'greek', 'french', 'korean'].flatMap(kind =>
+        many(4, kind, { rating: 4.4 }),
+      ),
+    ];
+    const cards = deal(places, {
+      members: [fanOf('japanese'), fanOf('thai'), fanOf()],
+    });
+    expect(cards.filter(card => card.reason.endsWith('Japanese'))).toHaveLength(
+      3,
+    );
+  });
+
   test('listing more cuisines earns no more cards', () => {
     const kinds = ['italian', 'greek', 'french', 'korean'];
     const places = [...kinds, 'thai'].flatMap(kind => many(10, kind));

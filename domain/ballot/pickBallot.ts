@@ -1,11 +1,11 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { isEqual, maxBy, sumBy } from 'es-toolkit';
 import { servesAnyCuisine } from '../places/cuisines';
-import { kindOf } from '../places/kindOf';
 import type { Place } from '../places/records';
 import { appealOf } from './appeal';
 import {
   BALLOT_SIZE,
   candidatesFor,
+  foodOf,
   measuredFrom,
   serveSameFood,
   type BallotWish,
@@ -18,25 +18,28 @@ import { countNeeds } from './needs';
 const WEIGHT_KEPT = 0.4;
 /** Outweighs all else: nobody gets a second favourite while another could have a first. */
 const FIRST_FAVOURITE = 1000;
-const SAME_KIND_AGAIN = -0.02;
+const MORE_OF_THE_SAME = -0.1;
 
 interface Contender {
   card: BallotCard;
-  kind: string;
+  food: string;
   appeal: number;
   /** Positions of the members who love its cuisine. However many cuisines they list, each counts once. */
   fans: number[];
 }
 
-function worthAfter(dealt: Contender[], { kind, appeal, fans }: Contender) {
+function worthAfter(dealt: Contender[], { food, appeal, fans }: Contender) {
   const weightOf = (fan: number) => {
     const had = dealt.filter(other => other.fans.includes(fan)).length;
     return had === 0 ? FIRST_FAVOURITE : WEIGHT_KEPT ** had;
   };
+  // Cards for the same people count too, or listing more cuisines would earn more cards.
+  const isAlike = (other: Contender) =>
+    other.food === food || (fans.length > 0 && isEqual(other.fans, fans));
   return (
     sumBy(fans, weightOf) +
     appeal +
-    SAME_KIND_AGAIN * dealt.filter(other => other.kind === kind).length
+    MORE_OF_THE_SAME * dealt.filter(isAlike).length
   );
 }
 
@@ -49,7 +52,7 @@ export function pickBallot({
   const needs = countNeeds(members);
   const contend = (card: BallotCard): Contender => ({
     card,
-    kind: kindOf(card),
+    food: foodOf(card),
     appeal: appealOf(card, wish, needs),
     fans: members.flatMap(({ cuisines }, position) =>
       servesAnyCuisine(card, cuisines) ? [position] : [],

@@ -5,7 +5,8 @@ test.each([
   ['Nobody said yes', {}, 0, 3],
   ['Nobody voted', { mode: 'rank' }, 0, 0],
   ['Ranked first', { mode: 'rank' }, 5, 3],
-  ['Settled', { status: 'settled' }, 1, 3],
+  ['Won the draw', { draw: { candidates: ['a', 'b'] } }, 1, 3],
+  ['3 of 3 said yes', { draw: { candidates: ['a'] } }, 1, 3],
   ['The runner-up', { passedOver: ['b'] }, 1, 3],
 ])('a past vote is summed up as "%s"', (words, changes, score, ballotCount) => {
   const past = {

@@ -7,8 +7,8 @@ export function howItWon(vote: Vote, count: Count) {
   if (vote.passedOver.length > 0) {
     return 'The runner-up';
   }
-  if (vote.status === 'settled') {
-    return 'Settled';
+  if (vote.draw && vote.draw.candidates.length > 1) {
+    return 'Won the draw';
   }
   return vote.mode === 'rank' && count.ballotCount > 0
     ? 'Ranked first'

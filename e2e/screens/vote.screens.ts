@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { allergens, DAY, MEMBER_LIMIT, SECOND } from '../../domain';
+import { allergens, DAY, HOUR, MEMBER_LIMIT, SECOND } from '../../domain';
 import { button, heading } from '../steps/controls';
 import {
   confirm,
@@ -9,6 +9,7 @@ import {
   tapThrough,
   topCard,
   voteAmong,
+  winnerButton,
   words,
 } from '../steps/voting';
 import { expect, shoot, test } from '../support';
@@ -122,6 +123,12 @@ test('a tie, the draw and the winner', async ({ server, openPhone }) => {
   await shootAt('are on the way', 'runner-up');
   await button(page, /^Show all/).click();
   await shootAt('Final standings', 'final-standings');
+  await server.db
+    .dinners(vote.key.groupId)
+    .doc(vote.key.voteId)
+    .update({ mealAt: Date.now() - HOUR });
+  await words(page, 'We have a new winner').scrollIntoViewIfNeeded();
+  await shootAt('set off earlier', 'at-the-table');
 });
 
 test.describe('a full table with long names and every allergy', () => {
@@ -233,8 +240,9 @@ test('a result that has not reached the phone', async ({
   const phone = await openPhone(people[1]);
   const { page } = phone;
   await button(page, new RegExp(`^${GROUP_NAME}`)).click();
-  const result = page.getByRole('button', { name: await vote.winnerName() });
+  const result = winnerButton(page, await vote.winnerName());
   await result.waitFor();
+  await shoot(phone, 'votes-decided');
 
   await page.route(/Listen\/channel/, () => {});
   await result.click();

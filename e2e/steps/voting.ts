@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
 import type { TestPerson, TestServer } from '../../dev/testing';
 import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import type { BallotCard, RequestOf, Vote } from '../../domain';
@@ -55,14 +56,17 @@ export const standings = (page: Page) =>
 
 /** From Home's card. */
 export const enterVote = (page: Page) =>
-  button(page, new RegExp(`^(Vote|Results) in ${GROUP_NAME}`)).click();
+  button(page, new RegExp(`^(Vote|Carry on|Results) in ${GROUP_NAME}`)).click();
 
-/** From the group's past winners. */
+export const winnerButton = (page: Page, winner: string) =>
+  button(page, new RegExp(`^${escapeRegExp(winner)}[,.] `));
+
+/** From the group's Votes tab. */
 export async function enterResult(page: Page, winner: string) {
   await page
     .getByRole('button', { name: new RegExp(`^${GROUP_NAME}`) })
     .click();
-  await page.getByRole('button', { name: `${winner}, ` }).click();
+  await winnerButton(page, winner).click();
 }
 
 export async function expectWinner(page: Page, name: string) {

@@ -107,6 +107,16 @@ describe('after the opening searches', () => {
     });
   });
 
+  test('a member with no favourites brings in other food at no cost', async () => {
+    const town = ['thai', ...kinds].flatMap(kind => many(4, kind));
+    expect(
+      await searchIn(town, aWish({}, [...fans(kinds), aMember()])),
+    ).toEqual({
+      searches: 2,
+      kinds: new Set(['thai', ...kinds]),
+    });
+  });
+
   test('a town without anyone’s favourite costs only one more', async () => {
     expect(await searchIn(many(20, 'thai'), aWish({}, fans(kinds)))).toEqual({
       searches: 3,

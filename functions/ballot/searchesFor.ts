@@ -34,9 +34,11 @@ export function searchesFor(wish: BallotWish, now: number): SearchPlan {
 
   const general = isAnyCuisine ? [text()] : [];
   const oneEach = cuisines.map(text);
-  const shared = shareOutCuisines(cuisines, favourites, OPENING_SEARCHES).map(
-    nearby,
-  );
+  // A member who names no cuisine is served by the search for any restaurant.
+  const lots = members.every(member => member.cuisines.length > 0)
+    ? OPENING_SEARCHES
+    : OPENING_SEARCHES - general.length;
+  const shared = shareOutCuisines(cuisines, favourites, lots).map(nearby);
   const filtered = isAnyCuisine ? general : oneEach;
   // Unpriced places are seldom popular, so they would come last in the usual order.
   const unpriced = filtered

@@ -1,5 +1,5 @@
 import { collections } from '../../domain';
-import { listFeed, recordFeed } from './feeds';
+import { recordFeed } from './feeds';
 
 export const dinnerFeed = ({
   groupId,
@@ -8,9 +8,3 @@ export const dinnerFeed = ({
   groupId: string;
   dinnerId: string;
 }) => recordFeed(collections.dinners(groupId), dinnerId, { keep: true });
-
-export const dinnersFromFeed = (groupId: string, from: number) =>
-  listFeed(collections.dinners(groupId), {
-    where: [['mealAt', '>=', from]],
-    keep: true,
-  });

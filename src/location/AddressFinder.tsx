@@ -12,10 +12,10 @@ import { GoogleCredit } from '../places/components/GoogleCredit';
 import { SearchField } from '../places/components/SearchField';
 import { useAnswer } from '../store';
 
-type Props = { onChoose(address: AddressMatch): void };
+type Props = { autoFocus: boolean; onChoose(address: AddressMatch): void };
 
 /** Finds a typed address and shows it back to be confirmed. */
-export function AddressFinder({ onChoose }: Props) {
+export function AddressFinder({ autoFocus, onChoose }: Props) {
   const [text, setText] = useState('');
   const found = useAnswer('findAddress', text ? { text } : undefined, {
     freshFor: HOUR,
@@ -29,6 +29,7 @@ export function AddressFinder({ onChoose }: Props) {
         label="Address or neighbourhood"
         placeholder="218 Market Street"
         autoComplete="street-address"
+        autoFocus={autoFocus}
         schema={requests.findAddress}
         onSearch={setText}
       />

@@ -13,7 +13,10 @@ export function SearchCenterSheet({ where }: { where: SearchCenter }) {
       visible={where.isChoosing}
       onClose={where.stopChoosing}
     >
-      <AddressFinder onChoose={where.chooseAddress} />
+      <AddressFinder
+        autoFocus={obstacle !== undefined}
+        onChoose={where.chooseAddress}
+      />
       {obstacle && (
         <Notice
           icon="navigate"

@@ -15,7 +15,7 @@ import {
   Row,
   Screen,
 } from '../../components';
-import { formatDistance } from '../../places';
+import { formatDistance } from '../../location';
 import { Countdown } from '../../time';
 import { Stage } from '../components/Stage';
 import { RankList } from '../rank/RankList';

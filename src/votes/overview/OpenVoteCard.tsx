@@ -31,10 +31,11 @@ type Props = {
 export function OpenVoteCard({ group, vote, title = group.name }: Props) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { key, cards, words, isMyTurn, isTimeUp } = useOpenVote(vote);
+  const { key, cards, words, hasDraft, isMyTurn, isTimeUp } = useOpenVote(vote);
   const open = () => navigation.navigate('Vote', key);
   const meal = useMealWords(vote);
-  const action = isMyTurn ? 'Vote' : 'Results';
+  const myMove = hasDraft ? 'Carry on' : 'Vote';
+  const action = isMyTurn ? myMove : 'Results';
 
   return (
     <Card padding="none" gap="none">

@@ -1,5 +1,6 @@
+import { partition } from 'es-toolkit';
 import { FlatList, StyleSheet } from 'react-native';
-import type { Group } from '../../../domain';
+import { HOUR, isDinnerOver, type Group } from '../../../domain';
 import { pastVotesFeed } from '../../api/votes';
 import {
   Button,
@@ -15,13 +16,14 @@ import {
 import { useNameOf } from '../../groups/useNameOf';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit } from '../../places';
-import { useFeed, useIsOnline } from '../../store';
+import { useFeed, useIsOnline, useNow } from '../../store';
 import { spacing } from '../../theme';
+import { CurrentWinner } from './CurrentWinner';
 import { OpenVoteCard } from './OpenVoteCard';
 import { PastVoteRow } from './PastVoteRow';
 import { useMyOpenVotes, useRunningVote } from './useMyOpenVotes';
 
-/** A group's open votes, over its past winners. */
+/** A group's open votes and coming meals, over its past winners. */
 export function VotesTab({ group }: { group: Group }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
@@ -30,7 +32,12 @@ export function VotesTab({ group }: { group: Group }) {
   const open = useMyOpenVotes(groupId);
   const openVotes = open.data ?? [];
   const past = useFeed(pastVotesFeed(groupId));
-  const hasPast = Boolean(past.data?.length);
+  const now = useNow(HOUR);
+  const [current, bygone] = partition(past.data ?? [], ({ id }) =>
+    group.recentWinners.some(
+      winner => winner.voteId === id && !isDinnerOver(winner, now),
+    ),
+  );
   const running = useRunningVote(groupId);
 
   return (
@@ -55,7 +62,7 @@ export function VotesTab({ group }: { group: Group }) {
       }
     >
       <FlatList
-        data={past.data}
+        data={bygone}
         renderItem={({ item }) => <PastVoteRow vote={item} />}
         // Each row that is drawn may cost a Google look-up, so few are drawn beyond the screen.
         windowSize={3}
@@ -79,7 +86,10 @@ export function VotesTab({ group }: { group: Group }) {
                 action={{ label: 'Retry', onPress: open.retry }}
               />
             )}
-            {hasPast && (
+            {current.map(vote => (
+              <CurrentWinner key={vote.id} vote={vote} />
+            ))}
+            {bygone.length > 0 && (
               <Row justify="between" align="baseline">
                 <SectionHeader title="Past winners" />
                 <GoogleCredit />
@@ -88,23 +98,25 @@ export function VotesTab({ group }: { group: Group }) {
           </Stack>
         }
         ListEmptyComponent={
-          <Loaded source={past} compact={openVotes.length > 0}>
-            {() =>
-              openVotes.length > 0 ? (
-                <EmptyState
-                  dish="trophy"
-                  title="Your first winner is on its way"
-                  hint="Every place you pick together is kept here."
-                />
-              ) : (
-                <EmptyState
-                  dish="ballot"
-                  title="Where shall we eat?"
-                  hint="Start a vote and we’ll find places nearby with something for everyone."
-                />
-              )
-            }
-          </Loaded>
+          current.length > 0 ? null : (
+            <Loaded source={past} compact={openVotes.length > 0}>
+              {() =>
+                openVotes.length > 0 ? (
+                  <EmptyState
+                    dish="trophy"
+                    title="Your first winner is on its way"
+                    hint="Every place you pick together is kept here."
+                  />
+                ) : (
+                  <EmptyState
+                    dish="ballot"
+                    title="Where shall we eat?"
+                    hint="Start a vote and we’ll find places nearby with something for everyone."
+                  />
+                )
+              }
+            </Loaded>
+          )
         }
         ListFooterComponent={
           past.hasMore && isOnline ? <SkeletonRows count={1} /> : null

@@ -1,6 +1,7 @@
 import type { Vote } from '../../../domain';
 import { ballotsFeed, deckFeed, voteFeed } from '../../api/votes';
 import { useFeed } from '../../store';
+import { useDraftUnderWay } from '../ballot/useDraftUnderWay';
 import { useCloseAtDeadline } from '../useCloseAtDeadline';
 import { useMyBallot } from '../useMyBallot';
 import { voteKeyOf } from '../voteKeyOf';
@@ -12,18 +13,20 @@ export function useOpenVote(vote: Vote) {
   useFeed(voteFeed(key));
   const deck = useFeed(deckFeed(key)).data;
   const ballots = useFeed(ballotsFeed(key)).data;
-  const mine = useMyBallot(key).status;
+  const mine = useMyBallot(key);
+  const hasDraft = useDraftUnderWay(vote.id, mine) !== undefined;
   const isTimeUp = useCloseAtDeadline(vote);
 
   return {
     key,
     cards: deck?.cards,
     isTimeUp,
-    isMyTurn: mine === 'none' && !isTimeUp,
+    hasDraft,
+    isMyTurn: (hasDraft || mine.status === 'none') && !isTimeUp,
     words: turnWords({
       votedCount: ballots?.length,
       memberCount: vote.memberIds.length,
-      mine,
+      mine: mine.status,
       isTimeUp,
     }),
   };

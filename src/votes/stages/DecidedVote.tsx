@@ -15,8 +15,8 @@ interface Props {
 }
 
 /** The draw, if there was one that I have yet to see, and then the winner. */
-export function DecidedVote({ sawItClose, ...decided }: Props) {
-  const { vote, group } = decided;
+export function DecidedVote(decided: Props) {
+  const { vote, group, sawItClose } = decided;
   const draw =
     vote.draw && vote.draw.candidates.length > 1 ? vote.draw : undefined;
   const reveal = useMoment(`draw/${vote.id}`, draw?.drawnAt ?? 0);

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
-import {
-  whoIsComing,
-  type Dinner,
-  type Group,
-  type Vote,
-} from '../../../domain';
+import { whoIsComing, type Group, type Vote } from '../../../domain';
 import { Appear, Button, Card, Notice, Row } from '../../components';
 import { useAction, useUserId } from '../../store';
 import { PeopleLine } from '../components/PeopleLine';
+import type { Winner } from './useWinner';
 
 interface Props {
   vote: Vote;
   group: Group;
-  dinner: Dinner | null | undefined;
-  isOver: boolean;
-  isOn: boolean;
+  winner: Winner;
   /** Shares the button's row. */
   children: ReactNode;
 }
@@ -22,15 +16,15 @@ interface Props {
 export function OnMyWay({
   vote: { groupId, dinnerId },
   group,
-  dinner,
-  isOver,
-  isOn,
+  winner: { dinner, isOn, isPaying, isOver },
   children,
 }: Props) {
   const announce = useAction('announceOnMyWay');
   const comingIds = dinner ? whoIsComing(dinner) : [];
   const amComing = comingIds.includes(useUserId());
-  const coming = `${amComing || comingIds.length > 1 ? 'are' : 'is'} on the way`;
+  const coming = isPaying
+    ? 'set off earlier'
+    : `${amComing || comingIds.length > 1 ? 'are' : 'is'} on the way`;
   return (
     <>
       <Row gap="md" align="stretch">

@@ -43,7 +43,7 @@ export function SettleOffer({ vote, group, result, winner, endsAt }: Props) {
           subtitle={
             isMine
               ? 'Leave it to luck?'
-              : `${decider.name} may still draw lots.`
+              : `${decider.name} may still draw lots, until someone sets off.`
           }
           trailing={<Countdown deadline={endsAt} />}
         />

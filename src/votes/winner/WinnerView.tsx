@@ -6,7 +6,6 @@ import {
   type Vote,
   type VoteResult,
 } from '../../../domain';
-import { useNewSplit } from '../../bills/useNewSplit';
 import {
   Button,
   Card,
@@ -23,6 +22,7 @@ import { TooLateNotice } from '../components/TooLateNotice';
 import { Standings } from '../results/Standings';
 import { useOpenPlace } from '../useOpenPlace';
 import { Celebration } from './Celebration';
+import { BillButton, BillRow } from './DinnerBill';
 import { OnMyWay } from './OnMyWay';
 import { RunnerUp } from './RunnerUp';
 import { SettleOffer } from './SettleOffer';
@@ -35,13 +35,20 @@ interface Props {
   winnerId: string;
   group: Group;
   tooLate: string | undefined;
+  sawItClose: boolean;
 }
 
-export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
+export function WinnerView({
+  vote,
+  result,
+  winnerId,
+  group,
+  tooLate,
+  sawItClose,
+}: Props) {
   const { height } = useWindowDimensions();
   const winner = useWinner(vote, group, winnerId);
   const openPlace = useOpenPlace(vote);
-  const splitBill = useNewSplit(group);
   const place = winner.place.data;
   const name = placeName(winner.place);
 
@@ -70,12 +77,16 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
           </View>
         }
         footer={
-          place && (
-            <Button
-              icon="navigate"
-              label="Directions"
-              onPress={() => winner.getDirections(place)}
-            />
+          winner.isPaying ? (
+            <BillButton group={group} dinnerId={vote.dinnerId} />
+          ) : (
+            place && (
+              <Button
+                icon="navigate"
+                label="Directions"
+                onPress={() => winner.getDirections(place)}
+              />
+            )
           )
         }
       >
@@ -106,13 +117,7 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
             endsAt={winner.settleBy}
           />
         )}
-        <OnMyWay
-          vote={vote}
-          group={group}
-          dinner={winner.dinner}
-          isOver={winner.isOver}
-          isOn={winner.isOn}
-        >
+        <OnMyWay vote={vote} group={group} winner={winner}>
           <AddToPlanButton vote={vote} placeId={winnerId} />
         </OnMyWay>
         {place && (
@@ -135,16 +140,9 @@ export function WinnerView({ vote, result, winnerId, group, tooLate }: Props) {
             placeId={winner.runnerUpId}
           />
         ) : null}
-        {winner.isOn && (
-          <Card padding="md">
-            <ListRow
-              icon="receipt"
-              title="Split the bill"
-              subtitle="Work out who owes what"
-              chevron
-              onPress={() => splitBill(vote.dinnerId)}
-            />
-          </Card>
+        {/* Looking for the bill costs a read, and there is none yet when the vote has only just closed. */}
+        {winner.isOn && !winner.isPaying && !sawItClose && (
+          <BillRow group={group} dinnerId={vote.dinnerId} />
         )}
         {result.ballotCount > 0 && (
           <>

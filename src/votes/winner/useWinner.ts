@@ -5,6 +5,7 @@ import {
   directionsUrl,
   isDinnerOver,
   isSuperseded,
+  isTimeToPay,
   isTooEarlyToSetOff,
   personIn,
   runnerUpOf,
@@ -33,15 +34,17 @@ export function useWinner(vote: Vote, group: Group, winnerId: string) {
   const { data: dinner, isLive } = useFeed(dinnerFeed(vote));
   const ballots = useFeed(ballotsFeed(voteKeyOf(vote))).data ?? [];
   const state = { vote, group, dinner, now: useNow() };
-  const isOver = isDinnerOver(dinner ?? vote, state.now);
+  const meal = dinner ?? vote;
+  const isOver = isDinnerOver(meal, state.now);
+  const isOn = !isTooEarlyToSetOff(meal, state.now) && !isSuperseded(state);
 
   return {
     place: useVotePlace(vote, winnerId),
     dinner,
     isOver,
     /** False for a dinner that is still far off, was skipped or has had another vote. */
-    isOn:
-      !isTooEarlyToSetOff(dinner ?? vote, state.now) && !isSuperseded(state),
+    isOn,
+    isPaying: isOn && !isOver && isTimeToPay(meal, state.now),
     /** The phone's own copy of the dinner may be older than this vote, so it takes the server's word. */
     hasPlanChanged: isLive && isSuperseded(state),
     supporters: supportersOf(winnerId, ballots).map(id => personIn(group, id)),
@@ -64,3 +67,5 @@ export function useWinner(vote: Vote, group: Group, winnerId: string) {
         .catch(() => toast('That couldn’t be shared.', { tone: 'error' })),
   };
 }
+
+export type Winner = ReturnType<typeof useWinner>;
