@@ -1,4 +1,5 @@
-import { rememberWinner } from './recentWinners';
+import { DAY, HOUR } from '../core';
+import { currentWinners, rememberWinner } from './recentWinners';
 
 const group = {
   recentWinners: [3, 2, 1].map(n => ({ voteId: `v${n}`, placeId: `p${n}` })),
@@ -25,4 +26,13 @@ test('a changed winner replaces the one that it follows', () => {
     'p2',
     'p1',
   ]);
+});
+
+test('a winner is current until its meal is over or is voted on again', () => {
+  const recentWinners = [
+    { voteId: 'second try', mealAt: DAY },
+    { voteId: 'first try', mealAt: DAY - HOUR },
+    { voteId: 'yesterday', mealAt: 0 },
+  ];
+  expect(currentWinners({ recentWinners }, DAY)).toEqual([recentWinners[0]]);
 });

@@ -1,3 +1,5 @@
+import { uniqWith } from 'es-toolkit';
+import { isDinnerOver, isSameMeal } from '../dinners/attendance';
 import type { Dinner } from '../dinners/records';
 import type { Group } from '../groups/records';
 import type { Vote } from './records';
@@ -15,6 +17,16 @@ export function rememberWinner(
     ? [winner, ...recentWinners].slice(0, WINNERS_REMEMBERED)
     : recentWinners.map(past => (past.voteId === vote.id ? winner : past));
 }
+
+/** The winners whose meals are not over. Of two votes on one meal, the later stands. */
+export const currentWinners = (
+  { recentWinners }: Pick<Group, 'recentWinners'>,
+  now: number,
+) =>
+  uniqWith(
+    recentWinners.filter(winner => !isDinnerOver(winner, now)),
+    isSameMeal,
+  );
 
 type Seating = Pick<Dinner, 'voteId' | 'mealAt' | 'isSkipped'>;
 

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 import { FlatList, StyleSheet } from 'react-native';
-import { HOUR, isDinnerOver, type Group } from '../../../domain';
+import { currentWinners, HOUR, type Group } from '../../../domain';
 import { pastVotesFeed } from '../../api/votes';
 import {
   Button,
@@ -32,11 +32,9 @@ export function VotesTab({ group }: { group: Group }) {
   const open = useMyOpenVotes(groupId);
   const openVotes = open.data ?? [];
   const past = useFeed(pastVotesFeed(groupId));
-  const now = useNow(HOUR);
+  const coming = currentWinners(group, useNow(HOUR));
   const [current, bygone] = partition(past.data ?? [], ({ id }) =>
-    group.recentWinners.some(
-      winner => winner.voteId === id && !isDinnerOver(winner, now),
-    ),
+    coming.some(({ voteId }) => voteId === id),
   );
   const running = useRunningVote(groupId);
 
@@ -86,6 +84,7 @@ export function VotesTab({ group }: { group: Group }) {
                 action={{ label: 'Retry', onPress: open.retry }}
               />
             )}
+            {current.length > 0 && <SectionHeader title="Where we’re eating" />}
             {current.map(vote => (
               <CurrentWinner key={vote.id} vote={vote} />
             ))}

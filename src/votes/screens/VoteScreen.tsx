@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Group, Vote } from '../../../domain';
 import { voteFeed } from '../../api/votes';
 import { useGroup } from '../../groups/useGroup';
-import { gather, useFeed } from '../../store';
+import { gather, useFeed, useIsLive } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { Stage } from '../components/Stage';
 import { VoteLoaded } from '../components/VoteLoaded';
@@ -12,11 +12,12 @@ import { UnopenedVote } from '../stages/UnopenedVote';
 
 export default function VoteScreen({ route: { params } }: ScreenProps<'Vote'>) {
   const voteSource = useFeed(voteFeed(params));
+  const isLive = useIsLive(voteFeed(params));
   const groupSource = useGroup(params.groupId);
 
   const [seenOpenId, setSeenOpenId] = useState<string>();
   if (
-    voteSource.isLive &&
+    isLive &&
     voteSource.data?.status === 'open' &&
     seenOpenId !== params.voteId
   ) {

@@ -20,7 +20,7 @@ import { toast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOpenLink } from '../../sharing/useOpenLink';
-import { useFeed, useNow, useUserId } from '../../store';
+import { useFeed, useIsLive, useNow, useUserId } from '../../store';
 import { supportersOf } from '../results/supportersOf';
 import { secondTry } from '../start/secondTry';
 import { useVotePlace } from '../useVotePlace';
@@ -31,7 +31,8 @@ export function useWinner(vote: Vote, group: Group, winnerId: string) {
   const navigation = useAppNavigation();
   const openLink = useOpenLink();
   const userId = useUserId();
-  const { data: dinner, isLive } = useFeed(dinnerFeed(vote));
+  const dinner = useFeed(dinnerFeed(vote)).data;
+  const isLive = useIsLive(dinnerFeed(vote));
   const ballots = useFeed(ballotsFeed(voteKeyOf(vote))).data ?? [];
   const state = { vote, group, dinner, now: useNow() };
   const meal = dinner ?? vote;
