@@ -207,7 +207,8 @@ test('offline, a heart beyond the first page is as last seen, and never guessed 
 }) => {
   const { maya } = await hungryCrew(server);
   const [plain, unseen] = otherPlaces;
-  const newer = Array.from({ length: 10 }, (_, n) => ({ placeId: `new${n}` }));
+  // More than the Saved tab reads ahead on the way to History.
+  const newer = Array.from({ length: 50 }, (_, n) => ({ placeId: `new${n}` }));
   await giveFavourites(server, maya, [...newer, place, unseen]);
   for (const { placeId } of [place, plain, unseen]) {
     await maya.call('addVisit', { placeId });

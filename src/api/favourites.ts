@@ -3,7 +3,7 @@ import type { Backend } from '../services';
 import { listFeed, recordFeed } from './feeds';
 import { deleteRecord, writeRecord } from './records';
 
-const FAVOURITES_PER_PAGE = 10;
+export const FAVOURITES_PER_PAGE = 10;
 
 export const favouritesFeed = (userId: string) =>
   listFeed(collections.favourites(userId), {

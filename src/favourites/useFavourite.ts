@@ -1,6 +1,10 @@
 import { compact } from 'es-toolkit';
 import { useEffect } from 'react';
-import { favouriteFeed, favouritesFeed } from '../api/favourites';
+import {
+  favouriteFeed,
+  FAVOURITES_PER_PAGE,
+  favouritesFeed,
+} from '../api/favourites';
 import { toast } from '../components';
 import {
   parcelRemoved,
@@ -19,11 +23,12 @@ import { favouriteChanged, favouriteParcelId, withUnsent } from './changes';
  */
 function useAddedAt(placeId: string) {
   const userId = useUserId();
-  const { data, hasMore } = useFeed(favouritesFeed(userId));
+  const { data } = useFeed(favouritesFeed(userId));
   const listed = data?.find(favourite => favourite.placeId === placeId);
-  useFeed(!listed && hasMore ? favouriteFeed(userId, placeId) : undefined);
+  const isWhole = data && data.length < FAVOURITES_PER_PAGE;
+  const mayLieBeyond = data && !listed && !isWhole;
+  useFeed(mayLieBeyond ? favouriteFeed(userId, placeId) : undefined);
   const lastHeard = useAppSelector(state => state.places.hearts[placeId]);
-  const isWhole = data && !hasMore;
   return listed?.addedAt ?? (isWhole ? null : lastHeard);
 }
 

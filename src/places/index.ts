@@ -1,4 +1,3 @@
-export { formatDistance } from '../location/distance';
 export * from './components/Cautions';
 export * from './components/FactLine';
 export * from './components/GoogleCredit';
