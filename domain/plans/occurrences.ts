@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { DAY } from '../core';
 import type { Schedule } from './records';
@@ -31,6 +30,9 @@ export function occurrencesFrom(
   if (repeat === 'none') {
     return startsAt >= from && count > 0 ? [startsAt] : [];
   }
+  if (startsAt >= from && count === 1) {
+    return [startsAt];
+  }
   const { length, unit } = strides[repeat];
   const wallClock = onPlanClock(schedule, startsAt).toArray();
 
@@ -44,11 +46,16 @@ export function occurrencesFrom(
 
   // A guess in UTC, which is at most a turn out either way.
   const guess = Math.floor(moment.utc(from).diff(startsAt, unit) / length);
+  const times: number[] = [];
   const first = Math.max(0, guess - 1);
-  return range(first, first + count + 3)
-    .map(timeOf)
-    .filter(time => time >= from)
-    .slice(0, count);
+  const last = first + count + 2;
+  for (let turn = first; turn <= last && times.length < count; turn++) {
+    const time = timeOf(turn);
+    if (time >= from) {
+      times.push(time);
+    }
+  }
+  return times;
 }
 
 /** A plan's first `count` dates, starting with `startsAt`. */

@@ -14,7 +14,7 @@ import { changeRecord, writeRecordOnce } from './records';
 
 type Chosen = PlanFields & Pick<Plan, 'placeId'>;
 
-export const PLANS_PAGE_SIZE = 10;
+const PLANS_PAGE_SIZE = 10;
 
 /** The plans that have a date still to come. */
 export const plansFeed = (groupId: string) =>

@@ -4,7 +4,7 @@ import { isUnreadBy, type Group } from '../../domain';
 import { messagesFeed } from '../api/chat';
 import { useAnnouncement } from '../components';
 import { useBlocks } from '../safety';
-import { useAppSelector, useFeed, type FeedSource } from '../store';
+import { useAppSelector, useFeed, useIsLive, type FeedSource } from '../store';
 import { conversationOf } from './messages/conversation';
 import { timelineOf, type Line } from './messages/timeline';
 import { senderOf } from './senderOf';
@@ -15,6 +15,7 @@ import { useReader } from './unread/useReader';
 export function useChat(group: Group) {
   const groupId = group.id;
   const history = useFeed(messagesFeed(groupId));
+  const isLive = useIsLive(messagesFeed(groupId));
   const outbox = useAppSelector(state => state.outbox.items);
   const justSent = useAppSelector(state => state.justSent.parcels);
   const awaitsBlocks = useBlocks().status === 'loading';
@@ -26,7 +27,7 @@ export function useChat(group: Group) {
   // "New messages" marks what was waiting when the chat opened, and stays put while I read.
   const [newAfter, setNewAfter] = useState<number>();
   const isMarkKnown = Number.isFinite(reader.readUpTo);
-  if (history.isLive && isMarkKnown && newAfter === undefined) {
+  if (isLive && isMarkKnown && newAfter === undefined) {
     setNewAfter(unread ? reader.readUpTo : Infinity);
   }
   const arrival =

@@ -1,16 +1,38 @@
-import { mapKeys } from 'es-toolkit';
-import { keyOf } from '../api/feeds';
+import type { ReadMark } from '../../domain';
+import { readMarkFeed } from '../api/chat';
+import { feedFrom, keyOf } from '../api/feeds';
 import { myGroupsFeed } from '../api/groups';
+import { comingDinnersFeed, myRsvpsFeed } from '../api/plans';
 
-const FIRST_KEY =
-  /^{"path":"groups","where":\[\["memberIds","array-contains","([^"]+)"]],"keep":true}$/;
+type Entry = [key: string, copy: { data: unknown }];
 
-/** Moves the phone's copy of my groups from the key that 1.0.0 kept it under. */
+function rekeyed([key, copy]: Entry): Entry[] {
+  const { path, id, where = [] } = feedFrom(key);
+  const [root, parentId = '', list = root] = path.split('/');
+  const [first, second] = where.map(([, , value]) => value);
+  switch (id === undefined && `${list}:${where.map(([field]) => field)}`) {
+    case 'groups:memberIds':
+      return [[keyOf(myGroupsFeed(`${first}`)), copy]];
+    case 'dinners:mealAt':
+      return [[keyOf(comingDinnersFeed(parentId, Number(first))), copy]];
+    case 'rsvps:userId,day':
+      return [[keyOf(myRsvpsFeed(parentId, `${first}`, `${second}`)), copy]];
+    case 'readMarks:':
+      return (copy.data as ReadMark[]).map(data => [
+        keyOf(readMarkFeed(parentId, data.id)),
+        { ...copy, data },
+      ]);
+    default:
+      return [[key, copy]];
+  }
+}
+
+/** Moves the copies of the lists that 1.0.0 read whole to the feeds that now read them in parts. */
 export const rekeyMyGroups = (stored: {
-  copies?: Record<string, unknown>;
+  copies?: Record<string, Entry[1]>;
 }) => ({
   ...stored,
-  copies: mapKeys(stored.copies ?? {}, (_copy, key) =>
-    key.replace(FIRST_KEY, (_key, userId) => keyOf(myGroupsFeed(userId))),
+  copies: Object.fromEntries(
+    Object.entries(stored.copies ?? {}).flatMap(rekeyed),
   ),
 });

@@ -6,12 +6,7 @@ import {
   type Dinner,
   type Plan,
 } from '../../domain';
-import {
-  comingDinnersFeed,
-  myRsvpsFeed,
-  PLANS_PAGE_SIZE,
-  plansFeed,
-} from '../api/plans';
+import { comingDinnersFeed, myRsvpsFeed, plansFeed } from '../api/plans';
 import { useUnsentAnswers } from '../groups/answers';
 import { gather, useFeed, useNow, useUserId, type FeedSource } from '../store';
 import type { PlanDate } from './planDate';
@@ -20,8 +15,8 @@ import type { PlanDate } from './planDate';
 const DAYS_OF_SLACK = 2;
 
 /** The last record read, when more may follow it. */
-const edgeOf = <Item>({ data = [], isLive, hasMore }: FeedSource<Item[]>) =>
-  (isLive ? hasMore : data.length >= PLANS_PAGE_SIZE) ? data.at(-1) : undefined;
+const edgeOf = <Item>({ data, hasMore }: FeedSource<Item[]>) =>
+  hasMore ? data?.at(-1) : undefined;
 
 /** What is stored about a group's coming dates. Its feeds follow the plans and not the clock, so their kept copies serve offline. */
 export function useAgenda(groupId: string) {

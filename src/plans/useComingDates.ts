@@ -35,11 +35,11 @@ export function useComingDates(groupId: string): FeedSource<PlanDate[]> {
     ({ at }) => at <= plansKnownUntil && at < dinnersKnownBefore,
   );
   return {
+    ...plans,
     ...stored,
     data:
       dinners &&
       compact(known.map(({ plan, day }) => agenda.dateOf(plan, day, dinners))),
-    isLive: plans.isLive,
     hasMore:
       dinners !== undefined &&
       known.length === count &&

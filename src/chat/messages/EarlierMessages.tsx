@@ -1,16 +1,14 @@
 import type { Message } from '../../../domain';
-import { CHAT_PAGE_SIZE } from '../../api/chat';
 import { Button, Notice, Text } from '../../components';
 import { useIsOnline, type FeedSource } from '../../store';
 
 /** What stands above the oldest message shown: the way to more, or why there is none. */
 export function EarlierMessages({
-  history: { data, status, problem, hasMore, isLive, loadMore, retry },
+  history: { data, status, problem, hasMore, loadMore, retry },
 }: {
   history: FeedSource<Message[]>;
 }) {
   const isOnline = useIsOnline();
-  const mayHaveMore = isLive ? hasMore : !data || data.length >= CHAT_PAGE_SIZE;
 
   if (status === 'error' && problem) {
     return (
@@ -22,7 +20,7 @@ export function EarlierMessages({
       />
     );
   }
-  if (!isOnline && mayHaveMore) {
+  if (!isOnline && (hasMore || !data)) {
     return (
       <Text variant="caption" tone="muted" align="center">
         Earlier messages load when you’re back online

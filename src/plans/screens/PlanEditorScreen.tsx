@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
+import { planFeed } from '../../api/plans';
 import { Notice } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useUserId } from '../../store';
+import { useIsLive, useUserId } from '../../store';
 import type { ScreenProps } from '../../types/navigation';
 import { AbsentPlan } from '../components/AbsentPlan';
 import { PlanForm } from '../editor/PlanForm';
@@ -36,9 +37,10 @@ function CreateOrOpenPlan({ params, eventId }: Named) {
   const navigation = useAppNavigation();
   const userId = useUserId();
   const plan = usePlan({ groupId, eventId });
+  const isLive = useIsLive(planFeed({ groupId, eventId }));
   // Once the server has said there is none, the form stays: a plan that then turns up takes no typed text away.
   const [isNew, setNew] = useState(false);
-  if (!isNew && plan.isLive && plan.data === null) {
+  if (!isNew && isLive && plan.data === null) {
     setNew(true);
   }
 
