@@ -26,8 +26,9 @@ export const unreadFeed = (groupId: string, readUpTo: number) =>
     pageSize: MOST_UNREAD_COUNTED,
   });
 
+/** Not kept: the phone has a mark of its own. */
 export const readMarkFeed = (userId: string, groupId: string) =>
-  recordFeed(collections.readMarks(userId), groupId, { keep: true });
+  recordFeed(collections.readMarks(userId), groupId);
 
 export const saveReadMark = (
   backend: Backend,

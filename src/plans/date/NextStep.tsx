@@ -4,11 +4,11 @@ import {
   isTimeToPay,
   type Group,
 } from '../../../domain';
-import { useDinnerBill } from '../../bills/useDinnerBill';
 import { Button } from '../../components';
 import { usePlace } from '../../places';
 import { useOpenLink } from '../../sharing/useOpenLink';
 import { useNow } from '../../store';
+import { BillButton } from '../../votes/winner/DinnerBill';
 import type { PlanDate } from '../planDate';
 import { usePlaceVote } from './usePlaceVote';
 
@@ -26,7 +26,7 @@ export function NextStep({ group, date }: Props) {
     return <Button label="Go to the vote" onPress={() => open(running.id)} />;
   }
   if (dinner.placeId ? isTimeToPay(dinner, now) : hasBegun(dinner, now)) {
-    return <BillButton group={group} date={date} />;
+    return <BillButton group={group} dinnerId={dinner.id} />;
   }
   if (dinner.placeId) {
     return (
@@ -46,8 +46,4 @@ export function NextStep({ group, date }: Props) {
       onPress={start}
     />
   );
-}
-
-function BillButton({ group, date }: Props) {
-  return <Button icon="receipt" {...useDinnerBill(group, date.dinner.id)} />;
 }
