@@ -20,8 +20,8 @@ export const allergens = [
   'sesame',
 ] as const;
 
-export type Diet = (typeof diets)[number];
-export type Allergen = (typeof allergens)[number];
+type Diet = (typeof diets)[number];
+type Allergen = (typeof allergens)[number];
 export type Need = Diet | Allergen;
 
 /** How many members have each diet and allergy: counts, never names. */

@@ -19,7 +19,7 @@ import { readPlaces } from '../places/readPlaces';
 import { withFirstPhoto } from '../places/withFirstPhoto';
 import { gatherPlaces } from './gatherPlaces';
 
-export interface BallotOrder extends Omit<BallotWish, 'ownPlaces'> {
+interface BallotOrder extends Omit<BallotWish, 'ownPlaces'> {
   ownPlaceIds?: string[];
 }
 

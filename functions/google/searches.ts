@@ -27,7 +27,7 @@ export interface TextSearch extends Circle {
 }
 
 /** The circle is only a hint. */
-export interface NameSearch extends Circle {
+interface NameSearch extends Circle {
   method: 'name';
   text: string;
 }

@@ -3,7 +3,7 @@ import { collections, type Choice, type VoteKey } from '../../domain';
 import type { Backend } from '../services';
 import { writeRecordOnce } from './records';
 
-export interface CastBallot extends VoteKey {
+interface CastBallot extends VoteKey {
   choice: Choice;
   castAt: number;
 }

@@ -1,5 +1,4 @@
 import { sortBy } from 'es-toolkit';
-import { useWindowDimensions } from 'react-native';
 import {
   nextCard,
   rankingIn,
@@ -19,6 +18,7 @@ import { formatDistance } from '../../location';
 import { Countdown } from '../../time';
 import { Stage } from '../components/Stage';
 import { RankList } from '../rank/RankList';
+import { DeckFrame } from '../swipe/DeckFrame';
 import { SwipeDeck } from '../swipe/SwipeDeck';
 import { SwipeReview } from '../swipe/SwipeReview';
 import { useMealWords } from '../useMealWords';
@@ -39,12 +39,12 @@ interface Props {
 export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
   const { draft, ...ballot } = useBallot(vote, mine);
   const openPlace = useOpenPlace(vote);
-  const hasLargeText = useWindowDimensions().fontScale > 1;
   const meal = useMealWords(vote);
   const isRanking = vote.mode === 'rank';
   const ranking = rankingIn(vote, draft);
   const topId = isRanking ? undefined : nextCard(vote, draft);
   const top = cards.find(card => card.placeId === topId);
+  const isReviewing = !isRanking && !top;
 
   const widening = vote.widenedToKm !== null && (
     <Pill
@@ -100,8 +100,8 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
       <Screen
         header={header}
         footer={footer}
-        scroll={!isRanking && (!top || hasLargeText)}
-        padded={!isRanking}
+        scroll={isReviewing}
+        padded={isReviewing}
       >
         {isRanking && (
           <RankList
@@ -114,13 +114,13 @@ export function BallotView({ vote, group, cards, mine, onShowResults }: Props) {
           </RankList>
         )}
         {top && (
-          <>
+          <DeckFrame>
             {widening}
             <SwipeDeck {...swiping} top={top} mealAt={vote.mealAt} />
             {smallPrint}
-          </>
+          </DeckFrame>
         )}
-        {!isRanking && !top && (
+        {isReviewing && (
           <SwipeReview {...swiping} onStartOver={ballot.startOver} />
         )}
       </Screen>
