@@ -1,5 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { isEqual, omitBy, orderBy } from 'es-toolkit';
+import { isEqual, omitBy, orderBy, partition } from 'es-toolkit';
 import { z } from 'zod';
 import { HOUR } from '../../../domain';
 import { feedFrom, isOfGroup } from '../../api/feeds';
@@ -18,12 +18,17 @@ type Copies = Record<string, z.infer<typeof copySchema>>;
 const hasExpired = ({ data }: Copies[string]) =>
   ((data as { purgeAt?: number } | null)?.purgeAt ?? Infinity) < Date.now();
 
-const worthKeeping = (copies: Copies): Copies =>
-  Object.fromEntries(
-    orderBy(Object.entries(copies), [([, copy]) => copy.at], ['desc'])
-      .filter(([, copy]) => !hasExpired(copy))
-      .slice(0, MOST_KEPT),
+/** What a group holds piles up. The rest is what Home needs, however long ago it last changed. */
+const pilesUp = (key: string) => /^groups\/[^*]/.test(feedFrom(key).path);
+
+function worthKeeping(copies: Copies): Copies {
+  const [piled, rest] = partition(
+    Object.entries(copies).filter(([, copy]) => !hasExpired(copy)),
+    ([key]) => pilesUp(key),
   );
+  const latest = orderBy(piled, [([, copy]) => copy.at], ['desc']);
+  return Object.fromEntries([...rest, ...latest.slice(0, MOST_KEPT)]);
+}
 
 export const keptFeedsSchema = z.object({
   copies: z.record(z.string(), copySchema).transform(worthKeeping),
