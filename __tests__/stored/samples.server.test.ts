@@ -117,7 +117,10 @@ describe.each(samples)('what was stored in $file', sample => {
       .outbox.items.find(item => item.parcel.kind === 'ballot');
     const vote = server.db.votes(parcel.groupId).doc(parcel.voteId);
     // The rules go by the real time.
-    await vote.update({ deadline: Date.now() + HOUR });
+    const polls = await server.db.polls(parcel.groupId).listDocuments();
+    for (const open of [vote, ...polls]) {
+      await open.update({ deadline: Date.now() + HOUR });
+    }
 
     controls.set('offline', false);
     await eventually(() => expect(store.getState().outbox.items).toEqual([]));

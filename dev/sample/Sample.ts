@@ -6,7 +6,9 @@ export interface Stamp {
 }
 
 type Stored<Item> = {
-  [Field in keyof Item as Exclude<Field, 'id'>]: Item[Field] extends number
+  [Field in keyof Item as Exclude<Field, 'id'>]: NonNullable<
+    Item[Field]
+  > extends number
     ? Item[Field] | Stamp
     : Item[Field];
 };

@@ -2,11 +2,16 @@ import assert from 'node:assert';
 import { pick } from 'es-toolkit';
 import { HOUR } from '../../domain';
 import { messagesFeed } from '../../src/api/chat';
+import { favouriteFeed } from '../../src/api/favourites';
 import { keyOf, type Feed } from '../../src/api/feeds';
 import { myGroupsFeed } from '../../src/api/groups';
 import { plansFeed } from '../../src/api/plans';
 import { deckFeed, myOpenVotesFeed } from '../../src/api/votes';
-import { accountEntered, accountReadied } from '../../src/auth/state';
+import {
+  accountEntered,
+  accountReadied,
+  confirmationAwaited,
+} from '../../src/auth/state';
 import { draftTyped } from '../../src/chat/composer/chatDrafts';
 import { queueMessage } from '../../src/chat/composer/queueMessage';
 import { chatRead } from '../../src/chat/unread/readMarks';
@@ -22,6 +27,7 @@ import { appearanceChosen, linkArrived } from '../../src/store/device';
 import { selectFeed, watchFeed } from '../../src/store/feeds/useFeed';
 import { followSignIn } from '../../src/store/followSignIn';
 import type { Session } from '../../src/store/openSession';
+import { parcelQueued } from '../../src/store/outbox/outboxSlice';
 import { copyDraftsToServer } from '../../src/votes/ballot/copyDrafts';
 import { beginDraft, castBallot } from '../../src/votes/ballot/draftActions';
 import { eventually, headlessPhone, type TestServer } from '../testing';
@@ -39,7 +45,7 @@ function load<Data>(store: AppStore, feed: Feed<Data>) {
 /** Puts something in every part that Maya's phone keeps, and a parcel of each kind in its outbox. */
 export async function fillPhone(
   { center, now }: TestServer,
-  { maya, key, placeId }: Awaited<ReturnType<typeof fillServer>>,
+  { maya, key, placeId, date, pollKey }: Awaited<ReturnType<typeof fillServer>>,
 ) {
   const { groupId } = key;
   const { services, controls, stored } = headlessPhone(await maya.backend());
@@ -54,6 +60,7 @@ export async function fillPhone(
     load(store, myGroupsFeed(maya.uid)),
     load(store, messagesFeed(groupId)),
     load(store, deckFeed(key)),
+    load(store, favouriteFeed(maya.uid, placeId)),
   ]);
   assert(vote && plan);
   dispatch((_dispatch, _getState, { feeds }) => feeds.close());
@@ -68,10 +75,23 @@ export async function fillPhone(
   dispatch(beginDraft(vote, undefined, choice));
   dispatch(queueMessage(groupId, 'In a tunnel'));
   dispatch(favouriteChanged({ placeId, addedAt: null }));
+  dispatch(
+    parcelQueued({
+      id: 'rsvp',
+      parcel: { kind: 'rsvp', groupId, ...date, answer: 'maybe' },
+    }),
+  );
+  dispatch(
+    parcelQueued({
+      id: 'pollAnswer',
+      parcel: { kind: 'pollAnswer', ...pollKey, option: 2 },
+    }),
+  );
   dispatch(draftTyped({ groupId, text: 'Save me a' }));
   dispatch(chatRead({ groupId, upTo: now() }));
   dispatch(accountEntered());
   dispatch(accountReadied());
+  dispatch(confirmationAwaited({ email: maya.email, sentAt: now() }));
   dispatch(appearanceChosen('dark'));
   dispatch(linkArrived('https://tallyfork.test/j/ABC234'));
   dispatch(addressChosen({ label: 'Market Square', center, chosenAt: now() }));

@@ -76,6 +76,7 @@ export async function fillServer(server: TestServer) {
     { id: visitIdOf(dinner), userId },
     { busy: 'packed', noise: 2, costPerPerson: 2500, currency: 'USD' },
   );
+  await maya.call('addVisit', { placeId });
   await saveReview(backend, { userId, placeId }, { stars: 5, text: 'Lovely' });
   await sendFavourite(backend, userId, { placeId, addedAt: clock.now() });
   await maya.call('savePaymentNames', {
@@ -133,8 +134,9 @@ export async function fillServer(server: TestServer) {
     name: maya.name,
   });
   await server.caller()('sendSignInLink', { email: freshEmail() });
-  await server.group([sam], { id: 'gone' });
+  await server.group([sam, maya], { id: 'gone' });
+  await maya.call('leaveGroup', { groupId: 'gone' });
   await sam.call('deleteAccount', {});
 
-  return { maya, key: open.key, placeId };
+  return { maya, key: open.key, placeId, date, pollKey: poll.key };
 }
