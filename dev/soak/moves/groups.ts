@@ -85,6 +85,10 @@ export const deleteGroup = onMembersOf(owned, async (turn, group) => {
   }
 });
 
+export const renameGroup = onEach(owned, ({ phone }, { id: groupId }) =>
+  phone.call('renameGroup', { groupId, name: freshId() }),
+);
+
 /** A name holds its owner's id, by which the audit finds any copy that outlives the account. */
 export const rename = atAnyTime(({ phone }) => {
   const displayName = `${phone.uid} ${freshId().slice(0, 8)}`;

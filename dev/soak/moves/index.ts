@@ -42,6 +42,7 @@ const online: Odds = [
   [bills.markPaid, 9],
   [bills.deleteSplit, 3],
   [places.review, 3],
+  [places.eatAlone, 2],
   [places.claimVisit, 6],
   [places.answerAfterDinner, 9],
   [groups.createGroup, 1],
@@ -49,6 +50,7 @@ const online: Odds = [
   [groups.leave, 2],
   [groups.removeMember, 6],
   [groups.deleteGroup, 3],
+  [groups.renameGroup, 2],
   [groups.rename, 2],
   [groups.deleteAccount, 1],
 ];

@@ -77,3 +77,7 @@ export const answerAfterDinner = fromList(
         );
   },
 );
+
+export const eatAlone = onEach(places, ({ phone }, placeId) =>
+  phone.call('addVisit', { placeId }),
+);
