@@ -10,7 +10,7 @@ import { atEnd, fail, Obstacle } from './command';
 import { inProject, inStack } from './folders';
 import { findFirebase, findJava, requireFreePorts } from './prerequisites';
 
-export type Emulator = 'auth' | 'firestore' | 'functions';
+type Emulator = 'auth' | 'firestore' | 'functions';
 
 const listeners: PortName[] = [
   'firestore',

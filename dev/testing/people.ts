@@ -16,7 +16,7 @@ import type { ServerAddress } from '../addresses';
 import { emulatedBackend, signInAs } from '../emulatedBackend';
 import { answer } from './callable';
 
-export interface PersonOptions {
+interface PersonOptions {
   name?: string;
   uid?: string;
   email?: string;

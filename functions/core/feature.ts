@@ -27,7 +27,7 @@ interface Callers {
   anyone: Visitor;
 }
 
-export type Audience = keyof Callers;
+type Audience = keyof Callers;
 
 export interface Action<
   Name extends ActionName,

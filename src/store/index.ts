@@ -14,3 +14,5 @@ export * from './server/useAction';
 export * from './server/useAnswer';
 export * from './server/useRequest';
 export { gather, type Source } from './source';
+export * from './useIncomingLink';
+export * from './useNow';

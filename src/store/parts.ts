@@ -1,7 +1,6 @@
 import { authState } from '../auth/state';
 import { chatState } from '../chat/state';
 import { glanceState } from '../glance/state';
-import { rekeyMyGroups } from '../groups/rekeyMyGroups';
 import { momentState } from '../moments/state';
 import { notificationState } from '../notifications/state';
 import { placeState } from '../places/state';
@@ -12,6 +11,7 @@ import { voteState } from '../votes/state';
 import { deviceSchema, deviceSlice } from './device';
 import { keptFeedsSchema, keptFeedsSlice } from './feeds/keptFeeds';
 import { liveFeedsSlice } from './feeds/liveFeeds';
+import { rekeyFirstCopies } from './feeds/rekeyFirstCopies';
 import { outboxSchema, outboxSlice } from './outbox/outboxSlice';
 import { serverApi } from './server/serverApi';
 import { sessionSlice } from './session';
@@ -25,7 +25,7 @@ export const parts = {
   keptFeeds: statePart(keptFeedsSlice, {
     per: 'account',
     schema: keptFeedsSchema,
-    migrations: [rekeyMyGroups],
+    migrations: [rekeyFirstCopies],
     throttle: 250,
   }),
   outbox: statePart(outboxSlice, { per: 'account', schema: outboxSchema }),

@@ -4,7 +4,7 @@ import { persistReducer, type PersistedState } from 'redux-persist';
 import type { z } from 'zod';
 import type { KeyValueStorage } from '../services';
 
-export interface Keeping {
+interface Keeping {
   /** An account's parts are stored under its id and wiped when it signs out. */
   per: 'account' | 'device';
   /** Checks what comes back from storage. */

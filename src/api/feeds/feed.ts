@@ -10,9 +10,7 @@ interface FeedOptions {
 /** A record's field that holds ids. */
 export type IdsIn = { path: string; id: string; field: string };
 
-export interface ListOptions<
-  Field extends string = string,
-> extends FeedOptions {
+interface ListOptions<Field extends string = string> extends FeedOptions {
   where?: [Field, WhereFilterOp, unknown][];
   /** Only records in which this field, one that Firestore stamped, is later than this time. */
   stampedAfter?: [Field, number];

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '../../api/problems';
 
-export interface LiveFeed {
+interface LiveFeed {
   data?: unknown;
   hasMore?: boolean;
   problem?: Problem;

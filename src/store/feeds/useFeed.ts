@@ -5,8 +5,6 @@ import { useAppDispatch, useAppSelector, useIsOnline } from '../hooks';
 import { statusOf, type Source } from '../source';
 
 export interface FeedSource<Data> extends Source<Data> {
-  /** False while the data is the phone's own copy, which the server has not yet confirmed. */
-  isLive: boolean;
   /** Whether the last page is full, in the phone's own copy too. */
   hasMore: boolean;
   loadMore(): void;
@@ -28,8 +26,8 @@ export const watchFeed =
     feeds.watch(key);
 
 /** False while a feed's data is the phone's own copy, which the server has not yet confirmed. It does not listen. */
-export function useIsLive(feed: Feed | undefined) {
-  const key = feed ? keyOf(feed) : '';
+export function useIsLive(feed: Feed) {
+  const key = keyOf(feed);
   return useAppSelector(state => state.liveFeeds[key]?.data !== undefined);
 }
 
@@ -38,7 +36,6 @@ export function useFeed<Data>(feed: Feed<Data> | undefined): FeedSource<Data> {
   const key = feed ? keyOf(feed) : '';
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const isLive = useIsLive(feed);
   const data = useAppSelector(state => dataAt(state, key)) as Data | undefined;
   const problem = useAppSelector(state => state.liveFeeds[key]?.problem);
   const isFullPage = Array.isArray(data) && data.length === feed?.pageSize;
@@ -56,7 +53,6 @@ export function useFeed<Data>(feed: Feed<Data> | undefined): FeedSource<Data> {
       data,
       status: statusOf(data, problem, isOnline),
       problem,
-      isLive,
       hasMore,
       loadMore: () =>
         dispatch((_dispatch, _getState, { feeds }) => feeds.loadMore(key)),
@@ -66,6 +62,6 @@ export function useFeed<Data>(feed: Feed<Data> | undefined): FeedSource<Data> {
           feeds.retryFailed();
         }),
     }),
-    [data, dispatch, hasMore, isLive, isOnline, key, problem],
+    [data, dispatch, hasMore, isOnline, key, problem],
   );
 }

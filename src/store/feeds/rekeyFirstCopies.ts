@@ -1,8 +1,6 @@
-import type { ReadMark } from '../../domain';
-import { readMarkFeed } from '../api/chat';
-import { feedFrom, keyOf } from '../api/feeds';
-import { myGroupsFeed } from '../api/groups';
-import { comingDinnersFeed, myRsvpsFeed } from '../api/plans';
+import { feedFrom, keyOf } from '../../api/feeds';
+import { myGroupsFeed } from '../../api/groups';
+import { comingDinnersFeed, myRsvpsFeed } from '../../api/plans';
 
 type Entry = [key: string, copy: { data: unknown }];
 
@@ -18,17 +16,15 @@ function rekeyed([key, copy]: Entry): Entry[] {
     case 'rsvps:userId,day':
       return [[keyOf(myRsvpsFeed(parentId, `${first}`, `${second}`)), copy]];
     case 'readMarks:':
-      return (copy.data as ReadMark[]).map(data => [
-        keyOf(readMarkFeed(parentId, data.id)),
-        { ...copy, data },
-      ]);
+      // The phone has marks of its own.
+      return [];
     default:
       return [[key, copy]];
   }
 }
 
 /** Moves the copies of the lists that 1.0.0 read whole to the feeds that now read them in parts. */
-export const rekeyMyGroups = (stored: {
+export const rekeyFirstCopies = (stored: {
   copies?: Record<string, Entry[1]>;
 }) => ({
   ...stored,
