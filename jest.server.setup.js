@@ -3,7 +3,7 @@
 const send = global.fetch;
 
 global.fetch = (...given) => {
-  const request = new Request(...given);
+  const request = new global.Request(...given);
   request.headers.set('connection', 'close');
   return send(request);
 };
