@@ -16,10 +16,10 @@ function watch<Value>(
   let last = select(store.getState());
   report(last);
   return store.subscribe(() => {
-    const value = select(store.getState());
-    if (!isEqual(value, last)) {
-      last = value;
-      report(value);
+    const before = last;
+    last = select(store.getState());
+    if (!isEqual(last, before)) {
+      report(last);
     }
   });
 }

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { LAST_CALL } from '../../domain';
 import { dinnerFeed } from '../api/dinners';
 import { keyOf, type Feed } from '../api/feeds';
@@ -5,36 +6,47 @@ import { myGroupsFeed } from '../api/groups';
 import { myOpenVotesFeed, voteFeed } from '../api/votes';
 import type { RootState } from '../store/createStore';
 
-// All of this overhears what the screens listen to, so it costs no reads.
-const heard = <Data>({ keptFeeds }: RootState, feed: Feed<Data>) =>
-  keptFeeds.copies[keyOf(feed)]?.data as Data | undefined;
+type Copies = RootState['keptFeeds']['copies'];
 
-function latestWinners(state: RootState, userId: string) {
-  return (heard(state, myGroupsFeed(userId)) ?? []).flatMap(
+// All of this overhears what the screens listen to, so it costs no reads.
+const heard = <Data>(copies: Copies, feed: Feed<Data>) =>
+  copies[keyOf(feed)]?.data as Data | undefined;
+
+function latestWinners(copies: Copies, userId: string) {
+  return (heard(copies, myGroupsFeed(userId)) ?? []).flatMap(
     ({ id: groupId, recentWinners }) =>
       recentWinners.slice(0, 1).map(({ voteId, placeId }) => {
         const dinnerId =
-          heard(state, voteFeed({ groupId, voteId }))?.dinnerId ?? voteId;
-        const dinner = heard(state, dinnerFeed({ groupId, dinnerId }));
+          heard(copies, voteFeed({ groupId, voteId }))?.dinnerId ?? voteId;
+        const dinner = heard(copies, dinnerFeed({ groupId, dinnerId }));
         return { placeId, onTheWay: dinner?.onTheWay ?? {} };
       }),
   );
 }
 
 /** What the phone knows that a surface would show. When this changes, they are out of date. */
-export const voteNews = (state: RootState, userId: string) => ({
-  open: (heard(state, myOpenVotesFeed(userId)) ?? []).map(
-    ({ id, deadline }) => ({
-      id,
-      deadline,
-      draftCopiedAt: state.drafts.byVote[id]?.copiedAt,
-    }),
-  ),
-  ballotsSent: Object.entries(state.castBallots.byParcel)
-    .filter(([id]) => !state.outbox.items.some(item => item.id === id))
-    .map(([, cast]) => cast?.castAt),
-  winners: latestWinners(state, userId),
-});
+export const voteNews = createSelector(
+  [
+    (state: RootState) => state.keptFeeds.copies,
+    (state: RootState) => state.drafts.byVote,
+    (state: RootState) => state.castBallots.byParcel,
+    (state: RootState) => state.outbox.items,
+    (_state: RootState, userId: string) => userId,
+  ],
+  (copies, drafts, casts, unsent, userId) => ({
+    open: (heard(copies, myOpenVotesFeed(userId)) ?? []).map(
+      ({ id, deadline }) => ({
+        id,
+        deadline,
+        draftCopiedAt: drafts[id]?.copiedAt,
+      }),
+    ),
+    ballotsSent: Object.entries(casts)
+      .filter(([id]) => !unsent.some(item => item.id === id))
+      .map(([, cast]) => cast?.castAt),
+    winners: latestWinners(copies, userId),
+  }),
+);
 
 type VoteNews = ReturnType<typeof voteNews>;
 
