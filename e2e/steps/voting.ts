@@ -1,6 +1,5 @@
 import assert from 'node:assert';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit';
 import type { TestPerson, TestServer } from '../../dev/testing';
 import { openVoteIn } from '../../dev/testing/fixtures/openVote';
 import type { BallotCard, RequestOf, Vote } from '../../domain';
@@ -59,7 +58,7 @@ export const enterVote = (page: Page) =>
   button(page, new RegExp(`^(Vote|Carry on|Results) in ${GROUP_NAME}`)).click();
 
 export const winnerButton = (page: Page, winner: string) =>
-  button(page, new RegExp(`^${escapeRegExp(winner)}[,.] `));
+  page.getByRole('button', { name: `${winner}, ` });
 
 /** From the group's Votes tab. */
 export async function enterResult(page: Page, winner: string) {

@@ -18,10 +18,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GoogleCredit } from '../../places';
 import { useFeed, useIsOnline, useNow } from '../../store';
 import { spacing } from '../../theme';
-import { CurrentWinner } from './CurrentWinner';
 import { OpenVoteCard } from './OpenVoteCard';
-import { PastVoteRow } from './PastVoteRow';
 import { useMyOpenVotes, useRunningVote } from './useMyOpenVotes';
+import { WinnerRow } from './WinnerRow';
 
 /** A group's open votes and coming meals, over its past winners. */
 export function VotesTab({ group }: { group: Group }) {
@@ -61,7 +60,7 @@ export function VotesTab({ group }: { group: Group }) {
     >
       <FlatList
         data={bygone}
-        renderItem={({ item }) => <PastVoteRow vote={item} />}
+        renderItem={({ item }) => <WinnerRow vote={item} />}
         // Each row that is drawn may cost a Google look-up, so few are drawn beyond the screen.
         windowSize={3}
         onEndReachedThreshold={0.25}
@@ -86,7 +85,7 @@ export function VotesTab({ group }: { group: Group }) {
             )}
             {current.length > 0 && <SectionHeader title="Where we’re eating" />}
             {current.map(vote => (
-              <CurrentWinner key={vote.id} vote={vote} />
+              <WinnerRow key={vote.id} vote={vote} pictured />
             ))}
             {bygone.length > 0 && (
               <Row justify="between" align="baseline">
