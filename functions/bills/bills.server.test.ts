@@ -151,6 +151,6 @@ test('a leaver’s share remains, but is shut to them until they come back', asy
 
 test('a deleted group’s splits are shut at once, before they are cleared away', async () => {
   const key = await splitAmong(group, jonas);
-  await server.db.transaction(tx => dissolve(server, tx, group.id));
+  await server.db.transaction(tx => dissolve(server, tx, group));
   expect((await stored(key)).openFor).toEqual([]);
 });
