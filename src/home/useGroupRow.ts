@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { isDinnerOver } from '../../domain';
 import { plansFeed } from '../api/plans';
 import { useUnreadCount } from '../chat/unread/useUnreadCount';
 import { sizeWords } from '../groups/groupWords';
@@ -17,7 +18,10 @@ export function useGroupRow({ group, vote }: HomeGroup) {
   const plans = useFeed(plansFeed(group.id)).data;
   const { nextAt, placeId } = outlookOf(group, plans, now);
   const place = usePlace(vote ? undefined : placeId).data?.name;
-  const unplanned = place ? `Last time: ${place}` : sizeWords(group);
+  const [latest] = group.recentWinners;
+  const when =
+    latest && !isDinnerOver(latest, now) ? 'Eating at' : 'Last time:';
+  const unplanned = place ? `${when} ${place}` : sizeWords(group);
 
   return {
     unread,
