@@ -12,11 +12,11 @@ test.each([
 });
 
 test.each([
-  [0, '50 m', '0.1 mi'],
-  [0.648, '650 m', '0.4 mi'],
-  [0.99, '1 km', '0.6 mi'],
-  [1.14, '1.1 km', '0.7 mi'],
-  [25, '25 km', '16 mi'],
+  [0, '50\u00a0m', '0.1\u00a0mi'],
+  [0.648, '650\u00a0m', '0.4\u00a0mi'],
+  [0.99, '1\u00a0km', '0.6\u00a0mi'],
+  [1.14, '1.1\u00a0km', '0.7\u00a0mi'],
+  [25, '25\u00a0km', '16\u00a0mi'],
 ])('%d km reads as %s or %s', (km, metric, imperial) => {
   expect(formatDistance(km, 'km')).toBe(metric);
   expect(formatDistance(km, 'mi')).toBe(imperial);
