@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { inProject } from '../../dev/stack/folders';
+import { durations } from '../../src/theme/scales';
 import { accessFindings, contrastFindings } from './expectAccessible';
 import { phoneSizes, type Phone } from './phone';
 
@@ -33,6 +34,8 @@ export async function shoot({ page }: Phone, name: string) {
     });
   }
   await page.evaluate(() => document.body.classList.remove('bare'));
+  // Fades run in JavaScript, where Playwright cannot finish them.
+  await page.waitForTimeout(durations.entrance);
 
   await page.setViewportSize(phoneSizes.small);
   await save('320');
