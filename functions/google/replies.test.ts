@@ -1,13 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { googleAt } from '../../dev/functions/googleAt';
-import { inProject } from '../../dev/stack/folders';
 import { serve } from '../../dev/stack/serve';
 import { center } from '../../domain/places/testing/samplePlaces';
 import { createGoogleClient } from './client';
 
-const recordings =
-  process.env.TALLYFORK_GOOGLE_REPLIES ?? inProject('../shared/data/google');
+const recordings = process.env.TALLYFORK_GOOGLE_REPLIES;
 const byName = { method: 'name', text: 'dinner', center, radiusKm: 2 };
 
 let reply;
@@ -47,7 +45,7 @@ test('an unreadable field is dropped, and so is a link that is not to the web', 
 });
 
 // Google's own replies may not be kept in the repository.
-(existsSync(recordings) ? describe : describe.skip)(
+(recordings ? describe : describe.skip)(
   'replies recorded from Google (TALLYFORK_GOOGLE_REPLIES)',
   () => {
     function replaying(name) {
