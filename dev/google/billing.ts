@@ -91,5 +91,3 @@ export function usageOf(charges: Charge[]) {
     dollars: sumBy(charges, charge => charge.perThousand) / 1000,
   };
 }
-
-export type GoogleUsage = ReturnType<typeof usageOf>;

@@ -5,7 +5,7 @@ import type { Charge } from './billing';
  * `unavailable` is an outage, `refusing` a key that is switched off, and `quota` one that is spent. `slow` never answers.
  * `empty` matches nothing, and `sparse` leaves out all but each place's id, name, position and types.
  */
-export const googleFaults = [
+const googleFaults = [
   'unavailable',
   'refusing',
   'quota',

@@ -1,3 +1,1 @@
-export type { GoogleUsage } from './billing';
-export type { GoogleChange, GoogleFault } from './controls';
 export * from './startGoogleStandIn';

@@ -38,7 +38,6 @@ const statusOf = ({ town, conditions }: World) => ({
 });
 
 /** The reply of `/control`. */
-export type GoogleStatus = ReturnType<typeof statusOf>;
 
 const controlRoute = (world: World) =>
   Router()
@@ -121,5 +120,3 @@ export async function startGoogleStandIn({
     close,
   };
 }
-
-export type GoogleStandIn = Awaited<ReturnType<typeof startGoogleStandIn>>;

@@ -1,7 +1,7 @@
 import type { Collection, CollectionName, collections } from '../../domain';
 
 /** Firestore's timestamp, in epoch milliseconds. */
-export interface Stamp {
+interface Stamp {
   timestamp: number;
 }
 

@@ -1,6 +1,5 @@
 export * from './currencies';
 export * from './formatAmount';
-export { MoneyError } from './MoneyError';
 export * from './parseAmount';
 export * from './paymentLinks';
 export * from './paymentNames';

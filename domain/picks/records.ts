@@ -6,7 +6,7 @@ import type { VoteMode } from '../votes/records';
 /** What a taste is made of: our cuisines, and the four prices. */
 export type Trait = Cuisine | `price${number}`;
 
-export interface TraitTally {
+interface TraitTally {
   cards: number;
   /** Summed over those cards, each from -1 to 1. */
   liking: number;

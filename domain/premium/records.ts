@@ -24,7 +24,7 @@ export const productTerms: Record<
 
 export const entitlementStatuses = ['active', 'grace', 'expired'] as const;
 
-export type EntitlementStatus = (typeof entitlementStatuses)[number];
+type EntitlementStatus = (typeof entitlementStatuses)[number];
 
 /** What the store says of one subscription at one moment. A genuine receipt holds one. */
 export interface Statement {

@@ -38,7 +38,7 @@ export interface DinnerVisit extends VisitAnswers {
 }
 
 /** A meal outside any group. Its question is asked as it is made, so none waits. */
-export interface SoloVisit extends Omit<DinnerVisit, keyof VisitKey> {
+interface SoloVisit extends Omit<DinnerVisit, keyof VisitKey> {
   groupId: null;
   dinnerId: null;
   askAt: null;

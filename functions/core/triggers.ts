@@ -1,7 +1,7 @@
 import type { ParamsOf } from 'firebase-functions';
 import type { Server } from './server';
 
-export interface Change<Item, Params> {
+interface Change<Item, Params> {
   params: Params;
   before: Item | undefined;
   after: Item | undefined;

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { themes, type Scheme, type Theme } from './themes';
 
-export type Appearance = 'system' | Scheme;
+type Appearance = 'system' | Scheme;
 
 type Props = { appearance: Appearance; children: ReactNode };
 

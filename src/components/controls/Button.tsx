@@ -25,7 +25,7 @@ const looks = {
   white: { fill: 'white', words: 'onWhite' },
 } satisfies Record<string, Look>;
 
-export type ButtonVariant = keyof typeof looks;
+type ButtonVariant = keyof typeof looks;
 
 export type ButtonProps = {
   label: string;

@@ -4,7 +4,7 @@ import { makeStyles, radii, spacing } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from './Touchable';
 
-export type Option<T> = { value: T; label: string; spokenLabel?: string };
+type Option<T> = { value: T; label: string; spokenLabel?: string };
 
 type Props<T> = {
   /** Names the group for screen readers. */

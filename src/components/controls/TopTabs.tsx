@@ -4,7 +4,7 @@ import { Text } from '../basics/Text';
 import { Badge } from '../content/Badge';
 import { Touchable } from './Touchable';
 
-export type Tab<T> = { value: T; label: string; count?: number };
+type Tab<T> = { value: T; label: string; count?: number };
 
 type Props<T> = {
   tabs: readonly Tab<T>[];
