@@ -1,9 +1,14 @@
 import { formatAmount } from '../../../domain';
-import { Card, Divider, SectionHeader, Stack } from '../../components';
+import {
+  Card,
+  Divider,
+  FirstFew,
+  SectionHeader,
+  Stack,
+} from '../../components';
 import { BeyondItems } from '../BeyondItems';
 import { itemTitle } from '../billWords';
 import { ItemRow } from '../ItemRow';
-import { FirstFew } from './FirstFew';
 import type { Bill } from './useBill';
 
 export function Items({ bill: { group, split } }: { bill: Bill }) {

@@ -1,11 +1,10 @@
 import { sortBy } from 'es-toolkit';
 import { View } from 'react-native';
 import { formatAmount, personIn, type Share } from '../../../domain';
-import { Card, SectionHeader, Stack } from '../../components';
+import { Card, FirstFew, SectionHeader, Stack } from '../../components';
 import { useUserId } from '../../store';
 import { progressWords } from '../billWords';
 import { ShareRow } from '../ShareRow';
-import { FirstFew } from './FirstFew';
 import type { Bill } from './useBill';
 import { useMarkShare } from './useMarkShare';
 

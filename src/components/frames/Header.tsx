@@ -2,11 +2,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, spacing, useTheme } from '../../theme';
-import { Gradient } from '../basics/Gradient';
+import { makeStyles, spacing } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
-import { LightStatusBar } from './LightStatusBar';
 
 const exits = {
   back: { icon: 'chevron-back', label: 'Back' },
@@ -20,7 +18,7 @@ export type HeaderProps = {
   /** Replaces going back. */
   onLeave?: () => void;
   right?: ReactNode;
-  /** `overPhoto` floats above the screen's hero, with a white round button. */
+  /** `overPhoto` floats above a PhotoScreen, with a white round button. */
   variant?: 'plain' | 'onGradient' | 'overPhoto';
   /** Drawn beneath the title, such as TopTabs. */
   children?: ReactNode;
@@ -36,7 +34,6 @@ export function Header({
   variant = 'plain',
   children,
 }: HeaderProps) {
-  const { black } = useTheme().colors;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -44,16 +41,6 @@ export function Header({
   const floating = variant === 'overPhoto';
   return (
     <View style={[styles[variant], { paddingTop: top }]}>
-      {floating && (
-        <>
-          <Gradient
-            colors={[black, black]}
-            opacities={[0.45, 0]}
-            direction="down"
-          />
-          <LightStatusBar />
-        </>
-      )}
       <View style={[styles.bar, floating && styles.roomy]}>
         {leave !== 'none' && (
           <IconButton

@@ -3,6 +3,7 @@ import {
   Button,
   Loaded,
   Notice,
+  PhotoScreen,
   Row,
   SkeletonRows,
   Text,
@@ -17,7 +18,6 @@ import { AboutPlace } from '../detail/AboutPlace';
 import { FromMembers } from '../detail/FromMembers';
 import { Gallery } from '../detail/Gallery';
 import { MyCautions } from '../detail/MyCautions';
-import { PhotoScreen } from '../detail/PhotoScreen';
 import { placeName, usePlace } from '../usePlaces';
 
 export default function PlaceScreen({ route }: ScreenProps<'Place'>) {

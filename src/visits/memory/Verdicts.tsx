@@ -1,7 +1,6 @@
 import { sortBy, union } from 'es-toolkit';
 import { personIn, type Dinner, type Group } from '../../../domain';
-import { FirstFew } from '../../bills/bill/FirstFew';
-import { Avatar, Row, Stack, Stars, Text } from '../../components';
+import { Avatar, FirstFew, Row, Stack, Stars, Text } from '../../components';
 import { useNameOf } from '../../groups/useNameOf';
 import { useUserId } from '../../store';
 import { answerWords } from '../answerWords';

@@ -1,9 +1,7 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import type { Count, Vote } from '../../../domain';
-import { Button, Card, Stack } from '../../components';
-import { durations, spacing } from '../../theme';
+import { Card, FirstFew, Stack } from '../../components';
+import { durations } from '../../theme';
 import { useOpenPlace } from '../useOpenPlace';
 import { StandingRow } from './StandingRow';
 
@@ -22,38 +20,31 @@ export function Standings({
   count: { standings, ballotCount },
   preview,
 }: Props) {
-  const [isWhole, setWhole] = useState(standings.length <= preview + 1);
   const openPlace = useOpenPlace(vote);
   const topScore = standings[0]?.score;
   return (
     <Card>
-      <Stack role="list" aria-label="Standings">
-        {(isWhole ? standings : standings.slice(0, preview)).map(standing => (
-          <Animated.View
-            key={standing.placeId}
-            role="listitem"
-            layout={CHANGE_PLACES}
-          >
-            <StandingRow
-              {...standing}
-              vote={vote}
-              ballotCount={ballotCount}
-              isLeading={standing.score > 0 && standing.score === topScore}
-              onOpen={openPlace}
-            />
-          </Animated.View>
-        ))}
-      </Stack>
-      {!isWhole && (
-        <Button
-          variant="link"
-          label={`Show all ${standings.length}`}
-          onPress={() => setWhole(true)}
-          style={styles.more}
-        />
-      )}
+      <FirstFew items={standings} count={preview}>
+        {shown => (
+          <Stack role="list" aria-label="Standings">
+            {shown.map(standing => (
+              <Animated.View
+                key={standing.placeId}
+                role="listitem"
+                layout={CHANGE_PLACES}
+              >
+                <StandingRow
+                  {...standing}
+                  vote={vote}
+                  ballotCount={ballotCount}
+                  isLeading={standing.score > 0 && standing.score === topScore}
+                  onOpen={openPlace}
+                />
+              </Animated.View>
+            ))}
+          </Stack>
+        )}
+      </FirstFew>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ more: { marginVertical: -spacing.sm } });

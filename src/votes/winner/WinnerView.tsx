@@ -1,4 +1,3 @@
-import { useWindowDimensions, View } from 'react-native';
 import {
   lackOfSupport,
   refusals,
@@ -9,11 +8,10 @@ import {
 import {
   Button,
   Card,
-  Header,
   IconButton,
   ListRow,
   Notice,
-  Screen,
+  PhotoScreen,
   SectionHeader,
 } from '../../components';
 import { Cautions, GoogleCredit, placeName, PlacePhoto } from '../../places';
@@ -46,7 +44,6 @@ export function WinnerView({
   tooLate,
   sawItClose,
 }: Props) {
-  const { height } = useWindowDimensions();
   const winner = useWinner(vote, group, winnerId);
   const openPlace = useOpenPlace(vote);
   const place = winner.place.data;
@@ -54,27 +51,20 @@ export function WinnerView({
 
   return (
     <>
-      <Screen
-        header={
-          <Header
-            variant="overPhoto"
-            leave="close"
-            right={
-              place && (
-                <IconButton
-                  variant="floating"
-                  icon="share-outline"
-                  label="Share"
-                  onPress={() => winner.share(place)}
-                />
-              )
-            }
-          />
-        }
-        hero={
-          <View style={{ height: height * 0.38 }}>
-            <PlacePhoto place={place} placeId={winnerId} />
-          </View>
+      <PhotoScreen
+        poster
+        title={name}
+        photo={<PlacePhoto place={place} placeId={winnerId} />}
+        leave="close"
+        right={
+          place && (
+            <IconButton
+              variant="floating"
+              icon="share-outline"
+              label="Share"
+              onPress={() => winner.share(place)}
+            />
+          )
         }
         footer={
           winner.isPaying ? (
@@ -151,7 +141,7 @@ export function WinnerView({
           </>
         )}
         <GoogleCredit place={place} />
-      </Screen>
+      </PhotoScreen>
       <Celebration voteId={vote.id} closedAt={result.closedAt} />
     </>
   );

@@ -8,14 +8,20 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gradient, Header, Screen, Stack, Text } from '../../components';
-import { makeStyles, radii, spacing, touchSize } from '../../theme';
+import { makeStyles, radii, spacing, touchSize, useTheme } from '../../theme';
+import { Gradient } from '../basics/Gradient';
+import { Stack } from '../basics/Stack';
+import { Text } from '../basics/Text';
+import { Header, type HeaderProps } from './Header';
+import { LightStatusBar } from './LightStatusBar';
+import { Screen } from './Screen';
 
-type Props = {
+type Props = Pick<HeaderProps, 'leave' | 'right'> & {
   /** Shown in the top bar once the photo has gone. */
   title: string | undefined;
   photo: ReactNode;
-  right: ReactNode;
+  /** A taller photo with a straight edge, for a first card that overlaps it. */
+  poster?: boolean;
   footer: ReactNode;
   children: ReactNode;
 };
@@ -25,10 +31,22 @@ const FADE_DISTANCE = 56;
 const LEAST_PHOTO_HEIGHT = 220;
 
 /** A screen whose content slides up over its photo, which collapses into a top bar. */
-export function PhotoScreen({ title, photo, right, footer, children }: Props) {
+export function PhotoScreen({
+  title,
+  photo,
+  poster,
+  leave,
+  right,
+  footer,
+  children,
+}: Props) {
+  const { black } = useTheme().colors;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const height = Math.max(useWindowDimensions().height / 3, LEAST_PHOTO_HEIGHT);
+  const height = Math.max(
+    useWindowDimensions().height * (poster ? 0.38 : 0.33),
+    LEAST_PHOTO_HEIGHT,
+  );
   const collapsedAt = height - radii.sheet - top - BAR_HEIGHT;
   const isStill = useReducedMotion();
 
@@ -57,6 +75,13 @@ export function PhotoScreen({ title, photo, right, footer, children }: Props) {
 
   const header = (
     <>
+      <LightStatusBar />
+      <Gradient
+        colors={[black, black]}
+        opacities={[0.45, 0]}
+        direction="down"
+        style={[styles.shade, { height: top + BAR_HEIGHT }]}
+      />
       <Animated.View
         aria-hidden
         style={[
@@ -75,7 +100,7 @@ export function PhotoScreen({ title, photo, right, footer, children }: Props) {
           {title}
         </Text>
       </Animated.View>
-      <Header variant="overPhoto" right={right} />
+      <Header variant="overPhoto" leave={leave} right={right} />
     </>
   );
 
@@ -91,7 +116,8 @@ export function PhotoScreen({ title, photo, right, footer, children }: Props) {
         <Stack
           padding="lg"
           style={[
-            styles.sheet,
+            styles.page,
+            !poster && styles.sheet,
             !footer && { paddingBottom: spacing.lg + bottom },
           ]}
         >
@@ -103,6 +129,7 @@ export function PhotoScreen({ title, photo, right, footer, children }: Props) {
 }
 
 const useStyles = makeStyles(({ colors, gradients }) => ({
+  shade: { zIndex: 1 },
   bar: {
     position: 'absolute',
     top: 0,
@@ -115,11 +142,10 @@ const useStyles = makeStyles(({ colors, gradients }) => ({
     pointerEvents: 'none',
   },
   atLeastFull: { flexGrow: 1 },
+  page: { flexGrow: 1, backgroundColor: colors.page },
   sheet: {
-    flexGrow: 1,
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.page,
   },
 }));

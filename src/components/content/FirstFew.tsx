@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Button } from '../controls/Button';
 
 type Props<Item> = {
   items: Item[];
@@ -17,10 +19,13 @@ export function FirstFew<Item>({ items, count, children }: Props<Item>) {
       {isFolded && (
         <Button
           variant="link"
-          label={`Show ${items.length - count} more`}
+          label={`Show all ${items.length}`}
           onPress={() => setUnfolded(true)}
+          style={styles.link}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginVertical: -spacing.sm } });
