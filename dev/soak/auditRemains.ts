@@ -14,16 +14,20 @@ export async function auditRemains({ server, groups, deletedUserIds }: World) {
   );
   return [...documents].flatMap(([path, fields]) => {
     const parent = path.split('/').slice(0, -2).join('/');
-    const text = JSON.stringify([path, fields]);
+    const haunted = Object.entries({ ...fields, path })
+      .filter(([, value]) =>
+        deletedUserIds.some(uid =>
+          JSON.stringify(value).includes(NAMELESS.test(path) ? `${uid} ` : uid),
+        ),
+      )
+      .map(([field]) => field);
     return broken(path, {
       'goes with what it belongs to': !parent || documents.has(parent),
       'goes when it is deleted': !groups.some(
         ({ id, memberIds }) =>
           memberIds.length === 0 && path === `groups/${id}`,
       ),
-      'forgets a deleted account': !deletedUserIds.some(uid =>
-        text.includes(NAMELESS.test(path) ? `${uid} ` : uid),
-      ),
+      [`forgets a deleted account in ${haunted}`]: haunted.length === 0,
     });
   });
 }

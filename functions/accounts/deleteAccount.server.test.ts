@@ -5,6 +5,7 @@ import { logins } from '../../dev/seed/logins';
 import { startTestServer } from '../../dev/testing';
 import { makePlan } from '../../dev/testing/fixtures/makePlan';
 import { passFor } from '../../dev/testing/fixtures/passFor';
+import { grantGroupPremium } from '../../dev/testing/premium';
 import { MINUTE, SECOND } from '../../domain';
 import { recordsOf } from '../core/database';
 import { fates } from './fates';
@@ -131,6 +132,20 @@ test('the longest-standing member with room inherits, or else the longest-standi
     full.uid,
     undefined,
   ]);
+});
+
+test('a group keeps the Premium that they paid for, but not who paid', async () => {
+  const [maya, jonas] = await server.people('Maya', 'Jonas');
+  const group = await server.group([maya, jonas]);
+  const { expiresAt } = await grantGroupPremium(server, maya, group);
+  await maya.call('leaveGroup', { groupId: group.id, successorId: jonas.uid });
+
+  await maya.call('deleteAccount', {});
+
+  expect((await server.db.groups().doc(group.id).get()).data()).toMatchObject({
+    groupPremiumUntil: expiresAt,
+    groupPremiumPayerId: null,
+  });
 });
 
 test.each(['groups', 'messages', 'users'])(

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Group } from '../../domain';
 import { deleteAll } from '../core/batches';
 import type { Server } from '../core/server';
+import { changeGroup } from '../groups/changeGroup';
 import { dropMember } from '../groups/membership';
 import { mayOwnAnother } from '../groups/ownership';
 import { countVisit } from '../visits/countVisit';
@@ -53,6 +54,20 @@ export const handOverPlans: Erasure = async ({ db }, uid) => {
       await plan.ref.update({ authorId: group.ownerId });
     }
   }
+};
+
+/** This frees a running subscription for Restore on a new account. A group keeps the time that was paid for. */
+export const forgetPurchases: Erasure = async (server, uid) => {
+  const { db } = server;
+  await deleteAll(db.entitlements().where('userId', '==', uid));
+  await db.transaction(async tx => {
+    const treated = await tx.get(
+      db.groups().where('groupPremiumPayerId', '==', uid),
+    );
+    for (const { id } of treated.docs) {
+      changeGroup(server, tx, id, { groupPremiumPayerId: null });
+    }
+  });
 };
 
 /** Each visit is counted out while it still exists, so a crash cannot leave its answers in the totals. */

@@ -4,6 +4,7 @@ import { forgetPaymentNames } from '../bills/paymentNames';
 import { changeAll, deleteAll } from '../core/batches';
 import {
   forgetMailedLinks,
+  forgetPurchases,
   handOverPlans,
   leaveEveryGroup,
   takeBackVisits,
@@ -55,9 +56,7 @@ export const fates: Record<CollectionName, Fate> = {
   // What they reported of others still needs looking at, and expires by itself.
   reports: ({ db }, uid) =>
     deleteAll(db.reports().where('authorId', '==', uid)),
-  // This frees a running subscription for Restore on a new account.
-  entitlements: ({ db }, uid) =>
-    deleteAll(db.entitlements().where('userId', '==', uid)),
+  entitlements: forgetPurchases,
   dismissals: ({ db }, uid) => db.dismissals().doc(uid).delete(),
   preferences: ({ db }, uid) => db.preferences().doc(uid).delete(),
   users: ({ db }, uid) => db.firestore.recursiveDelete(db.users().doc(uid)),
