@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text, type TextProps } from '../components';
 import { spacing, touchSize } from '../theme';
 
@@ -35,20 +35,20 @@ export function AmountRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <Stack grow gap="none">
-        <Row wrap gap="none" style={styles.line}>
+        <View style={styles.line}>
           <Text variant="title" numberOfLines={2}>
             {title}
           </Text>
           {!isCrowded && amount}
-        </Row>
-        <Row wrap gap="none" align="baseline" style={styles.line}>
+        </View>
+        <View style={styles.line}>
           {subtitle ? (
             <Text tone="muted" style={styles.subtitle}>
               {subtitle}
             </Text>
           ) : null}
           {isCrowded && amount}
-        </Row>
+        </View>
       </Stack>
       {trailing}
     </Row>
@@ -57,7 +57,12 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: touchSize },
-  line: { columnGap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   subtitle: { flexGrow: 1, flexBasis: '35%' },
   amount: { flexShrink: 0, marginLeft: 'auto' },
 });
