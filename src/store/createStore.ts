@@ -1,5 +1,6 @@
 import {
   configureStore,
+  createListenerMiddleware,
   type Reducer,
   type ReducersMapObject,
   type ThunkAction,
@@ -7,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import { mapValues } from 'es-toolkit';
 import type { Services } from '../services';
+import { groupForgotten } from './events';
 import { createFeedHub, type FeedHub } from './feeds/feedHub';
 import { parts } from './parts';
 import { serverApi } from './server/serverApi';
@@ -46,6 +48,11 @@ export function createStore(services: Services, userId: string | null) {
     services.backend,
     () => store.getState().session.isOnline,
   );
+  const events = createListenerMiddleware();
+  events.startListening({
+    actionCreator: groupForgotten,
+    effect: ({ payload }) => feeds.forgetGroup(payload.groupId),
+  });
   const store = configureStore({
     reducer,
     devTools: false,
@@ -55,7 +62,7 @@ export function createStore(services: Services, userId: string | null) {
         // Both checks walk the whole state at every action, and redux-persist's actions fail the first.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(serverApi.middleware),
+      }).concat(serverApi.middleware, events.middleware),
   });
   store.dispatch(sessionOpened(userId));
   return { store, feeds, watchdog };

@@ -1,6 +1,11 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { SECOND } from '../../../domain';
-import { feedFrom, listenTo, type FeedListener } from '../../api/feeds';
+import {
+  feedFrom,
+  isOfGroup,
+  listenTo,
+  type FeedListener,
+} from '../../api/feeds';
 import { problemFor, type Problem } from '../../api/problems';
 import type { Backend } from '../../services';
 import { feedClosed, feedDelivered, feedFailed } from './liveFeeds';
@@ -72,6 +77,12 @@ export function createFeedHub(
     open(key, channel);
   }
 
+  function drop(key: string, channel: Channel) {
+    clearTimeout(channel.closing);
+    channels.delete(key);
+    stop(key, channel);
+  }
+
   return {
     watch(key: string) {
       const channel = channels.get(key) ?? { watchers: 0, hasFailed: false };
@@ -87,10 +98,7 @@ export function createFeedHub(
         channel.watchers -= 1;
         if (channel.watchers === 0 && channels.has(key)) {
           channel.closing = setTimeout(
-            () => {
-              channels.delete(key);
-              stop(key, channel);
-            },
+            () => drop(key, channel),
             channel.hasFailed ? 0 : LINGER,
           );
         }
@@ -104,6 +112,16 @@ export function createFeedHub(
       for (const [key, channel] of channels) {
         if (channel.hasFailed) {
           reopen(key, channel);
+        }
+      }
+    },
+
+    /** A listener left open would bring the group's data back. One that a screen still needs must ask the server anew. */
+    forgetGroup(groupId: string) {
+      for (const [key, channel] of channels) {
+        if (isOfGroup(feedFrom(key), groupId)) {
+          const end = channel.watchers > 0 ? reopen : drop;
+          end(key, channel);
         }
       }
     },

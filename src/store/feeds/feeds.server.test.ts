@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { eventually, startTestServer } from '../../../dev/testing';
 import { phoneInVote } from '../../../dev/testing/fixtures/phoneInVote';
 import { collections } from '../../../domain';
-import { messagesFeed } from '../../api/chat';
+import { messagesFeed, readMarkFeed } from '../../api/chat';
 import { keyOf, listenTo, listFeed } from '../../api/feeds';
 import { groupFeed, myGroupsFeed } from '../../api/groups';
 import { ballotsFeed, deckFeed, pastVotesFeed } from '../../api/votes';
@@ -25,8 +25,9 @@ const dataOf = feed => selectFeed(phone.state(), feed);
 const heardOf = feed => phone.state().liveFeeds[keyOf(feed)];
 
 async function watch(feed) {
-  dispatch(watchFeed(keyOf(feed)));
+  const release = dispatch(watchFeed(keyOf(feed)));
   await eventually(() => expect(heardOf(feed)).toBeDefined());
+  return release;
 }
 
 test('an offline start shows the phone’s copy, which Firestore’s empty cache does not overwrite', async () => {
@@ -110,6 +111,7 @@ test('a paged list has no gap and no repeat when records arrive between pages, a
   await watch(feed);
   await shows([6, 5, 4]);
   loadMore();
+  await shows([6, 5, 4, 3, 2, 1]);
   await Promise.all([7, 8].map(add));
   await shows([8, 7, 6, 5, 4, 3, 2, 1]);
   loadMore();
@@ -141,11 +143,38 @@ test('what the server only confirms is neither drawn nor stored again', async ()
   expect(dataOf(chat)[1]).toBe(keptMessage);
 });
 
-test('a forgotten group leaves nothing in the phone’s copy', async () => {
-  await Promise.all([groupFeed(key.groupId), deckFeed(key)].map(watch));
+test('a forgotten group leaves nothing on the phone, though more is said in it', async () => {
+  const chat = messagesFeed(key.groupId);
+  const feeds = [groupFeed(key.groupId), deckFeed(key), chat];
+  const releases = await Promise.all(feeds.map(watch));
+  releases.forEach(release => release());
   dispatch(groupForgotten(key));
+
+  await jonas.call('closeVote', key);
+  // Its answer comes down the same stream, behind the vote's news.
+  await watch(readMarkFeed(maya.uid, 'another'));
   await phone.session.save();
+
   expect([...phone.stored.values()].join()).not.toContain(key.groupId);
+  expect(feeds.filter(dataOf)).toEqual([]);
+});
+
+test('a screen that outlasts its group loses what it showed, and is told why', async () => {
+  const feed = deckFeed(key);
+  await watch(feed);
+  phone.controls.set('offline', true);
+  await maya.call('leaveGroup', {
+    groupId: key.groupId,
+    successorId: jonas.uid,
+  });
+
+  dispatch(groupForgotten(key));
+  expect(dataOf(feed)).toBeUndefined();
+
+  phone.controls.set('offline', false);
+  await eventually(() =>
+    expect(heardOf(feed).problem.reason).toBe('notAllowed'),
+  );
 });
 
 test('wiping an account leaves only the device’s own settings', async () => {
