@@ -19,7 +19,7 @@ const areSame = (shown: Records = [], due: Records) =>
 /** The two SDKs round a stamp differently. */
 const unstamped = (group: Group) => ({ ...group, updatedAt: 0 });
 
-/** With no prompting, each phone comes to show what the server holds, and nothing of a group that it left. */
+/** Each phone comes to show what the server holds, and nothing of a group that it left. */
 export async function auditPhones({ server: { db }, phones, groups }: World) {
   const stored = recordsOf(await db.groups().get());
   const votes = recordsOf(await db.all('votes').get());

@@ -71,6 +71,8 @@ async function soakIn(world: World, options: SoakOptions) {
   ]);
   await emptyOutboxes(world);
   await triggers.deliverAll();
+  // The emulator can hide a write from a listener that was opening just then.
+  await Promise.all(phones.map(phone => phone.reconnect()));
   faults.push(...(await audit(world)), ...(await auditPhones(world)));
 
   // Whatever is still open meets its deadline, and deletions get their second pass.

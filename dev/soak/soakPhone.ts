@@ -3,6 +3,7 @@ import { delay, retry } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import type { ActionName, RequestOf } from '../../domain';
 import type { Feed } from '../../src/api/feeds';
+import { reconnect } from '../../src/api/network';
 import { isPassing, problemFrom, type Problem } from '../../src/api/problems';
 import type { Backend } from '../../src/services';
 import type { AppDispatch } from '../../src/store/createStore';
@@ -141,6 +142,9 @@ export async function soakPhone(
       );
       loseReply(network.functions, '/api');
     },
+
+    /** Firestore's streams alone: the app retries nothing. */
+    reconnect: () => reconnect(services.backend),
 
     setOnline(isOnline: boolean) {
       mishaps.outages += Number(!isOnline);
