@@ -1,6 +1,6 @@
 import { freshEmail } from '../dev/testing';
 import { HOUR, refusals } from '../domain';
-import { openSecurity, signUpWithApple } from './steps/account';
+import { linkGoogle, openSecurity, signUpWithApple } from './steps/account';
 import { button, tap } from './steps/controls';
 import { answerProviderAs, linkMailedTo, submitEmail } from './steps/signIn';
 import { expect, test } from './support';
@@ -27,12 +27,12 @@ test('acceptance 9: Remove is disabled for someone with only Apple, until they l
   await expect(button(page, 'Remove Apple')).toBeDisabled();
 
   await answerProviderAs(phone, { name: 'Maya', email: freshEmail() });
-  await tap(page, 'Link Google');
+  await linkGoogle(phone);
   await expect(button(page, 'Remove Apple')).toBeEnabled();
   await tap(page, 'Remove Google');
   await tap(page, 'Remove');
   await expect(button(page, 'Remove Apple')).toBeDisabled();
-  await tap(page, 'Link Google');
+  await linkGoogle(phone);
   await expect(button(page, 'Remove Google')).toBeEnabled();
 
   const email = freshEmail();

@@ -13,3 +13,16 @@ export async function openSecurity({ page }: Phone) {
   await tab(page, 'Profile').click();
   await tap(page, 'Sign-in & Security');
 }
+
+/** The new token reopens every listener just as the server writes, and the emulator can then hide that write. So they wait for it. */
+export async function linkGoogle({ page }: Phone) {
+  const written = page.waitForResponse(response =>
+    Boolean(response.request().postData()?.includes('"openAccount"')),
+  );
+  await page.route(/\/Listen\/channel/, async route => {
+    await written;
+    await route.fallback();
+  });
+  await tap(page, 'Link Google');
+  await written;
+}
