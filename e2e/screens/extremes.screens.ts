@@ -106,7 +106,7 @@ test('lists that are slow, and then cannot load', async ({
   const phone = await openPhone(people[0]);
   const { page } = phone;
   await groupRow(page).waitFor();
-  await page.route(/Listen\/channel/, () => {});
+  await phone.holdListeners();
 
   for (const state of ['loading', 'not-loaded']) {
     await phone.set('offline', state === 'not-loaded');

@@ -71,7 +71,7 @@ test('Home, with a plan decided and with nothing stored', async ({
   await openVoteIn(server, id, maya);
   await shootAt(phone, 'Vote open', 'home-long-name');
 
-  await page.route(/Listen\/channel/, () => {});
+  await phone.holdListeners();
   await page.addInitScript(key => {
     sessionStorage[key] = sessionStorage[key].replaceAll('memberIds', 'gone');
   }, `phone/account/${maya.uid}/keptFeeds`);

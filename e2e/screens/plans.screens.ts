@@ -106,7 +106,7 @@ test('plans that are slow, and then cannot load', async ({
   await makePlan(server, (await server.group([maya])).id, maya);
   const phone = await openPhone(maya);
   await button(phone.page, /^Thursday Crew, .* at /).waitFor();
-  await phone.page.route(/Listen\/channel/, () => {});
+  await phone.holdListeners();
   await openPlans(phone.page);
   await shoot(phone, 'plans-loading');
   await phone.setOffline(true);

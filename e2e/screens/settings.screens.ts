@@ -62,7 +62,7 @@ test('settings that are slow, and then cannot load', async ({
   const phone = await openPhone(me);
   const { page } = phone;
   await page.getByText('Παρέα').first().waitFor();
-  await page.route(/Listen\/channel/, () => {});
+  await phone.holdListeners();
   await tab(page, 'Profile').click();
 
   const screens = {

@@ -244,7 +244,7 @@ test('a result that has not reached the phone', async ({
   await result.waitFor();
   await shoot(phone, 'votes-decided');
 
-  await page.route(/Listen\/channel/, () => {});
+  await phone.holdListeners();
   await result.click();
   await shoot(phone, 'vote-loading');
   await phone.setOffline(true);

@@ -15,14 +15,11 @@ export async function openSecurity({ page }: Phone) {
 }
 
 /** The new token reopens every listener just as the server writes, and the emulator can then hide that write. So they wait for it. */
-export async function linkGoogle({ page }: Phone) {
+export async function linkGoogle({ page, holdListeners }: Phone) {
   const written = page.waitForResponse(response =>
     Boolean(response.request().postData()?.includes('"openAccount"')),
   );
-  await page.route(/\/Listen\/channel/, async route => {
-    await written;
-    await route.fallback();
-  });
+  await holdListeners(written);
   await tap(page, 'Link Google');
   await written;
 }

@@ -79,6 +79,11 @@ export async function launchPhone(
         : context.unroute(isOffThePhone));
       await set('offline', isOffline);
     },
+    /** Firestore's listeners get no request through, for good unless `until` is given. */
+    holdListeners: (until?: Promise<unknown>) =>
+      page.route(/Listen\/channel/, route =>
+        until?.then(() => route.fallback()),
+      ),
     openLink: (url: string) => send('link', url),
     scan: (text: string) => send('scan', text),
     deny: (permission: 'location' | 'camera') =>
